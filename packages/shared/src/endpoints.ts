@@ -1,0 +1,24 @@
+import { appEndpoints } from './contracts/apps';
+import { authEndpoints } from './contracts/auth';
+import { chatEndpoints } from './contracts/chat';
+import { discoverEndpoints } from './contracts/discover';
+import { evidenceEndpoints } from './contracts/evidence';
+import { notificationEndpoints } from './contracts/notifications';
+import { partnershipEndpoints } from './contracts/partnerships';
+import { requestEndpoints } from './contracts/requests';
+import { serviceEndpoints } from './contracts/service';
+import { userEndpoints } from './contracts/users';
+
+/** Every REST route of the server. */
+export const endpoints = {
+  ...serviceEndpoints,
+  ...authEndpoints,
+  ...userEndpoints,
+  ...appEndpoints,
+  ...discoverEndpoints,
+  ...requestEndpoints,
+  ...partnershipEndpoints,
+  ...evidenceEndpoints,
+  ...chatEndpoints,
+  ...notificationEndpoints,
+};

@@ -1,0 +1,30 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+import { REQUEST_LIFETIME_MS, REVIEW_WINDOW_MS, TEST_DAYS } from '../limits';
+
+dayjs.extend(utc);
+
+/** A `Date`, ISO 8601 text or milliseconds since 1970. */
+export type Instant = Date | string | number;
+
+/** The UTC date of an instant, as `YYYY-MM-DD`. */
+export const utcDateOf = (at: Instant): string => dayjs.utc(at).format('YYYY-MM-DD');
+
+/** Day 1 is the start date. The count runs on past 14. */
+export const dayNumberAt = (startDate: string, at: Instant): number =>
+  dayjs.utc(at).diff(dayjs.utc(startDate), 'day') + 1;
+
+export const dayEndsAt = (startDate: string, dayNumber: number): Date =>
+  dayjs.utc(startDate).add(dayNumber, 'day').toDate();
+
+/** The next midnight UTC, when the day turns for every partnership. */
+export const todayEndsAt = (now: Instant): Date => dayEndsAt(utcDateOf(now), 1);
+
+export const completesAt = (startDate: string): Date => dayEndsAt(startDate, TEST_DAYS);
+
+export const requestExpiresAt = (createdAt: Instant): Date =>
+  dayjs.utc(createdAt).add(REQUEST_LIFETIME_MS, 'ms').toDate();
+
+/** Evidence that is still unreviewed after this instant counts as approved. */
+export const reviewClosesAt = (submittedAt: Instant): Date =>
+  dayjs.utc(submittedAt).add(REVIEW_WINDOW_MS, 'ms').toDate();
