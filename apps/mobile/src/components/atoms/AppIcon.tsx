@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '@/theme';
+import { Initials } from './Initials';
+import { Picture } from './Picture';
+
+type Props = {
+  name: string;
+  /** An absolute address. Without one, or if it fails to load, the name's initials stand in. */
+  uri?: string | null;
+  size?: number;
+};
+
+export const AppIcon = ({ name, uri, size = 52 }: Props) => {
+  const { colors } = useTheme();
+  const [failedUri, setFailedUri] = useState<string>();
+  const borderRadius = Math.round(size * 0.26);
+  if (!uri || uri === failedUri)
+    return <Initials name={name} size={size} cornerRadius={borderRadius} />;
+  return (
+    <View aria-hidden>
+      <Picture
+        uri={uri}
+        alt=""
+        onError={() => setFailedUri(uri)}
+        style={{ width: size, height: size, borderRadius, backgroundColor: colors.muted }}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,23 @@
+/** Atoms know the theme and nothing else. */
+export { AppIcon } from './AppIcon';
+export { Avatar } from './Avatar';
+export { Badge } from './Badge';
+export { BrandMark } from './BrandMark';
+export { Button } from './Button';
+export { Card } from './Card';
+export { Column } from './Column';
+export { CountBubble } from './CountBubble';
+export { Divider } from './Divider';
+export { Icon } from './Icon';
+export { IconButton } from './IconButton';
+export { Input } from './Input';
+export { Name } from './Name';
+export { Picture, clearPictureCaches } from './Picture';
+export { Row } from './Row';
+export { Skeleton } from './Skeleton';
+export { SkeletonGroup } from './SkeletonGroup';
+export { Spinner } from './Spinner';
+export { Text } from './Text';
+export { Touchable } from './Touchable';
+export { useSinglePress } from './useSinglePress';
+export { Wordmark } from './Wordmark';

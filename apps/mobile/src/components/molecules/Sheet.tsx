@@ -1,0 +1,109 @@
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { durations, icons, makeStyles, useLargeText } from '@/theme';
+import { Column, IconButton, Row, Text } from '../atoms';
+import { Overlay } from './Overlay';
+
+type Props = {
+  visible: boolean;
+  title: string;
+  /** Called for the cross, the scrim, Back and Escape. */
+  onClose: () => void;
+  /** Stays above the scrolling body. The sheet is then full height, so filtering can't move it. */
+  toolbar?: ReactNode;
+  /** Stays below the scrolling body, and above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+export const Sheet = ({ visible, title, onClose, toolbar, footer, children }: Props) => {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const moving = !useReducedMotion();
+  const largeText = useLargeText();
+  if (!visible) return null;
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, moving && motion.fade]} />
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+        <View style={[styles.stage, { paddingTop: top }]}>
+          <Animated.View
+            style={[
+              styles.sheet,
+              toolbar ? styles.fill : null,
+              { paddingBottom: bottom },
+              moving && motion.rise,
+            ]}
+          >
+            <Row spread align="flex-start" style={styles.header}>
+              <Text
+                role="heading"
+                variant={largeText ? 'strong' : 'title'}
+                numberOfLines={3}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              <IconButton icon={icons.x} label="Close" tone="secondary" onPress={onClose} />
+            </Row>
+            {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+            {footer ? (
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            ) : null}
+          </Animated.View>
+          {/* It follows the sheet, so that focus starts on the sheet's own first control. */}
+          <Pressable
+            testID="scrim"
+            accessible={false}
+            focusable={false}
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+};
+
+const motion = css.create({
+  fade: { animationName: { from: { opacity: 0 } }, animationDuration: durations.enter },
+  rise: {
+    animationName: { from: { transform: [{ translateY: 160 }] } },
+    animationDuration: durations.enter,
+    animationTimingFunction: 'ease-out',
+  },
+});
+
+const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    marginTop: space.xxl,
+    borderTopLeftRadius: radius.xl,
+    borderTopRightRadius: radius.xl,
+    backgroundColor: colors.card,
+  },
+  header: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.xs },
+  title: { marginVertical: space.md - 1 },
+  toolbar: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  footer: { padding: space.lg, paddingTop: space.sm },
+}));
