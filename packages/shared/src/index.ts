@@ -19,6 +19,8 @@ export * from './http/client';
 export * from './http/common';
 export * from './http/endpoint';
 export * from './limits';
+export * from './listing-text/play-links';
+export * from './listing-text/read-listing-text';
 export * from './rules/day-states';
 export * from './rules/days';
 export * from './rules/reliability';
