@@ -1,0 +1,129 @@
+import { resolve } from 'node:path';
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+import { bannedImports, engineRules, screenRules } from './android.js';
+import { importDirection } from './import-direction.js';
+import { layers } from './layers.js';
+
+const TESTS = ['test/**', 'apps/mobile/test/**', '**/*.spec.{ts,tsx}'];
+const TOOL_SETTINGS = ['**/{app,drizzle,jest,metro,vitest}.config.*'];
+const APP_SOURCE = ['apps/mobile/{app,src}/**', 'dev/app/**'];
+
+const developmentOnly = {
+  group: ['@turnabout/dev', '@turnabout/test', '@turnabout/bench'],
+  message: 'A release runs without it. Define an interface, and let a setting name the module.',
+};
+const restrictImports = (paths = []) => ({
+  'no-restricted-imports': ['error', { paths, patterns: [developmentOnly] }],
+});
+
+export const config = defineConfig(
+  globalIgnores(['**/{dist,.cache,.data,.expo,coverage,scratch}/', 'apps/mobile/{android,ios}/']),
+  js.configs.recommended,
+  { ignores: [...APP_SOURCE, 'dev/page/**'], languageOptions: { globals: globals.node } },
+  { files: ['dev/page/**'], languageOptions: { globals: globals.browser } },
+  { files: ['apps/mobile/test/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: APP_SOURCE,
+    extends: [expo],
+    settings: { react: { version: '19.2' } },
+    // The type check finds all of these, without parsing every library a second time.
+    rules: Object.fromEntries(
+      [
+        'export',
+        'named',
+        'namespace',
+        'no-named-as-default',
+        'no-named-as-default-member',
+        'no-unresolved',
+        'no-duplicates',
+      ].map((rule) => [`import/${rule}`, 'off']),
+    ),
+  },
+  { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TESTS, ...TOOL_SETTINGS],
+    extends: [typescript.configs.strictTypeChecked],
+    languageOptions: {
+      parserOptions: {
+        projectService: true,
+        tsconfigRootDir: resolve(import.meta.dirname, '../..'),
+      },
+    },
+    rules: {
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-extraneous-class': ['error', { allowWithDecorator: true }],
+      '@typescript-eslint/restrict-template-expressions': [
+        'error',
+        { allowAny: false, allowBoolean: false, allowNullish: false, allowRegExp: false },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: TESTS,
+    rules: {
+      // Jest's mock factories cannot use imports.
+      '@typescript-eslint/no-require-imports': 'off',
+      'no-restricted-properties': [
+        'error',
+        ...['describe', 'it', 'test'].map((object) => ({ object, property: 'only' })),
+      ],
+    },
+  },
+  {
+    files: ['{apps,packages}/**'],
+    ignores: TESTS,
+    plugins: { turnabout: { rules: { 'import-direction': importDirection } } },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'turnabout/import-direction': ['error', ...layers],
+      ...restrictImports(),
+    },
+  },
+  {
+    files: ['apps/api/src/**'],
+    ignores: [...TESTS, 'apps/api/src/clock/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[object.name="Date"][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'Ask the injected Clock. For a timeout or a flood limit, use performance.now().',
+        },
+        {
+          selector:
+            'TemplateElement[value.raw=/\\b(now\\(\\)|current_(date|timestamp))/i], Identifier[name="defaultNow"]',
+          message: "Pass the injected Clock's time to the query.",
+        },
+        {
+          selector: 'CallExpression[callee.name="forwardRef"]',
+          message: 'Work that spans two features belongs in a module above both.',
+        },
+      ],
+    },
+  },
+  { files: ['packages/shared/src/**', ...APP_SOURCE], ignores: TESTS, rules: engineRules },
+  { files: APP_SOURCE, rules: { ...screenRules, ...restrictImports(bannedImports()) } },
+  {
+    files: ['apps/mobile/src/components/*/Overlay.tsx'],
+    rules: restrictImports(bannedImports('modal')),
+  },
+  {
+    files: ['apps/mobile/src/components/atoms/Picture.tsx'],
+    rules: restrictImports(bannedImports('image')),
+  },
+);

@@ -1,0 +1,46 @@
+// Highest first. A folder imports from its own line and those after it.
+
+const server = {
+  base: 'apps/api/src',
+  layers: [
+    ['web', 'health', 'service', 'openapi'],
+    'account',
+    'readiness',
+    'reports',
+    'boosts',
+    'evidence',
+    'chat',
+    'discover',
+    'requests',
+    'partnerships',
+    'apps',
+    'notifications',
+    'socket',
+    'auth',
+    'users',
+    ['config', 'db', 'clock', 'events', 'jobs', 'http', 'images', 'delivery', 'logging'],
+  ],
+};
+
+const app = {
+  base: 'apps/mobile',
+  layers: ['test', 'app', 'src', '*'],
+};
+
+// `*` is every feature, and the API client: a component knows neither.
+const appSource = {
+  base: 'apps/mobile/src',
+  layers: ['*', 'components', ['theme', 'time', 'platform']],
+};
+
+const components = {
+  base: 'apps/mobile/src/components',
+  layers: ['templates', 'organisms', 'molecules', 'atoms'],
+};
+
+const workspace = {
+  base: '.',
+  layers: ['*', 'apps', 'packages'],
+};
+
+export const layers = [workspace, server, app, appSource, components];
