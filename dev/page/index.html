@@ -1,0 +1,61 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Turnabout developer tools</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/dev/page.css" />
+    <script type="module" src="/dev/page.js"></script>
+  </head>
+  <body>
+    <header>
+      <div>
+        <p class="brand">Turnabout</p>
+        <h1>Developer tools</h1>
+        <p>Only this computer can open this page. A release does not have it.</p>
+      </div>
+      <a class="button primary" href="/" target="_blank">Open the app</a>
+    </header>
+
+    <main>
+      <p id="offline" class="problem" role="alert" hidden>
+        The server is not answering. This page catches up when it is back.
+      </p>
+
+      <section aria-labelledby="codes-title">
+        <h2 id="codes-title">Sign-in codes</h2>
+        <p>No mail or text message leaves this computer. The newest codes land here.</p>
+        <ul id="codes" aria-live="polite"></ul>
+        <p id="no-codes" class="empty" hidden>
+          No codes yet. Sign in to the app with any address, such as you@example.com.
+        </p>
+      </section>
+
+      <section aria-labelledby="clock-title">
+        <h2 id="clock-title">Server clock</h2>
+        <p>Live a 14-day swap in minutes. The clock only moves forward, and a restart keeps it.</p>
+        <div class="reading">
+          <time id="now">&nbsp;</time>
+          <span id="lead" class="tag">Real time</span>
+        </div>
+        <fieldset id="moves" aria-label="Move the clock forward">
+          <button class="button" value="1">+ 1 hour</button>
+          <button class="button" value="6">+ 6 hours</button>
+          <button class="button" value="24">+ 1 day</button>
+          <button class="button" value="48">+ 2 days</button>
+          <button class="button" value="168">+ 7 days</button>
+        </fieldset>
+        <p id="move-failed" class="problem" role="alert" hidden></p>
+      </section>
+    </main>
+
+    <template id="code-row">
+      <li>
+        <span class="address"></span>
+        <code></code>
+        <button class="button">Copy</button>
+      </li>
+    </template>
+  </body>
+</html>

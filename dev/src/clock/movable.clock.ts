@@ -1,0 +1,36 @@
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Clock } from '@turnabout/api';
+import { z } from 'zod';
+import { fileJournal, memoryJournal, type Journal } from '../journal';
+
+/** How long an instance trusts the offset it last read, which keeps the disk out of most calls. */
+const TRUST_MS = 4;
+
+/** Real time, plus the sum of every move made so far. */
+export class MovableClock implements Clock {
+  private offsetMs = 0;
+  private readAt = -Infinity;
+
+  constructor(private readonly moves: Journal<number> = memoryJournal()) {}
+
+  /** The clock that every instance on this data folder shares, across restarts too. */
+  static keptIn(dataDir: string): MovableClock {
+    return new MovableClock(fileJournal(join(dataDir, 'clock.jsonl'), z.number()));
+  }
+
+  now(): Date {
+    if (performance.now() - this.readAt > TRUST_MS) {
+      this.readAt = performance.now();
+      this.offsetMs = this.moves.entries().reduce((sum, move) => sum + move, 0);
+    }
+    return new Date(Date.now() + this.offsetMs);
+  }
+
+  /** Moves this instance at once, and resolves when no other can still tell the old time. */
+  async advance(ms: number): Promise<void> {
+    this.moves.append(ms);
+    this.readAt = -Infinity;
+    await sleep(TRUST_MS * 2);
+  }
+}

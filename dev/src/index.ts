@@ -1,0 +1,4 @@
+export { MovableClock } from './clock/movable.clock';
+export { FakeMailer, FakeSmsSender } from './outbox/fake.senders';
+export { Outbox } from './outbox/outbox';
+export { DevModule } from './routes/dev.module';

@@ -1,0 +1,30 @@
+import { createReadStream } from 'node:fs';
+import { join } from 'node:path';
+import { Controller, Get, StreamableFile, UseGuards } from '@nestjs/common';
+import { Public } from '@turnabout/api';
+import { LocalOnlyGuard } from './local-only.guard';
+
+const pageFile = (name: string, type: string) =>
+  new StreamableFile(createReadStream(join(__dirname, '../../page', name)), {
+    type: `${type}; charset=utf-8`,
+  });
+
+@Public()
+@UseGuards(LocalOnlyGuard)
+@Controller('dev')
+export class PageController {
+  @Get()
+  markup() {
+    return pageFile('index.html', 'text/html');
+  }
+
+  @Get('page.css')
+  styles() {
+    return pageFile('page.css', 'text/css');
+  }
+
+  @Get('page.js')
+  script() {
+    return pageFile('page.js', 'text/javascript');
+  }
+}
