@@ -18,12 +18,17 @@ type Call<E extends Endpoint, Options> = keyof RequestOf<E> extends never
 export type ApiClient<Options> = { [Name in keyof Endpoints]: Call<Endpoints[Name], Options> };
 
 /** A typed function for each endpoint, whose reply is parsed on arrival. */
-export const bindEndpoints = <Options>(send: Transport<Options>): ApiClient<Options> => {
+export const bindEndpoints = <Options>(
+  send: Transport<Options>,
+  errorForBadReply = (cause: Error) => cause,
+): ApiClient<Options> => {
   const bind =
     (endpoint: Endpoint) =>
     async (request: Partial<AnyRequest & Options> = {}) => {
       const json = await send(endpoint, endpointPath(endpoint, request.params), request);
-      return endpoint.reply?.parse(json);
+      const reply = endpoint.reply?.safeParse(json);
+      if (reply?.error) throw errorForBadReply(reply.error);
+      return reply?.data;
     };
   const calls = Object.entries(endpoints).map(([name, endpoint]) => [name, bind(endpoint)]);
   return Object.fromEntries(calls) as ApiClient<Options>;
