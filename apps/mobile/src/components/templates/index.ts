@@ -7,3 +7,4 @@ export { PageHeader } from './PageHeader';
 export { ScrollBody } from './ScrollBody';
 export { StackPage } from './StackPage';
 export { TabPage } from './TabPage';
+export { useAndroidBack } from './useAndroidBack';

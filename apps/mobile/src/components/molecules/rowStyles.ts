@@ -1,0 +1,6 @@
+import { StyleSheet } from 'react-native';
+import { space } from '@/theme';
+
+export const rowStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.md - 1 },
+});
