@@ -10,7 +10,7 @@ export const BrandMark = ({ size = 32 }: Props) => (
     <Svg width={size} height={size} viewBox="0 0 96 96">
       <Rect width={96} height={96} rx={25} fill={fixedColors.brand} />
       <Path
-        d="M20 39l11-11 11 11M31 29v24a15 15 0 0 0 15 15h4M76 57L65 68 54 57M65 67V43a15 15 0 0 0-15-15h-4"
+        d="M19 38l10-10 10 10M29 29v24a15 15 0 0 0 15 15h5M77 58L67 68 57 58M67 67V43a15 15 0 0 0-15-15h-5"
         fill="none"
         stroke={fixedColors.white}
         strokeWidth={7}
