@@ -41,7 +41,8 @@ export async function buildPackages(folders) {
  */
 async function exportWeb(showDetail) {
   const draft = inRoot(APP, '.expo/web-draft');
-  await exportApp('web', draft, { showDetail });
+  // With no address set, the app talks to the server that served it.
+  await exportApp('web', draft, { env: { EXPO_PUBLIC_SERVER_URL: '' }, showDetail });
   rmSync(WEB_BUILD, { recursive: true, force: true });
   renameSync(draft, WEB_BUILD);
 }

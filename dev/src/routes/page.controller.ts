@@ -1,8 +1,10 @@
 import { createReadStream } from 'node:fs';
 import { join } from 'node:path';
-import { Controller, Get, StreamableFile, UseGuards } from '@nestjs/common';
+import { Controller, Get, Header, StreamableFile, UseGuards } from '@nestjs/common';
 import { Public } from '@turnabout/api';
 import { LocalOnlyGuard } from './local-only.guard';
+
+const POLICY = "default-src 'self'; img-src data:; base-uri 'none'; frame-ancestors 'none'";
 
 const pageFile = (name: string, type: string) =>
   new StreamableFile(createReadStream(join(__dirname, '../../page', name)), {
@@ -14,6 +16,7 @@ const pageFile = (name: string, type: string) =>
 @Controller('dev')
 export class PageController {
   @Get()
+  @Header('Content-Security-Policy', POLICY)
   markup() {
     return pageFile('index.html', 'text/html');
   }
