@@ -15,6 +15,9 @@ export const identityColors = [
 
 /** A name keeps its colour on every screen and device. */
 export const identityColorOf = (name: string): string => {
-  const hash = [...name].reduce((sum, char) => (sum * 31 + (char.codePointAt(0) ?? 0)) >>> 0, 0);
+  const hash = Array.from(name).reduce(
+    (sum, char) => (sum * 31 + (char.codePointAt(0) ?? 0)) >>> 0,
+    0,
+  );
   return identityColors[hash % identityColors.length] ?? identityColors[0];
 };

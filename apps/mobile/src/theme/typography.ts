@@ -40,7 +40,9 @@ const typeAt = (scale: number) => {
 };
 
 /** How far text grows in places that cannot: day cells, badges and tab labels. */
-export const TEXT_SCALE_CAP = 1.3;
+export const TEXT_SCALE_CAP = 1.2;
+
+const LARGE_TEXT_ABOVE = 1.3;
 
 export const typography = typeAt(textScale);
 export const cappedTypography = typeAt(Math.min(textScale, TEXT_SCALE_CAP));
@@ -48,4 +50,4 @@ export const cappedTypography = typeAt(Math.min(textScale, TEXT_SCALE_CAP));
 export type TextVariant = keyof typeof typography;
 
 /** True when the user's text is so large that side-by-side parts should stack. */
-export const useLargeText = () => useWindowDimensions().fontScale * textScale > TEXT_SCALE_CAP;
+export const useLargeText = () => useWindowDimensions().fontScale * textScale > LARGE_TEXT_ABOVE;

@@ -1,5 +1,5 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { makeStyles, type Glyph, type InkTone } from '@/theme';
+import { makeStyles, useLargeText, type Glyph, type InkTone } from '@/theme';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
@@ -25,7 +25,7 @@ type Props = {
   trailingIcon?: Glyph;
   busy?: boolean;
   disabled?: boolean;
-  /** Tells apart buttons that share a label, as in a list. */
+  /** Tells apart buttons that share a label, as in a list. It must contain the label. */
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 };
@@ -49,6 +49,7 @@ export const Button = ({
   const inline = pill && variant === 'text';
   const tone = disabled ? 'tertiary' : INKS[variant];
   const iconSize = pill ? 16 : 18;
+  const leadingIcon = useLargeText() ? undefined : icon;
   return (
     <Touchable
       aria-label={spoken}
@@ -66,7 +67,7 @@ export const Button = ({
         ]}
       >
         <View style={[styles.content, pill && styles.pillContent, working && styles.hidden]}>
-          {icon ? <Icon icon={icon} size={iconSize} tone={tone} /> : null}
+          {leadingIcon ? <Icon icon={leadingIcon} size={iconSize} tone={tone} /> : null}
           <Text variant={pill ? 'label' : 'strong'} tone={tone} align="center" selectable={false}>
             {label}
           </Text>
@@ -96,7 +97,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     minHeight: sizes.touch,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.md,
   },

@@ -7,13 +7,12 @@ type Props = {
   /** Fills the card with a tint in place of its border. */
   tone?: Tone;
   onPress?: () => void;
-  'aria-label'?: string;
   testID?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
-/** With `onPress` it is a link, since a button may not hold other buttons. */
+/** With `onPress` it is a link named by its content, since a button may not hold buttons. */
 export const Card = ({ tone, onPress, style, ...rest }: Props) => {
   const styles = useStyles();
   const { tints } = useTheme();
@@ -25,7 +24,7 @@ export const Card = ({ tone, onPress, style, ...rest }: Props) => {
   return onPress ? (
     <Touchable role="link" onPress={onPress} style={look} {...rest} />
   ) : (
-    <View role={rest['aria-label'] ? 'group' : undefined} style={look} {...rest} />
+    <View style={look} {...rest} />
   );
 };
 

@@ -4,6 +4,8 @@ import { Text } from './Text';
 
 const MOST_SHOWN = 99;
 
+export const shortCount = (count: number) => (count > MOST_SHOWN ? `${MOST_SHOWN}+` : `${count}`);
+
 type Props = { count: number; style?: StyleProp<ViewStyle> };
 
 /** Draws nothing at zero. The control around it says what is counted. */
@@ -13,7 +15,7 @@ export const CountBubble = ({ count, style }: Props) => {
   return (
     <View style={[styles.bubble, style]}>
       <Text variant="caption" weight="semibold" tone="onAccent" capped numberOfLines={1}>
-        {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+        {shortCount(count)}
       </Text>
     </View>
   );

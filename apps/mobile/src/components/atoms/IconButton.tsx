@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, type Glyph, type InkTone } from '@/theme';
-import { CountBubble } from './CountBubble';
+import { CountBubble, shortCount } from './CountBubble';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { useSinglePress } from './useSinglePress';
@@ -32,7 +32,7 @@ export const IconButton = ({
   const { press } = useSinglePress(onPress);
   return (
     <Touchable
-      aria-label={count > 0 ? `${label}, ${count} new` : label}
+      aria-label={count > 0 ? `${label}, ${shortCount(count)} new` : label}
       disabled={disabled}
       onPress={press}
       style={[styles.area, style]}

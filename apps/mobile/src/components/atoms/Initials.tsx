@@ -8,7 +8,7 @@ const WORD_START = /(?<=^|\s)[^\p{L}\p{N}\s]*([\p{L}\p{N}])/gu;
 
 const lettersOf = (name: string) => {
   const [first, second = ''] = [...name.normalize().matchAll(WORD_START)].map((match) => match[1]);
-  if (!first) return [...name.trim()][0] ?? '';
+  if (!first) return Array.from(name.trim())[0] ?? '';
   // Scripts without capitals have no custom of initials, and Arabic would join two into a word.
   const hasCapitals = first.toUpperCase() !== first.toLowerCase();
   return hasCapitals ? (first + second).toUpperCase() : first;

@@ -15,7 +15,8 @@ type Props = TextProps & {
   variant?: TextVariant;
   tone?: InkTone;
   weight?: Weight;
-  align?: 'left' | 'center' | 'right';
+  /** `auto` follows the text's own direction, for a paragraph that a user wrote. */
+  align?: 'auto' | 'center' | 'right';
   /** Limits how far the user's text size enlarges it. For day cells, badges and tab labels. */
   capped?: boolean;
 };

@@ -8,7 +8,7 @@ export { Card } from './Card';
 export { Checkbox } from './Checkbox';
 export { Chip } from './Chip';
 export { Column } from './Column';
-export { CountBubble } from './CountBubble';
+export { shortCount, CountBubble } from './CountBubble';
 export { Divider } from './Divider';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';

@@ -25,7 +25,7 @@ export const ButtonRow = ({ favourLast = false, children }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  slot: { flexGrow: 1, maxWidth: '100%' },
-  even: { minWidth: '47%' },
+  slot: { flexGrow: 1, minWidth: 96, maxWidth: '100%' },
+  even: { minWidth: '44%' },
   favoured: { flexGrow: 100 },
 });

@@ -28,7 +28,7 @@ export const Callout = ({ tone = 'neutral', icon, title, action, children }: Pro
             </Text>
           ) : null}
           {children ? (
-            <Text variant="small" tone={calm ? 'secondary' : tone}>
+            <Text variant="small" align="auto" tone={calm ? 'secondary' : tone}>
               {children}
             </Text>
           ) : null}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Checkbox, Column, Touchable } from '../atoms';
@@ -7,41 +7,30 @@ import { rowStyles } from './rowStyles';
 
 type Props = {
   kind: 'checkbox' | 'radio';
-  label: string;
+  /** Words, or a part with no buttons of its own, such as a `NameRow`. */
+  label: string | ReactElement;
   detail?: string;
   checked: boolean;
   disabled?: boolean;
   onPress: () => void;
   leading?: ReactNode;
-  /** Drawn in place of the label, which is then only spoken. */
-  children?: ReactNode;
 };
 
-export const ChoiceRow = ({
-  kind,
-  label,
-  detail,
-  checked,
-  disabled,
-  onPress,
-  leading,
-  children,
-}: Props) => {
+export const ChoiceRow = ({ kind, label, detail, checked, disabled, onPress, leading }: Props) => {
   const styles = useStyles();
   return (
     <Touchable
       role={kind}
-      aria-label={children ? label : undefined}
       aria-checked={checked}
       disabled={disabled}
       onPress={onPress}
       style={rowStyles.row}
     >
       {leading}
-      {children ? (
-        <Column fill>{children}</Column>
-      ) : (
+      {typeof label === 'string' ? (
         <RowLabel label={label} detail={detail} tone={disabled ? 'tertiary' : undefined} />
+      ) : (
+        <Column fill>{label}</Column>
       )}
       <View style={disabled ? styles.disabled : null}>
         {kind === 'checkbox' ? (

@@ -23,7 +23,7 @@ export const ControlledField = <Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const text = typeof value === 'string' ? value : '';
+  const text: string = typeof value === 'string' ? value : '';
   return (
     <FormField
       ref={ref}

@@ -4,6 +4,8 @@ import { makeStyles } from '@/theme';
 import { Icon } from '../atoms';
 import { DAY_LOOKS, DAY_OUTCOMES } from './dayLooks';
 
+const MARK_SIZE = 11;
+
 type Props = {
   /** Whose days these are. It is spoken, not shown. */
   label: string;
@@ -24,8 +26,8 @@ export const DayStrip = ({ label, days }: Props) => {
         const { icon, tone } = DAY_LOOKS[state];
         const wentWrong = state === 'missed' || state === 'rejected';
         return (
-          <View key={dayNumber} style={[styles.day, !wentWrong && styles[state]]}>
-            {wentWrong && icon ? <Icon icon={icon} size={12} tone={tone} /> : null}
+          <View key={dayNumber} style={[styles.day, wentWrong ? styles.mark : styles[state]]}>
+            {wentWrong && icon ? <Icon icon={icon} size={MARK_SIZE} tone={tone} /> : null}
           </View>
         );
       })}
@@ -42,6 +44,7 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     justifyContent: 'center',
     borderRadius: radius.round,
   },
+  mark: { flex: 1.3 },
   upcoming: { backgroundColor: colors.line },
   closed: { height: 2, backgroundColor: colors.line },
   today: { borderWidth: 1, borderColor: colors.accent },

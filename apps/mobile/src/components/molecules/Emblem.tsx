@@ -12,16 +12,15 @@ type Props = { icon: Glyph; tone?: Tone };
 export const Emblem = ({ icon, tone = 'accent' }: Props) => {
   const { colors, inks, tints } = useTheme();
   const ink = inks[tone];
-  const backTile = { y: 42, width: 52, height: 52, rx: 14, fill: ink, opacity: 0.22 };
+  const backTile = { width: 52, height: 52, rx: 14, fill: ink, opacity: 0.22 };
   return (
     <View aria-hidden>
       <Svg width={WIDTH} height={HEIGHT}>
         <Circle cx={88} cy={64} r={62} fill={tints[tone]} />
-        <Rect {...backTile} x={26} transform="rotate(-14 52 68)" />
-        <Rect {...backTile} x={98} transform="rotate(14 124 68)" />
+        <Rect {...backTile} transform="translate(14 44) rotate(-14 26 26)" />
+        <Rect {...backTile} transform="translate(110 44) rotate(14 26 26)" />
         <Rect
-          x={54}
-          y={30}
+          transform="translate(54 30)"
           width={68}
           height={68}
           rx={18}

@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, sizes, type Glyph } from '@/theme';
-import { CountBubble, Icon, Text, Touchable } from '../atoms';
+import { CountBubble, Icon, shortCount, Text, Touchable } from '../atoms';
 
 type Props<Key> = {
   tabs: readonly { key: Key; label: string; icon: Glyph; count?: number }[];
@@ -24,7 +24,7 @@ export const TabBar = <Key extends string>({ tabs, activeKey, onSelect }: Props<
               key={key}
               role="tab"
               aria-selected={active}
-              aria-label={count > 0 ? `${label}, ${count} waiting` : label}
+              aria-label={count > 0 ? `${label}, ${shortCount(count)} waiting` : label}
               onPress={() => onSelect(key)}
               style={styles.tab}
             >

@@ -1,6 +1,7 @@
 /** Molecules join atoms, and take plain values rather than records. */
 export type { Action } from './action';
 export { AppPair } from './AppPair';
+export { AvatarButton } from './AvatarButton';
 export { ButtonRow } from './ButtonRow';
 export { Callout } from './Callout';
 export { ChipList } from './ChipList';

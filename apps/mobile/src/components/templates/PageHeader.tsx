@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { icons, space } from '@/theme';
+import { icons, space, useLargeText } from '@/theme';
 import { Column, IconButton, Name, Text } from '../atoms';
 
 export type PageHeaderProps = {
@@ -24,6 +24,7 @@ export const PageHeader = ({
   aside,
   actions,
 }: PageHeaderProps) => {
+  const variant = useLargeText() ? 'label' : 'heading';
   const leave = onClose ?? onBack;
   return (
     <View style={[styles.header, !leave && styles.indented]}>
@@ -36,7 +37,7 @@ export const PageHeader = ({
       ) : null}
       <Column fill>
         {title && typeof title === 'string' ? (
-          <Name role="heading" variant="heading">
+          <Name role="heading" variant={variant}>
             {title}
           </Name>
         ) : (
