@@ -3,7 +3,7 @@
 const server = {
   base: 'apps/api/src',
   layers: [
-    ['web', 'health', 'service', 'openapi'],
+    ['health', 'meta'],
     'account',
     'readiness',
     'reports',

@@ -1,4 +1,5 @@
 export * from './apps.schema';
+export * from './auth.schema';
 export * from './boosts.schema';
 export * from './chat.schema';
 export * from './evidence.schema';

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module';
+import { HealthModule } from './health/health.module';
+import { MetaModule } from './meta/meta.module';
+import { NotificationsModule } from './notifications/notifications.module';
+import { SocketModule } from './socket/socket.module';
+import { UsersModule } from './users/users.module';
+
+@Module({
+  // A feature imports only those that come after it.
+  imports: [NotificationsModule, SocketModule, AuthModule, UsersModule, MetaModule, HealthModule],
+})
+export class AppModule {}

@@ -1,0 +1,69 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { type ClientConfig, Pool } from 'pg';
+import { StartupError } from '../config/startup.error';
+import { errorCode } from '../logging/error-code';
+import type { Log } from '../logging/log';
+import { type DatabaseDriver, DRIZZLE_OPTIONS, MIGRATIONS } from './driver';
+import { PostgresListener } from './postgres.listener';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+export function openPostgres(url: string, poolSize: number, log: Log): DatabaseDriver {
+  const connection: ClientConfig = {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    application_name: 'turnabout',
+    options: '-c TimeZone=UTC',
+  };
+  const pool = new Pool({ ...connection, max: poolSize });
+  // An 'error' event that nobody hears ends the process. The pool hears only its idle clients,
+  // and repeats what they say.
+  pool.on('connect', (client) => {
+    client.on('error', (error) => log.error('A database connection was lost', error));
+  });
+  pool.on('error', () => undefined);
+  let listener: PostgresListener | undefined;
+
+  return {
+    isEmbedded: false,
+    db: drizzle(pool, DRIZZLE_OPTIONS),
+
+    async migrate(check) {
+      const client = await pool.connect().catch((error: unknown) => {
+        const reason = (error instanceof Error && error.message) || errorCode(error);
+        throw new StartupError(`The database at DATABASE_URL cannot be reached: ${reason}`);
+      });
+      try {
+        await client.query(`select pg_advisory_lock(hashtext('turnabout migrations'))`);
+        const db = drizzle(client, DRIZZLE_OPTIONS);
+        await check(db);
+        await migrate(db, MIGRATIONS);
+      } finally {
+        // Closing the connection frees its lock.
+        client.release(true);
+      }
+    },
+
+    // Given the pool, Drizzle never hands back a connection on which BEGIN failed.
+    async transaction(work) {
+      const client = await pool.connect();
+      try {
+        return await drizzle(client, DRIZZLE_OPTIONS).transaction(work);
+      } finally {
+        client.release();
+      }
+    },
+
+    async listen(channel, subscriber) {
+      listener = new PostgresListener(connection, channel, subscriber);
+      await listener.connect();
+    },
+
+    async close() {
+      await listener?.close();
+      await pool.end();
+    },
+  };
+}

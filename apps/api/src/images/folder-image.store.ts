@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { errorCode } from '../logging/error-code';
+import type { ImageStore, StoredImage } from './image.store';
+
+const PLAIN_FILE_NAME = /^\w{2}[\w.-]*$/;
+
+export class FolderImageStore implements ImageStore {
+  constructor(private readonly folder: string) {}
+
+  async write(key: string, bytes: Buffer): Promise<void> {
+    const file = this.fileOf(key);
+    const partial = `${file}.${randomUUID()}.partial`;
+    await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+    try {
+      await writeFile(partial, bytes, { flush: true });
+      await rename(partial, file);
+    } catch (error) {
+      await rm(partial, { force: true });
+      throw error;
+    }
+  }
+
+  async read(key: string): Promise<StoredImage | null> {
+    try {
+      const file = await open(this.fileOf(key));
+      const { size } = await file.stat();
+      return { stream: file.createReadStream(), size };
+    } catch (error) {
+      if (errorCode(error) === 'ENOENT') return null;
+      throw error;
+    }
+  }
+
+  async remove(key: string): Promise<void> {
+    await rm(this.fileOf(key), { force: true });
+  }
+
+  /** Spread by the key's first two characters, so that no one folder grows huge. */
+  private fileOf(key: string): string {
+    if (!PLAIN_FILE_NAME.test(key)) throw new Error(`"${key}" is not an image key`);
+    return join(this.folder, key.slice(0, 2), key);
+  }
+}

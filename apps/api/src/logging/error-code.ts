@@ -1,0 +1,6 @@
+/** The `code` that Node and the database drivers put on their errors. */
+export function errorCode(error: unknown): string | undefined {
+  return error instanceof Error && 'code' in error && typeof error.code === 'string'
+    ? error.code
+    : undefined;
+}

@@ -1,0 +1,31 @@
+import { Controller, Get, Inject } from '@nestjs/common';
+import { endpoints } from '@turnabout/shared';
+import { SETTINGS, type Settings } from '../config/settings';
+import { SmsSender } from '../delivery/sms-sender';
+import { Public, Route } from '../http/route.decorator';
+import { describeApi } from './openapi';
+
+@Controller()
+export class MetaController {
+  private document?: object;
+
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    @Inject(SmsSender) private readonly sms: SmsSender | null,
+  ) {}
+
+  @Route(endpoints.serviceInfo)
+  serviceInfo() {
+    return {
+      phoneSignIn: this.sms !== null,
+      boostsOnSale: false,
+      operator: { name: this.settings.OPERATOR_NAME, contact: this.settings.OPERATOR_CONTACT },
+    };
+  }
+
+  @Public()
+  @Get('openapi.json')
+  openApi(): object {
+    return (this.document ??= describeApi());
+  }
+}

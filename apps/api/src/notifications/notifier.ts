@@ -1,0 +1,72 @@
+import { Injectable } from '@nestjs/common';
+import { NOTIFICATION_TOGGLES, type NotificationType } from '@turnabout/shared';
+import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { Clock } from '../clock/clock';
+import { Database, type Tx } from '../db/database';
+import { notifications, users } from '../db/schema';
+import { Changes } from '../events/changes';
+import { defineEvent, Events } from '../events/events';
+
+interface Notice {
+  /** Who is told. */
+  userId: string;
+  type: NotificationType;
+  actorId?: string;
+  partnershipId?: string;
+  evidenceId?: string;
+  appId?: string;
+}
+
+export const notified = defineEvent('notified', z.object({ userId: z.string(), id: z.string() }));
+
+/** Writes notifications, in the transaction of the action that they tell of. */
+@Injectable()
+export class Notifier {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly events: Events,
+    private readonly changes: Changes,
+  ) {}
+
+  /**
+   * Makes none for a deleted user or a kind that is switched off. Messages in one conversation
+   * fold into a single notification until it has been seen.
+   */
+  async notify(tx: Tx, notice: Notice): Promise<void> {
+    const { userId, type, actorId, partnershipId, evidenceId, appId } = notice;
+    const { rows } = await tx.execute<{ id: string }>(sql`
+      insert into ${notifications}
+        (user_id, type, actor_id, partnership_id, evidence_id, app_id, created_at)
+      select ${users.id}, ${type}, ${actorId ?? null}, ${partnershipId ?? null},
+        ${evidenceId ?? null}, ${appId ?? null}, ${this.clock.now()}
+      from ${users}
+      where ${users.id} = ${userId} and ${users.status} = 'active'
+        and (${users.notifyPrefs} ->> ${NOTIFICATION_TOGGLES[type]})::boolean
+      on conflict (user_id, partnership_id) where type = 'message' and seen_at is null
+      do update set count = ${notifications.count} + 1, created_at = excluded.created_at
+      returning id
+    `);
+    for (const { id } of rows) this.events.publish(tx, notified, { userId, id });
+  }
+
+  markSeen(userId: string, ids: string[]): Promise<void> {
+    return this.database.transaction((tx) => this.see(tx, userId, inArray(notifications.id, ids)));
+  }
+
+  /** Reading a conversation ends its run, so that the next message is news again. */
+  markMessagesSeen(tx: Tx, userId: string, partnershipId: string): Promise<void> {
+    const inConversation = eq(notifications.partnershipId, partnershipId);
+    return this.see(tx, userId, and(inConversation, eq(notifications.type, 'message')));
+  }
+
+  private async see(tx: Tx, userId: string, which?: SQL): Promise<void> {
+    const seen = await tx
+      .update(notifications)
+      .set({ seenAt: this.clock.now() })
+      .where(and(eq(notifications.userId, userId), isNull(notifications.seenAt), which))
+      .returning({ id: notifications.id });
+    if (seen.length > 0) this.changes.tell(tx, [userId], ['notifications']);
+  }
+}
