@@ -1,0 +1,6 @@
+export { ApiError, hasStatus, isOffline, isRefusal, messageOf } from './ApiError';
+export { api } from './client';
+export { useConnection } from './connection';
+export { showErrorOnForm } from './fieldErrors';
+export { imageUrl } from './serverAddress';
+export { usePrivateImage } from './usePrivateImage';

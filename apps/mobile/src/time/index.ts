@@ -1,0 +1,3 @@
+export { serverNow, toServerTime } from './serverClock';
+export { useNow } from './useNow';
+export * from './wording';
