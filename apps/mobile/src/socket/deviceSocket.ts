@@ -1,0 +1,8 @@
+import { session } from '@/api/client';
+import { socketUrl } from '@/api/serverAddress';
+import { LiveSocket } from './LiveSocket';
+
+export const socket = new LiveSocket({
+  session,
+  connect: (accessToken) => new WebSocket(socketUrl(accessToken)),
+});
