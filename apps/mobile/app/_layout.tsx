@@ -1,13 +1,17 @@
 import { Stack } from 'expo-router';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { Providers } from '@/shell/Providers';
+import { useAppStart } from '@/shell/useAppStart';
+
+export { CrashScreen as ErrorBoundary } from '@/shell/CrashScreen';
 
 export default function RootLayout() {
+  if (!useAppStart()) return null;
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <Stack screenOptions={{ headerShown: false }} />
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <Providers>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(signed-in)" options={{ animation: 'fade' }} />
+        <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
+      </Stack>
+    </Providers>
   );
 }

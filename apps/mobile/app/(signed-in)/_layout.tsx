@@ -1,0 +1,30 @@
+import { Redirect, Stack } from 'expo-router';
+import { AccountPending } from '@/auth/AccountPending';
+import { useRememberedLink } from '@/auth/destination';
+import { usePendingCode } from '@/auth/pendingCode';
+import { useEntry } from '@/auth/useEntry';
+import { MeContext } from '@/profile';
+
+/** A screen that a link opens has the tabs beneath it, so Back stays in the app. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function SignedInLayout() {
+  const entry = useEntry();
+  const awaitsCode = usePendingCode() !== null;
+  useRememberedLink(entry.stage === 'inside');
+
+  switch (entry.stage) {
+    case 'signedOut':
+      return <Redirect href={awaitsCode ? '/code' : '/welcome'} withAnchor={awaitsCode} />;
+    case 'checking':
+      return <AccountPending error={entry.error} onRetry={entry.retry} />;
+    case 'unnamed':
+      return <Redirect href="/profile-setup" />;
+    case 'inside':
+      return (
+        <MeContext value={entry.me}>
+          <Stack screenOptions={{ headerShown: false }} />
+        </MeContext>
+      );
+  }
+}

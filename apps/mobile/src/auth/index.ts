@@ -1,0 +1,3 @@
+export { forgetAccount, signOut, signOutEverywhere, useUnsentCount } from './signOut';
+export { useAuth } from './useAuth';
+export { useServiceInfo } from './useServiceInfo';

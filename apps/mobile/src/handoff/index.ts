@@ -1,0 +1,3 @@
+export { copyText, shareText } from './copyAndShare';
+export { LinkSheet } from './LinkSheet';
+export { openLink } from './openLink';

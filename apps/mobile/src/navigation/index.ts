@@ -1,0 +1,3 @@
+export { goBack } from './goBack';
+export { TabScreen } from './TabScreen';
+export { useLeaveGuard } from './useLeaveGuard';
