@@ -63,6 +63,7 @@ export const requiredText = (rule: TextRule & { whenEmpty: string }) =>
 export const optionalText = (rule: TextRule) =>
   plainText(rule)
     .transform((text) => (text === '' ? null : text))
+    .pipe(z.string().nullable())
     .nullish();
 
 /** Lets a form send a blank for a field that is checked only when it is filled in. */
