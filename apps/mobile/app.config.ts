@@ -1,5 +1,4 @@
 import type { ExpoConfig } from 'expo/config';
-
 import { version } from './package.json';
 
 const BRAND_BLUE = '#3b5be8';
@@ -25,7 +24,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/web' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     // Keeps tokens out of backups: the keys that open them do not travel to a new phone.
     'expo-secure-store',

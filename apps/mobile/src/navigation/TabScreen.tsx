@@ -1,11 +1,9 @@
 import { router } from 'expo-router';
 import type { ComponentProps } from 'react';
-import { StyleSheet } from 'react-native';
-import { Avatar, Touchable } from '@/components/atoms';
+import { AvatarButton } from '@/components/molecules';
 import { TabPage } from '@/components/templates';
 import { ConnectionBanner } from '@/offline';
 import { useMe } from '@/profile';
-import { radius } from '@/theme';
 
 type Props = Omit<ComponentProps<typeof TabPage>, 'banner'> &
   ComponentProps<typeof ConnectionBanner>;
@@ -20,19 +18,13 @@ export const TabScreen = ({ actions, updatedAt, ...page }: Props) => {
       actions={
         <>
           {actions}
-          <Touchable
-            aria-label="Settings"
+          <AvatarButton
+            name={displayName}
+            label="Settings"
             onPress={() => router.navigate('/settings')}
-            style={styles.avatar}
-          >
-            <Avatar name={displayName} size={36} />
-          </Touchable>
+          />
         </>
       }
     />
   );
 };
-
-const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
-});

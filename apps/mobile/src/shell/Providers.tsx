@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -31,7 +30,6 @@ export const Providers = ({ children }: Props) => {
         <QueryClientProvider client={queryClient}>
           <ThemeProvider value={navigationTheme}>{children}</ThemeProvider>
         </QueryClientProvider>
-        <StatusBar style="auto" />
         <LinkSheet />
         <ToastHost />
       </KeyboardProvider>
