@@ -33,8 +33,7 @@ body {
 
 header,
 .reading,
-fieldset,
-li {
+fieldset {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
@@ -83,12 +82,25 @@ fieldset {
 }
 
 li {
-  padding: 8px 0;
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
+  column-gap: 12px;
+  padding: 12px 0;
   border-top: 1px solid var(--line);
+}
+
+li:last-child {
+  padding-bottom: 0;
+}
+
+li .button {
+  grid-area: 1 / 2 / span 2;
 }
 
 code,
 time {
+  text-wrap: balance;
   font: inherit;
   font-size: 1.25rem;
   font-weight: 600;
@@ -110,7 +122,7 @@ li:first-child code {
 }
 
 .address {
-  flex: 1 1 12rem;
+  color: var(--quiet-text);
   overflow-wrap: anywhere;
 }
 

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Clock } from '@turnabout/api';
+import { Clock } from '@turnabout/api';
 import { z } from 'zod';
 import { fileJournal, memoryJournal, type Journal } from '../journal';
 
@@ -8,11 +8,13 @@ import { fileJournal, memoryJournal, type Journal } from '../journal';
 const TRUST_MS = 4;
 
 /** Real time, plus the sum of every move made so far. */
-export class MovableClock implements Clock {
+export class MovableClock extends Clock {
   private offsetMs = 0;
   private readAt = -Infinity;
 
-  constructor(private readonly moves: Journal<number> = memoryJournal()) {}
+  constructor(private readonly moves: Journal<number> = memoryJournal()) {
+    super();
+  }
 
   /** The clock that every instance on this data folder shares, across restarts too. */
   static keptIn(dataDir: string): MovableClock {

@@ -1,24 +1,28 @@
-import type { Mailer, SmsSender } from '@turnabout/api';
+import { Mailer, SmsSender, type Mail, type Sms } from '@turnabout/api';
 import type { Outbox } from './outbox';
 
-export class FakeMailer implements Mailer {
-  readonly isFake = true;
+export class FakeMailer extends Mailer {
+  override readonly isFake = true;
 
-  constructor(private readonly outbox: Outbox) {}
+  constructor(private readonly outbox: Outbox) {
+    super();
+  }
 
-  send: Mailer['send'] = ({ to, subject, text, signInCode }) => {
+  send({ to, subject, text, signInCode }: Mail): Promise<void> {
     this.outbox.add({ channel: 'mail', to, subject, text, code: signInCode });
     return Promise.resolve();
-  };
+  }
 }
 
-export class FakeSmsSender implements SmsSender {
-  readonly isFake = true;
+export class FakeSmsSender extends SmsSender {
+  override readonly isFake = true;
 
-  constructor(private readonly outbox: Outbox) {}
+  constructor(private readonly outbox: Outbox) {
+    super();
+  }
 
-  send: SmsSender['send'] = ({ to, text, signInCode }) => {
+  send({ to, text, signInCode }: Sms): Promise<void> {
     this.outbox.add({ channel: 'sms', to, text, code: signInCode });
     return Promise.resolve();
-  };
+  }
 }
