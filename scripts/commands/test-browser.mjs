@@ -6,5 +6,6 @@ import { conclude, runSuite, suites } from '../lib/suites.mjs';
 export async function main(args) {
   await install();
   await buildWeb();
-  return conclude([await runSuite(suites.browser, args)]);
+  const skipped = args.some((arg) => arg.includes('scratch')) ? [] : ['--exclude=**/scratch/**'];
+  return conclude([await runSuite(suites.browser, [...args, ...skipped])]);
 }

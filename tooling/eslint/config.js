@@ -75,6 +75,8 @@ export const config = defineConfig(
   {
     files: TESTS,
     rules: {
+      // Vitest reads a fixture's needs from its parameter pattern, even an empty one.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // Jest's mock factories cannot use imports.
       '@typescript-eslint/no-require-imports': 'off',
       'no-restricted-properties': [
