@@ -23,7 +23,7 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000, interval: 25 } },
-    projects: ['api', 'browser'].map((name) => ({
+    projects: ['api', 'browser', 'android'].map((name) => ({
       extends: true,
       test: { name, include: [`${name}/**/*.spec.ts`] },
     })),

@@ -35,14 +35,11 @@ export async function buildPackages(folders) {
   }
 }
 
-/**
- * Builds beside the last build, which a running server goes on serving until this one is whole.
- * @param {(detail: string) => void} showDetail
- */
-async function exportWeb(showDetail) {
+/** Builds beside the last build, which a running server goes on serving until this one is whole. */
+async function exportWeb() {
   const draft = inRoot(APP, '.expo/web-draft');
   // With no address set, the app talks to the server that served it.
-  await exportApp('web', draft, { env: { EXPO_PUBLIC_SERVER_URL: '' }, showDetail });
+  await exportApp('web', draft, { env: { EXPO_PUBLIC_SERVER_URL: '' } });
   rmSync(WEB_BUILD, { recursive: true, force: true });
   renameSync(draft, WEB_BUILD);
 }

@@ -16,17 +16,13 @@ const METRO_WORKERS = ['--max-workers', String(Math.min(availableParallelism(), 
  * Bundles the app for one platform.
  * @param {'web' | 'android'} platform
  * @param {string} outputDir
- * @param {{ flags?: string[], env?: NodeJS.ProcessEnv, showDetail?: (detail: string) => void }} [options]
+ * @param {{ flags?: string[], env?: NodeJS.ProcessEnv }} [options]
  */
-export function exportApp(platform, outputDir, { flags = [], env, showDetail } = {}) {
+export function exportApp(platform, outputDir, { flags = [], env } = {}) {
   const args = ['export', '--platform', platform, '--output-dir', outputDir];
   return runQuietly(process.execPath, [expoBin(), ...args, ...METRO_WORKERS, ...flags], {
     cwd: inRoot(APP),
     env: { ...EXPO_ENV, NODE_ENV: 'production', ...env },
-    onOutput(text) {
-      const [, percent] = /(\d+)\.\d%/.exec(text) ?? [];
-      if (percent) showDetail?.(`${percent}%`);
-    },
   });
 }
 

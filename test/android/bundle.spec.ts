@@ -1,0 +1,37 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { APP, exportApp } from '../../scripts/lib/expo.mjs';
+import { inRoot, readJson } from '../../scripts/lib/paths.mjs';
+
+const COLD_BUILD_TIMEOUT_MS = 20 * 60_000;
+const HERMES_MAGIC = 'c61fbc03c103191f';
+const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+
+describe('the Android release bundle', () => {
+  let bundle;
+
+  beforeAll(async () => {
+    const folder = inRoot(APP, '.expo/android-export');
+    await exportApp('android', folder, {
+      flags: hasHermesCompiler ? [] : ['--no-bytecode'],
+      env: { EXPO_PUBLIC_SERVER_URL: 'https://turnabout.example' },
+    });
+    const { fileMetadata } = readJson(join(folder, 'metadata.json'));
+    bundle = readFileSync(join(folder, fileMetadata.android.bundle));
+    console.log(`The Android bundle is ${(bundle.length / 1e6).toFixed(2)} MB.`);
+  }, COLD_BUILD_TIMEOUT_MS);
+
+  it.runIf(hasHermesCompiler)('compiles to Hermes bytecode', () => {
+    expect(bundle.toString('hex', 0, 8)).toBe(HERMES_MAGIC);
+  });
+
+  it('is under 8 MB', () => {
+    expect(bundle.length).toBeLessThan(8e6);
+  });
+
+  it('names no development route', () => {
+    const routes = ['/dev/outbox', '/dev/clock', '/dev/receipts'];
+    expect(routes.filter((route) => bundle.includes(route))).toEqual([]);
+  });
+});
