@@ -23,13 +23,12 @@ export const signInEmailField = emailField.toLowerCase();
 /** A number as people type it, stored in E.164 form. */
 export const phoneField = z
   .string(PHONE_HELP)
-  .max(50, PHONE_HELP)
-  .transform((typed, { issues }) => {
+  .max(50, { error: PHONE_HELP, abort: true })
+  .overwrite((typed) => {
     const phone = parsePhoneNumberFromString(toPlainToken(typed).replace(/^\(?00/, '+'));
-    if (phone?.isPossible()) return phone.number.toString();
-    issues.push({ code: 'custom', input: typed, message: PHONE_HELP });
-    return z.NEVER;
-  });
+    return phone?.isPossible() ? phone.number : '';
+  })
+  .min(1, PHONE_HELP);
 
 export const signInCodeField = z
   .string(CODE_HELP)
