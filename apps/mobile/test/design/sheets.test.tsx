@@ -1,0 +1,78 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Toast from 'react-native-toast-message';
+import { Input } from '@/components/atoms';
+import { ConfirmSheet, hideToast, Sheet, showToast, ToastHost } from '@/components/molecules';
+import { INSET, nativeViews, renderOnPhone } from './phone';
+
+const modal = () => nativeViews().find((view) => view.props.onRequestClose);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it('closes a sheet on Back', () => {
+  const onClose = jest.fn();
+  renderOnPhone(<Sheet visible title="Sort" onClose={onClose} />);
+  fireEvent(modal(), 'requestClose');
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('gives a sheet’s window its own gestures, toasts and room for the keyboard', () => {
+  renderOnPhone(
+    <Sheet visible title="Reject" onClose={jest.fn()}>
+      <Input aria-label="Reason" />
+    </Sheet>,
+  );
+  const root = modal().findByType(GestureHandlerRootView);
+  expect(root.findAllByType(Toast)).toHaveLength(1);
+  expect(
+    within(root.findByProps({ behavior: 'padding' })).getByLabelText('Reason'),
+  ).toBeOnTheScreen();
+});
+
+it('says why a confirmed action failed, and lets it be tried again', async () => {
+  const onConfirm = jest.fn().mockRejectedValue(new Error('No connection.'));
+  renderOnPhone(
+    <ConfirmSheet
+      visible
+      title="Leave?"
+      confirmLabel="Leave"
+      onConfirm={onConfirm}
+      onClose={jest.fn()}
+    />,
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Leave' }));
+  expect(await screen.findByText('No connection.')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Leave', busy: false })).toBeEnabled();
+});
+
+it('keeps toasts clear of the system bars', () => {
+  renderOnPhone(<ToastHost />);
+  const { topOffset, bottomOffset } = screen.UNSAFE_getByType(Toast).props;
+  expect(Math.min(topOffset, bottomOffset)).toBeGreaterThan(INSET);
+});
+
+it('runs a toast’s action and takes the toast away', () => {
+  const onPress = jest.fn();
+  renderOnPhone(<ToastHost />);
+  act(() => showToast({ message: 'Approved', action: { label: 'Undo', onPress } }));
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+  expect(onPress).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Approved')).toBeNull();
+});
+
+it('shows a toast over an open sheet, and keeps it when the sheet closes', () => {
+  const app = (visible) => (
+    <>
+      <ToastHost />
+      <Sheet visible={visible} title="Request" onClose={jest.fn()} />
+    </>
+  );
+  renderOnPhone(app(true));
+  act(() => showToast({ message: 'Request sent' }));
+  expect(within(modal()).getByText('Request sent')).toBeOnTheScreen();
+
+  screen.rerender(app(false));
+  expect(screen.getByText('Request sent')).toBeOnTheScreen();
+  act(hideToast);
+});
