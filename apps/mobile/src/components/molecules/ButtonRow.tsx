@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row } from '../atoms';
 
 type Props = {
-  /** Gives the spare room to the last button, instead of sharing it. */
+  /** Gives most spare room to the last button, instead of sharing it. */
   favourLast?: boolean;
   children: ReactNode;
 };
@@ -27,5 +27,5 @@ export const ButtonRow = ({ favourLast = false, children }: Props) => {
 const styles = StyleSheet.create({
   slot: { flexGrow: 1, minWidth: 96, maxWidth: '100%' },
   even: { minWidth: '44%' },
-  favoured: { flexGrow: 100 },
+  favoured: { flexGrow: 5 },
 });
