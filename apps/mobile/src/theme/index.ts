@@ -1,5 +1,6 @@
 export { icons, type Glyph } from './icons';
 export { identityColorOf } from './identity';
+export { animations, useReducedMotion } from './motion';
 export { fixedColors } from './palettes';
 export { AlwaysDark, makeStyles, useTheme, type Theme } from './theme';
 export { durations, radius, sizes, space, type Space } from './tokens';

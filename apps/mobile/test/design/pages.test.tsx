@@ -13,6 +13,9 @@ const tabs = [{ key: 'inbox', label: 'Inbox', icon: icons.messageCircle, count: 
 const paddedBy = (edge) =>
   nativeViews().filter((view) => StyleSheet.flatten(view.props.style)?.[edge] >= INSET).length;
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it.each([
   [
     'a tab with its bar',

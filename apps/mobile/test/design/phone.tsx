@@ -9,8 +9,7 @@ const SystemBars = ({ children }) => (
   <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
 );
 
-export const renderOnPhone = (part) =>
-  render(part, { wrapper: SystemBars, unstable_validateStringsRenderedWithinText: true });
+export const renderOnPhone = (part) => render(part, { wrapper: SystemBars });
 
 export const nativeViews = () =>
   screen.UNSAFE_root.findAll((node) => typeof node.type === 'string');

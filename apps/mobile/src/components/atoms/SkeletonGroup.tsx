@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
-import { durations, space } from '@/theme';
+import Animated from 'react-native-reanimated';
+import { animations, useReducedMotion } from '@/theme';
 
 type Props = { children: ReactNode };
 
@@ -11,19 +11,9 @@ export const SkeletonGroup = ({ children }: Props) => {
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[styles.group, !still && styles.pulse]}
+      style={still ? null : animations.pulse}
     >
       {children}
     </Animated.View>
   );
 };
-
-const styles = css.create({
-  group: { gap: space.md },
-  pulse: {
-    animationName: { to: { opacity: 0.45 } },
-    animationDuration: durations.pulse,
-    animationDirection: 'alternate',
-    animationIterationCount: 'infinite',
-  },
-});

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { durations, icons, makeStyles, useLargeText } from '@/theme';
+import { animations, icons, makeStyles, useLargeText, useReducedMotion } from '@/theme';
 import { Column, IconButton, Row, Text } from '../atoms';
 import { Overlay } from './Overlay';
 
@@ -27,7 +27,7 @@ export const Sheet = ({ visible, title, onClose, toolbar, footer, children }: Pr
   if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, moving && motion.fade]} />
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, moving && animations.fadeIn]} />
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
         <View style={[styles.stage, { paddingTop: top }]}>
           <Animated.View
@@ -35,7 +35,7 @@ export const Sheet = ({ visible, title, onClose, toolbar, footer, children }: Pr
               styles.sheet,
               toolbar ? styles.fill : null,
               { paddingBottom: bottom },
-              moving && motion.rise,
+              moving && animations.rise,
             ]}
           >
             <Row spread align="flex-start" style={styles.header}>
@@ -77,15 +77,6 @@ export const Sheet = ({ visible, title, onClose, toolbar, footer, children }: Pr
     </Overlay>
   );
 };
-
-const motion = css.create({
-  fade: { animationName: { from: { opacity: 0 } }, animationDuration: durations.enter },
-  rise: {
-    animationName: { from: { transform: [{ translateY: 160 }] } },
-    animationDuration: durations.enter,
-    animationTimingFunction: 'ease-out',
-  },
-});
 
 const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
   fill: { flex: 1 },

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { durations, fixedColors, makeStyles } from '@/theme';
+import Animated from 'react-native-reanimated';
+import { durations, fixedColors, makeStyles, useReducedMotion } from '@/theme';
 import { Touchable } from '../atoms';
 import { RowLabel } from './RowLabel';
 import { rowStyles } from './rowStyles';

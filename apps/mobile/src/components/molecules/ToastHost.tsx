@@ -1,7 +1,6 @@
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { AlwaysDark, durations, space } from '@/theme';
+import { AlwaysDark, durations, space, useReducedMotion } from '@/theme';
 import type { ToastContent } from './toast';
 import { ToastCard } from './ToastCard';
 
