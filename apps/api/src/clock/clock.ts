@@ -3,4 +3,8 @@ export abstract class Clock {
   abstract now(): Date;
 }
 
-export const systemClock: Clock = { now: () => new Date() };
+export class SystemClock extends Clock {
+  now(): Date {
+    return new Date();
+  }
+}

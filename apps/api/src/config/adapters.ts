@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { type Clock, systemClock } from '../clock/clock';
+import { z } from 'zod';
+import { type Clock, SystemClock } from '../clock/clock';
 import type { Mailer } from '../delivery/mailer';
 import type { SmsSender } from '../delivery/sms-sender';
 import { FolderImageStore } from '../images/folder-image.store';
@@ -17,7 +18,7 @@ export interface Adapters {
 }
 
 type AdapterSetting = Extract<keyof Settings, `${string}_ADAPTER`>;
-type AdapterModule<T> = Partial<Record<string, (environment: Environment) => T | Promise<T>>>;
+type Factory<T> = (environment: Environment) => T | Promise<T>;
 
 /** Takes each adapter that is given, and loads the others from the modules that settings name. */
 export async function loadAdapters(
@@ -50,7 +51,7 @@ export async function loadAdapters(
   if (problems.length > 0) throw StartupError.listing(problems);
   if (!mailer) throw StartupError.listing(['MAIL_ADAPTER is required']);
   return {
-    clock: given.clock ?? systemClock,
+    clock: given.clock ?? new SystemClock(),
     mailer,
     sms,
     images: images ?? new FolderImageStore(join(settings.DATA_DIR, 'images')),
@@ -60,8 +61,10 @@ export async function loadAdapters(
 async function load<T>(settings: Settings, setting: AdapterSetting, factory: string) {
   const file = settings[setting];
   if (!file) return null;
-  const loading: Promise<AdapterModule<T>> = import(pathToFileURL(file).href);
-  const create = (await loading)[factory];
+  const shape = z.object({
+    [factory]: z.custom<Factory<T>>((value) => typeof value === 'function'),
+  });
+  const create = shape.safeParse(await import(pathToFileURL(file).href)).data?.[factory];
   if (!create) throw new Error(`${file} does not export ${factory}`);
   return create(settings.environment);
 }

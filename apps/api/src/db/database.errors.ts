@@ -7,13 +7,13 @@ const UNAVAILABLE_CODE =
 
 /** node-postgres gives these no code. */
 const UNAVAILABLE_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client .* is not queryable)/;
 
 function driverError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-/** Whether a statement failed on the constraint or unique index of this name. */
+/** Whether a statement broke this constraint or unique index. Ask outside its transaction. */
 export function violates(error: unknown, constraint: string): boolean {
   const cause = driverError(error);
   return cause instanceof Error && 'constraint' in cause && cause.constraint === constraint;
@@ -32,8 +32,11 @@ export function isUnstorableText(error: unknown): boolean {
 /** Whether the store could not be reached, so that the same call may work later. */
 export function isUnavailable(error: unknown): boolean {
   const cause = driverError(error);
+  if (!(cause instanceof Error)) return false;
+  const endedTheSession = 'severity' in cause && cause.severity === 'FATAL';
   return (
-    cause instanceof Error &&
-    (UNAVAILABLE_CODE.test(errorCode(cause) ?? '') || UNAVAILABLE_MESSAGE.test(cause.message))
+    endedTheSession ||
+    UNAVAILABLE_CODE.test(errorCode(cause) ?? '') ||
+    UNAVAILABLE_MESSAGE.test(cause.message)
   );
 }

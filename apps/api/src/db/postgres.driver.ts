@@ -1,13 +1,15 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { type ClientConfig, Pool } from 'pg';
+import { Client, type ClientConfig, Pool } from 'pg';
 import { StartupError } from '../config/startup.error';
 import { errorCode } from '../logging/error-code';
 import type { Log } from '../logging/log';
+import { isUnavailable } from './database.errors';
 import { type DatabaseDriver, DRIZZLE_OPTIONS, MIGRATIONS } from './driver';
 import { PostgresListener } from './postgres.listener';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+const SILENCE_TIMEOUT_MS = 60_000;
 
 export function openPostgres(url: string, poolSize: number, log: Log): DatabaseDriver {
   const connection: ClientConfig = {
@@ -17,12 +19,17 @@ export function openPostgres(url: string, poolSize: number, log: Log): DatabaseD
     application_name: 'turnabout',
     options: '-c TimeZone=UTC',
   };
-  const pool = new Pool({ ...connection, max: poolSize });
+  const pool = new Pool({
+    ...connection,
+    max: poolSize,
+    // Neither side waits for ever, or holds its locks, when the other has silently gone.
+    query_timeout: SILENCE_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: SILENCE_TIMEOUT_MS,
+  });
   // An 'error' event that nobody hears ends the process. The pool hears only its idle clients,
   // and repeats what they say.
-  pool.on('connect', (client) => {
-    client.on('error', (error) => log.error('A database connection was lost', error));
-  });
+  const reportLoss = (error: Error) => log.error('A database connection was lost', error);
+  pool.on('connect', (client) => client.on('error', reportLoss));
   pool.on('error', () => undefined);
   let listener: PostgresListener | undefined;
 
@@ -31,8 +38,9 @@ export function openPostgres(url: string, poolSize: number, log: Log): DatabaseD
     db: drizzle(pool, DRIZZLE_OPTIONS),
 
     async migrate(check) {
-      const client = await pool.connect().catch((error: unknown) => {
-        const reason = (error instanceof Error && error.message) || errorCode(error);
+      const client = new Client(connection).on('error', reportLoss);
+      await client.connect().catch((error: unknown) => {
+        const reason = [String(error), errorCode(error)].filter(Boolean).join(', ');
         throw new StartupError(`The database at DATABASE_URL cannot be reached: ${reason}`);
       });
       try {
@@ -42,7 +50,7 @@ export function openPostgres(url: string, poolSize: number, log: Log): DatabaseD
         await migrate(db, MIGRATIONS);
       } finally {
         // Closing the connection frees its lock.
-        client.release(true);
+        await client.end();
       }
     },
 
@@ -50,9 +58,12 @@ export function openPostgres(url: string, poolSize: number, log: Log): DatabaseD
     async transaction(work) {
       const client = await pool.connect();
       try {
-        return await drizzle(client, DRIZZLE_OPTIONS).transaction(work);
-      } finally {
+        const result = await drizzle(client, DRIZZLE_OPTIONS).transaction(work);
         client.release();
+        return result;
+      } catch (error) {
+        client.release(isUnavailable(error));
+        throw error;
       }
     },
 

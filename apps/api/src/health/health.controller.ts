@@ -1,4 +1,5 @@
 import { Controller } from '@nestjs/common';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import { endpoints } from '@turnabout/shared';
 import { ApiError } from '../http/api.error';
 import { Route } from '../http/route.decorator';
@@ -9,6 +10,7 @@ export class HealthController {
   constructor(private readonly health: HealthService) {}
 
   @Route(endpoints.health)
+  @RouteConfig({ rateLimit: false })
   async check() {
     if (!(await this.health.isReady())) throw ApiError.unavailable();
     return { status: 'ready' } as const;

@@ -16,7 +16,10 @@ export async function parseBodies(fastify: FastifyInstance): Promise<void> {
     'application/json',
     { parseAs: 'string' },
     (request, body, done) => {
-      if (body === '') return done(null, undefined);
+      if (body === '') {
+        done(null, undefined);
+        return;
+      }
       void parseJson(request, body, (error, value: unknown) => {
         done(error && ApiError.badInput('The request body is not valid JSON.'), value);
       });

@@ -1,4 +1,4 @@
-import { createParamDecorator, type ExecutionContext } from '@nestjs/common';
+import { createParamDecorator } from '@nestjs/common';
 import type { FastifyRequest } from 'fastify';
 
 export interface SignedIn {
@@ -14,6 +14,5 @@ declare module 'fastify' {
 
 /** Who is calling, on any route that is not public. */
 export const Caller = createParamDecorator(
-  (_: unknown, context: ExecutionContext) =>
-    context.switchToHttp().getRequest<FastifyRequest>().caller,
+  (_: unknown, context) => context.switchToHttp().getRequest<FastifyRequest>().caller,
 );

@@ -7,6 +7,7 @@ import type { Settings } from '../config/settings';
 import type { Log } from '../logging/log';
 import { ApiError } from './api.error';
 import { parseBodies } from './body-parsers';
+import { drainOnClose } from './drain';
 import { sendError } from './error.filter';
 import { limitCalls } from './rate-limit';
 import { logRequests } from './request-log';
@@ -21,6 +22,8 @@ export async function createAdapter(
   clock: Clock,
   log: Log,
 ): Promise<FastifyAdapter> {
+  const stamp = (reply: FastifyReply) =>
+    reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
   const adapter = new FastifyAdapter({
     trustProxy: settings.TRUSTED_PROXIES ?? false,
     bodyLimit: MAX_JSON_BYTES,
@@ -29,7 +32,7 @@ export async function createAdapter(
     genReqId: () => randomUUID(),
     // A path that cannot be decoded, or is too long, names nothing.
     frameworkErrors: (_error: unknown, _request: unknown, reply: FastifyReply) =>
-      sendError(reply, ApiError.notFound()),
+      sendError(stamp(reply), ApiError.notFound()),
     // Fastify's own refusal is not in our error shape, and the database is the last to close.
     return503OnClosing: false,
     skipMiddie: true,
@@ -38,9 +41,10 @@ export async function createAdapter(
 
   fastify.decorateRequest('caller');
   fastify.addHook('onSend', (_request, reply, _payload, done) => {
-    reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
+    stamp(reply);
     done();
   });
+  drainOnClose(fastify);
   logRequests(fastify, log);
   addSecurityHeaders(fastify);
   await limitCalls(fastify, settings.CALLS_PER_MINUTE);

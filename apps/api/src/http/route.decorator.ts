@@ -1,7 +1,6 @@
 import {
   applyDecorators,
   createParamDecorator,
-  type ExecutionContext,
   HttpCode,
   RequestMapping,
   RequestMethod,
@@ -48,13 +47,17 @@ function parseReplies(
   descriptor.value = async function (...inputs) {
     return reply.parse(await handler.apply(this, inputs));
   };
+  // Decorators written below @Route, a guard among them, have left their marks on the handler.
+  for (const key of Reflect.getOwnMetadataKeys(handler)) {
+    Reflect.defineMetadata(key, Reflect.getOwnMetadata(key, handler), descriptor.value);
+  }
 }
 
 /**
  * The checked `{params, query, body}` of a `@Route`, to be typed `InputOf<typeof endpoints.x>`.
  * An endpoint with files gets no `body`: its handler reads the form, and calls `parseInput`.
  */
-export const Input = createParamDecorator((_: unknown, context: ExecutionContext) => {
+export const Input = createParamDecorator((_: unknown, context) => {
   const request = context.switchToHttp().getRequest<FastifyRequest>();
   const endpoint = reflector.get(Serves, context.getHandler());
 

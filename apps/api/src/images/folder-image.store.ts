@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { errorCode } from '../logging/error-code';
-import type { ImageStore, StoredImage } from './image.store';
+import { ImageStore, type StoredImage } from './image.store';
 
 const PLAIN_FILE_NAME = /^\w{2}[\w.-]*$/;
 
-export class FolderImageStore implements ImageStore {
-  constructor(private readonly folder: string) {}
+export class FolderImageStore extends ImageStore {
+  constructor(private readonly folder: string) {
+    super();
+  }
 
   async write(key: string, bytes: Buffer): Promise<void> {
     const file = this.fileOf(key);

@@ -59,7 +59,10 @@ export class SocketGateway implements OnModuleInit, OnModuleDestroy {
   private open(socket: WebSocket, verdict: Verdict): void {
     // After a fault in the protocol, ws itself closes the socket with the fitting code.
     socket.on('error', () => undefined);
-    if ('closeCode' in verdict) return socket.close(verdict.closeCode);
+    if ('closeCode' in verdict) {
+      socket.close(verdict.closeCode);
+      return;
+    }
 
     const connection = new Connection(socket, this.clock, verdict.bearer, verdict.isNamed);
     this.sockets.add(connection);
