@@ -73,6 +73,11 @@ export const config = defineConfig(
     },
   },
   {
+    // Nest types its plain options through a class that it does not export.
+    files: ['apps/api/src/create-app.ts'],
+    rules: { '@typescript-eslint/no-unsafe-class-instance-assignment': 'off' },
+  },
+  {
     files: TESTS,
     rules: {
       // Vitest reads a fixture's needs from its parameter pattern, even an empty one.
