@@ -3,7 +3,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Toast from 'react-native-toast-message';
 import { Input } from '@/components/atoms';
 import { ConfirmSheet, hideToast, Sheet, showToast, ToastHost } from '@/components/molecules';
-import { INSET, nativeViews, renderOnPhone } from './phone';
+import { render } from '../support/render';
+import { nativeViews } from './nativeViews';
+
+const INSET = 48;
 
 const modal = () => nativeViews().find((view) => view.props.onRequestClose);
 
@@ -12,13 +15,13 @@ afterEach(() => jest.useRealTimers());
 
 it('closes a sheet on Back', () => {
   const onClose = jest.fn();
-  renderOnPhone(<Sheet visible title="Sort" onClose={onClose} />);
+  render(<Sheet visible title="Sort" onClose={onClose} />);
   fireEvent(modal(), 'requestClose');
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 it('gives a sheet’s window its own gestures, toasts and room for the keyboard', () => {
-  renderOnPhone(
+  render(
     <Sheet visible title="Reject" onClose={jest.fn()}>
       <Input aria-label="Reason" />
     </Sheet>,
@@ -32,7 +35,7 @@ it('gives a sheet’s window its own gestures, toasts and room for the keyboard'
 
 it('says why a confirmed action failed, and lets it be tried again', async () => {
   const onConfirm = jest.fn().mockRejectedValue(new Error('No connection.'));
-  renderOnPhone(
+  render(
     <ConfirmSheet
       visible
       title="Leave?"
@@ -47,14 +50,14 @@ it('says why a confirmed action failed, and lets it be tried again', async () =>
 });
 
 it('keeps toasts clear of the system bars', () => {
-  renderOnPhone(<ToastHost />);
+  render(<ToastHost />);
   const { topOffset, bottomOffset } = screen.UNSAFE_getByType(Toast).props;
   expect(Math.min(topOffset, bottomOffset)).toBeGreaterThan(INSET);
 });
 
 it('runs a toast’s action and takes the toast away', () => {
   const onPress = jest.fn();
-  renderOnPhone(<ToastHost />);
+  render(<ToastHost />);
   act(() => showToast({ message: 'Approved', action: { label: 'Undo', onPress } }));
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
   expect(onPress).toHaveBeenCalledTimes(1);
@@ -68,7 +71,7 @@ it('shows a toast over an open sheet, and keeps it when the sheet closes', () =>
       <Sheet visible={visible} title="Request" onClose={jest.fn()} />
     </>
   );
-  renderOnPhone(app(true));
+  render(app(true));
   act(() => showToast({ message: 'Request sent' }));
   expect(within(modal()).getByText('Request sent')).toBeOnTheScreen();
 

@@ -4,7 +4,10 @@ import { Button, Input, Text } from '@/components/atoms';
 import { Sheet, TabBar } from '@/components/molecules';
 import { FormPage, ListBody, StackPage, TabPage } from '@/components/templates';
 import { icons } from '@/theme';
-import { INSET, nativeViews, renderOnPhone } from './phone';
+import { render } from '../support/render';
+import { nativeViews } from './nativeViews';
+
+const INSET = 48;
 
 const body = <Input aria-label="Name" />;
 const save = <Button label="Save" onPress={jest.fn()} />;
@@ -38,12 +41,12 @@ it.each([
     ),
   ],
 ])('%s clears each system bar exactly once', (_name, Part) => {
-  renderOnPhone(<Part />);
+  render(<Part />);
   expect([paddedBy('paddingTop'), paddedBy('paddingBottom')]).toEqual([1, 1]);
 });
 
 it('scrolls a form’s field above the keyboard, and lets the first tap through', () => {
-  renderOnPhone(<FormPage footer={save}>{body}</FormPage>);
+  render(<FormPage footer={save}>{body}</FormPage>);
   const scroller = nativeViews().find((view) => view.props.bottomOffset > 0);
   expect(within(scroller).getByLabelText('Name')).toBeOnTheScreen();
   expect(scroller).toHaveProp('keyboardShouldPersistTaps', 'handled');
@@ -52,7 +55,7 @@ it('scrolls a form’s field above the keyboard, and lets the first tap through'
 describe('a list', () => {
   const error = new Error('No connection.');
   const renderList = (props) =>
-    renderOnPhone(
+    render(
       <ListBody
         keyExtractor={String}
         renderItem={({ item }) => <Text>{item}</Text>}
