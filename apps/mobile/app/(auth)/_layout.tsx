@@ -1,18 +1,12 @@
 import { Redirect, Stack } from 'expo-router';
-import { useState } from 'react';
 import { AccountPending } from '@/auth/AccountPending';
-import { destinationFor } from '@/auth/destination';
 import { useEntry } from '@/auth/useEntry';
 
 export const unstable_settings = { anchor: 'welcome' };
 
 export default function AuthLayout() {
   const entry = useEntry();
-  const [isNewcomer, setIsNewcomer] = useState(false);
-  if (entry.stage === 'unnamed' && !isNewcomer) setIsNewcomer(true);
-  if (entry.stage === 'signedOut' && isNewcomer) setIsNewcomer(false);
-
-  if (entry.stage === 'inside') return <Redirect href={destinationFor(isNewcomer)} withAnchor />;
+  if (entry.stage === 'inside') return <Redirect href="/" />;
   if (entry.stage === 'checking') {
     return <AccountPending error={entry.error} onRetry={entry.retry} />;
   }

@@ -1,12 +1,13 @@
 import { useWatch } from 'react-hook-form';
 import { signOut } from '@/auth';
+import { leadToAddApp } from '@/auth/destination';
 import { Button, Wordmark } from '@/components/atoms';
 import { FormError, ProfilePreview, StepIntro, TermsNotice } from '@/components/organisms/auth';
 import { FormPage } from '@/components/templates';
 import { ProfileFields, useProfileForm } from '@/profile';
 
 export default function ProfileSetupScreen() {
-  const { form, save } = useProfileForm();
+  const { form, save } = useProfileForm({ displayName: '', bio: '' }, leadToAddApp);
   const { displayName, bio } = useWatch({ control: form.control });
   return (
     <FormPage

@@ -1,6 +1,6 @@
 import { Redirect, Stack } from 'expo-router';
 import { AccountPending } from '@/auth/AccountPending';
-import { useRememberedLink } from '@/auth/destination';
+import { useDestination } from '@/auth/destination';
 import { usePendingCode } from '@/auth/pendingCode';
 import { useEntry } from '@/auth/useEntry';
 import { MeContext } from '@/profile';
@@ -11,11 +11,11 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function SignedInLayout() {
   const entry = useEntry();
   const awaitsCode = usePendingCode() !== null;
-  useRememberedLink(entry.stage === 'inside');
+  useDestination(entry.stage);
 
   switch (entry.stage) {
     case 'signedOut':
-      return <Redirect href={awaitsCode ? '/code' : '/welcome'} withAnchor={awaitsCode} />;
+      return <Redirect href={awaitsCode ? '/code' : '/welcome'} />;
     case 'checking':
       return <AccountPending error={entry.error} onRetry={entry.retry} />;
     case 'unnamed':

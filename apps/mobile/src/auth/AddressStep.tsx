@@ -4,7 +4,6 @@ import { Button } from '@/components/atoms';
 import { ControlledField } from '@/components/molecules';
 import { FormError, StepIntro } from '@/components/organisms/auth';
 import { FormPage } from '@/components/templates';
-import { goBack } from '@/navigation';
 import { icons } from '@/theme';
 import { useAddressForm, type Channel } from './useAddressForm';
 
@@ -38,7 +37,7 @@ export const AddressStep = ({ channel }: Props) => {
   const { intro, field } = CHANNELS[channel];
   return (
     <FormPage
-      onBack={goBack}
+      onBack={() => router.dismissTo('/welcome')}
       footer={
         <>
           <FormError message={error} />

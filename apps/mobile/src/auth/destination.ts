@@ -1,24 +1,30 @@
-import { useSegments, useUnstableGlobalHref } from 'expo-router';
+import { router, useSegments, useUnstableGlobalHref } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import type { Entry } from './useEntry';
 
-const HOME = '/';
+/** What opens over Discover once the user is in. */
+let destination: string | undefined;
 
-let wanted = HOME;
+/** A newcomer's next step, unless a link brought them here. */
+export const leadToAddApp = (): void => {
+  destination ??= '/apps/new';
+};
 
-/** Where signing in leads: the link that was opened, or else Add app for a newcomer. */
-export const destinationFor = (isNewcomer: boolean): string =>
-  wanted === HOME && isNewcomer ? '/apps/new' : wanted;
-
-/** For the signed-in layout. It keeps the address of someone who has to sign in first. */
-export const useRememberedLink = (isInside: boolean): void => {
+/** For the signed-in layout: keeps the link of someone who must sign in first, then opens it. */
+export const useDestination = (stage: Entry['stage']): void => {
   const href = useUnstableGlobalHref();
   const isOwnRoute = useSegments()[0] === '(signed-in)';
-  // The screen that someone signs out from is not where the next person wants to go.
-  const hasBeenInside = useRef(false);
+  // Only the arrival counts. The screen that one person signs out from is not for the next.
+  const hasArrived = useRef(false);
 
   useEffect(() => {
-    hasBeenInside.current ||= isInside;
-    if (hasBeenInside.current) wanted = HOME;
-    else if (isOwnRoute) wanted = href;
-  }, [href, isOwnRoute, isInside]);
+    if (hasArrived.current || !isOwnRoute || stage === 'checking') return;
+    hasArrived.current = true;
+    if (stage !== 'inside') {
+      if (href !== '/') destination = href;
+    } else if (destination) {
+      router.push(destination);
+      destination = undefined;
+    }
+  }, [href, isOwnRoute, stage]);
 };

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { hasProfile, meQuery, type Me } from '@/profile';
 import { useAuth } from './useAuth';
 
-type Entry =
+export type Entry =
   | { stage: 'signedOut' }
   | { stage: 'checking'; error: Error | null; retry: () => unknown }
   | { stage: 'unnamed' }

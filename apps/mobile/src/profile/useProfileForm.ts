@@ -4,7 +4,10 @@ import { useForm } from 'react-hook-form';
 import { showErrorOnForm } from '@/api';
 import { updateMe } from './queries';
 
-export const useProfileForm = (start = { displayName: '', bio: '' }, onSaved?: () => void) => {
+export const useProfileForm = (
+  start: { displayName: string; bio: string },
+  onSaved: () => void,
+) => {
   const form = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: start,

@@ -13,7 +13,10 @@ export const storedBytes = (prefix = '') =>
   storedKeys(prefix).reduce((sum, key) => sum + sizeOf(key, stored.get(key)), 0);
 
 /** Takes all the room that is left. */
-export const fillStorage = () => stored.set('-', '-'.repeat(DATABASE_BYTES - storedBytes() - 1));
+export const fillStorage = () => {
+  const key = `filler:${Math.random()}`;
+  stored.set(key, '-'.repeat(DATABASE_BYTES - storedBytes() - key.length));
+};
 
 /** AsyncStorage with Android's caps: 6 MB in all, and a value over 2 MB cannot be read back. */
 export const androidStorage = {
