@@ -1,0 +1,1 @@
+export { askForGallery, type Picked, pickPictures, recoverPictures } from './pickPictures';

@@ -1,0 +1,3 @@
+import { SaveFormat } from 'expo-image-manipulator';
+
+export const TRANSPARENT_FORMAT: SaveFormat = SaveFormat.WEBP;

@@ -1,0 +1,4 @@
+import { SaveFormat } from 'expo-image-manipulator';
+
+/** Safari cannot write WebP. */
+export const TRANSPARENT_FORMAT: SaveFormat = SaveFormat.PNG;
