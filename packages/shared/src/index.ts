@@ -24,3 +24,4 @@ export * from './listing-text/read-listing-text';
 export * from './rules/day-states';
 export * from './rules/days';
 export * from './rules/reliability';
+export * from './rules/search';
