@@ -10,6 +10,7 @@ CREATE TYPE "public"."user_status" AS ENUM('active', 'deleted');--> statement-br
 CREATE TABLE "apps" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
+	"client_id" uuid,
 	"name" text NOT NULL,
 	"package_name" text NOT NULL,
 	"test_link" text NOT NULL,
@@ -23,6 +24,7 @@ CREATE TABLE "apps" (
 	"needs" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"boost_until" timestamp (3) with time zone,
 	"boosted_at" timestamp (3) with time zone,
+	"test_restarted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	CONSTRAINT "apps_deleted_is_unlisted" CHECK ("apps"."deleted_at" is null or not "apps"."status" = 'listed'),
@@ -270,6 +272,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_app_id_apps_id_fk" FOREIGN KEY ("a
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "apps_package_per_owner" ON "apps" USING btree ("owner_id","package_name") WHERE "apps"."deleted_at" is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "apps_client_id" ON "apps" USING btree ("owner_id","client_id") WHERE "apps"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "apps_newest" ON "apps" USING btree ("created_at","id") WHERE "apps"."status" = 'listed';--> statement-breakpoint
 CREATE INDEX "apps_newest_in_category" ON "apps" USING btree ("category","created_at","id") WHERE "apps"."status" = 'listed';--> statement-breakpoint
 CREATE INDEX "apps_boosted" ON "apps" USING btree ("boost_until") WHERE "apps"."boost_until" is not null;--> statement-breakpoint

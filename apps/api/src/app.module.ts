@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AppsModule } from './apps/apps.module';
 import { AuthModule } from './auth/auth.module';
 import { HealthModule } from './health/health.module';
 import { MetaModule } from './meta/meta.module';
@@ -8,6 +9,14 @@ import { UsersModule } from './users/users.module';
 
 @Module({
   // A feature imports only those that come after it.
-  imports: [NotificationsModule, SocketModule, AuthModule, UsersModule, MetaModule, HealthModule],
+  imports: [
+    AppsModule,
+    NotificationsModule,
+    SocketModule,
+    AuthModule,
+    UsersModule,
+    MetaModule,
+    HealthModule,
+  ],
 })
 export class AppModule {}

@@ -8,6 +8,8 @@ import { MAX_LENGTH } from '../limits';
 
 export const DELETED_APP_NAME = 'Deleted app';
 
+export const GROUP_LINK_NEEDED = 'Enter the group’s link.';
+
 export const APP_STATUSES = ['listed', 'unlisted'] as const;
 
 /** How a tester is let into the closed test. */
@@ -54,26 +56,30 @@ export const ownAppSchema = appSchema.extend({
 });
 export type OwnApp = z.output<typeof ownAppSchema>;
 
-const appFieldsSchema = z.object({
+export const appFieldsSchema = z.object({
   name: requiredText({ max: MAX_LENGTH.appName, whenEmpty: 'Enter the app’s name.' }),
   packageName: packageNameField,
   testLink: httpsLinkField('Enter the opt-in test link.'),
   description: plainText({ max: MAX_LENGTH.description, multiline: true }).optional(),
   category: categorySchema,
   admission: z.enum(ADMISSIONS, 'Choose an email list or a Google Group.').optional(),
-  groupLink: blankOr(httpsLinkField('Enter the group’s link.')),
+  groupLink: blankOr(httpsLinkField(GROUP_LINK_NEEDED)),
   instructions: optionalText({ max: MAX_LENGTH.instructions, multiline: true }),
   needs: testerNeedsSchema.optional(),
 });
 
-export const newAppSchema = appFieldsSchema.refine(
-  ({ admission, groupLink }) => admission !== 'google_group' || Boolean(groupLink),
-  { path: ['groupLink'], error: 'Enter the group’s link.' },
-);
+export const newAppSchema = appFieldsSchema
+  .extend({ clientId: idSchema.optional().describe('Sent again, it returns the same app.') })
+  .refine(({ admission, groupLink }) => admission !== 'google_group' || Boolean(groupLink), {
+    path: ['groupLink'],
+    error: GROUP_LINK_NEEDED,
+  });
+export type NewApp = z.output<typeof newAppSchema>;
 
 export const appChangesSchema = appFieldsSchema
   .partial()
   .extend({ status: z.enum(APP_STATUSES, 'Choose listed or unlisted.').optional() });
+export type AppChanges = z.output<typeof appChangesSchema>;
 
 export const appEndpoints = {
   listMyApps: endpoint({

@@ -13,6 +13,7 @@ export const apps = pgTable(
   {
     id: id(),
     ownerId: userRef().notNull(),
+    clientId: uuid(),
     name: text().notNull(),
     packageName: text().notNull(),
     testLink: text().notNull(),
@@ -27,15 +28,17 @@ export const apps = pgTable(
     boostUntil: instant(),
     /** The latest purchase, which orders boosted apps among themselves. */
     boostedAt: instant(),
+    /** When the package name last changed. Google Play counts testers for each package afresh. */
+    testRestartedAt: instant(),
     createdAt: instant().notNull(),
     deletedAt: instant(),
   },
   (app) => {
     const listed = sql`${app.status} = 'listed'`;
+    const kept = sql`${app.deletedAt} is null`;
     return [
-      uniqueIndex('apps_package_per_owner')
-        .on(app.ownerId, app.packageName)
-        .where(sql`${app.deletedAt} is null`),
+      uniqueIndex('apps_package_per_owner').on(app.ownerId, app.packageName).where(kept),
+      uniqueIndex('apps_client_id').on(app.ownerId, app.clientId).where(kept),
       index('apps_newest').on(app.createdAt, app.id).where(listed),
       index('apps_newest_in_category').on(app.category, app.createdAt, app.id).where(listed),
       index('apps_boosted')
@@ -44,7 +47,7 @@ export const apps = pgTable(
       index('apps_by_icon')
         .on(app.iconId)
         .where(sql`${app.iconId} is not null`),
-      check('apps_deleted_is_unlisted', sql`${app.deletedAt} is null or not ${listed}`),
+      check('apps_deleted_is_unlisted', sql`${kept} or not ${listed}`),
       check(
         'apps_group_has_link',
         sql`${app.admission} <> 'google_group' or ${app.groupLink} is not null`,
