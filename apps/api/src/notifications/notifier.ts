@@ -8,7 +8,7 @@ import { notifications, users } from '../db/schema';
 import { Changes } from '../events/changes';
 import { defineEvent, Events } from '../events/events';
 
-interface Notice {
+export interface Notice {
   /** Who is told. */
   userId: string;
   type: NotificationType;
@@ -34,21 +34,27 @@ export class Notifier {
    * Makes none for a deleted user or a kind that is switched off. Messages in one conversation
    * fold into a single notification until it has been seen.
    */
-  async notify(tx: Tx, notice: Notice): Promise<void> {
-    const { userId, type, actorId, partnershipId, evidenceId, appId } = notice;
-    const { rows } = await tx.execute<{ id: string }>(sql`
+  async notify(tx: Tx, ...notices: Notice[]): Promise<void> {
+    if (notices.length === 0) return;
+    const batch = notices.map((notice) => ({
+      ...notice,
+      toggle: NOTIFICATION_TOGGLES[notice.type],
+    }));
+    const { rows } = await tx.execute<{ id: string; userId: string }>(sql`
       insert into ${notifications}
         (user_id, type, actor_id, partnership_id, evidence_id, app_id, created_at)
-      select ${users.id}, ${type}, ${actorId ?? null}, ${partnershipId ?? null},
-        ${evidenceId ?? null}, ${appId ?? null}, ${this.clock.now()}
-      from ${users}
-      where ${users.id} = ${userId} and ${users.status} = 'active'
-        and (${users.notifyPrefs} ->> ${NOTIFICATION_TOGGLES[type]})::boolean
+      select "userId", type, "actorId", "partnershipId", "evidenceId", "appId", ${this.clock.now()}
+      from json_to_recordset(${JSON.stringify(batch)}::text::json) as notice("userId" uuid, type text,
+        toggle text, "actorId" uuid, "partnershipId" uuid, "evidenceId" uuid, "appId" uuid)
+      where (
+        select ${users.status} = 'active' and (${users.notifyPrefs} ->> toggle)::boolean
+        from ${users} where ${users.id} = "userId"
+      )
       on conflict (user_id, partnership_id) where type = 'message' and seen_at is null
       do update set count = ${notifications.count} + 1, created_at = excluded.created_at
-      returning id
+      returning id, user_id as "userId"
     `);
-    for (const { id } of rows) this.events.publish(tx, notified, { userId, id });
+    for (const made of rows) this.events.publish(tx, notified, made);
   }
 
   markSeen(userId: string, ids: string[]): Promise<void> {

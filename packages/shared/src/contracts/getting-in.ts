@@ -22,6 +22,7 @@ export const testerProgressSchema = z.object({
   playEmail: z.string().nullable().describe('Set while the tester shares it with this partner.'),
   admittedAt: instantSchema.nullable().describe('Added to the email list, or joined the group.'),
   optedInAt: instantSchema.nullable(),
+  installedAt: instantSchema.nullable(),
   obstacle: z
     .object({
       cause: z.enum(OBSTACLES),

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { optionalText } from '../fields/text';
 import { cursorQuery, idParams, idSchema, instantSchema, pageOf, queryParam } from '../http/common';
 import { endpoint } from '../http/endpoint';
-import { MAX_LENGTH } from '../limits';
+import { MAX_ACTIVE_PARTNERSHIPS, MAX_LENGTH } from '../limits';
 import { DAY_STATES } from '../rules/day-states';
 import { appLabelSchema, appSchema } from './apps';
-import { testerProgressSchema } from './getting-in';
+import { OBSTACLES, testerProgressSchema } from './getting-in';
 import { developerProfileSchema } from './users';
 
 export const PARTNERSHIP_STATUSES = [
@@ -104,5 +104,23 @@ export const partnershipEndpoints = {
     ...partnershipAction('leave', 'End an active partnership early'),
     body: leaveSchema,
   }),
+  sharePlayEmail: partnershipAction('play-email', 'Share my Play email with this partner'),
+  withdrawPlayEmail: endpoint({
+    ...partnershipAction('play-email', 'Stop sharing my Play email with this partner'),
+    method: 'DELETE',
+  }),
+  joinGroup: partnershipAction('join-group', 'Confirm that I joined my partner’s Google Group'),
+  markTestersAdded: endpoint({
+    method: 'POST',
+    path: '/me/testers/added',
+    summary: 'Confirm that I added these partners’ Play emails to my email list',
+    body: z.object({ partnershipIds: z.array(idSchema).min(1).max(MAX_ACTIVE_PARTNERSHIPS) }),
+  }),
   optIn: partnershipAction('opt-in', 'Confirm that I opted in to my partner’s test'),
+  confirmInstall: partnershipAction('install', 'Confirm that I installed my partner’s app'),
+  reportObstacle: endpoint({
+    ...partnershipAction('obstacle', 'Tell my partner why I cannot install their app'),
+    body: z.object({ cause: z.enum(OBSTACLES, 'Choose what is in the way.') }),
+  }),
+  nudgePartner: partnershipAction('nudge', 'Remind my partner of today’s evidence, once a day'),
 };

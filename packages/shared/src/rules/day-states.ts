@@ -44,3 +44,9 @@ export const daysOf = (span: Span, attempts: readonly Attempt[], now: Instant): 
 
 export const countDays = (days: readonly Day[], ...states: DayState[]): number =>
   days.filter((day) => states.includes(day.state)).length;
+
+/** Whether a tester still owes evidence on `today`: none was sent, or it was rejected. */
+export const isDue = (days: readonly Day[], today: number | null): boolean =>
+  days.some(
+    ({ dayNumber, state }) => dayNumber === today && (state === 'today' || state === 'rejected'),
+  );

@@ -28,3 +28,7 @@ export const requestExpiresAt = (createdAt: Instant): Date =>
 /** Evidence that is still unreviewed after this instant counts as approved. */
 export const reviewClosesAt = (submittedAt: Instant): Date =>
   dayjs.utc(submittedAt).add(REVIEW_WINDOW_MS, 'ms').toDate();
+
+/** A tester gets at most one nudge a day from each partner. */
+export const wasNudgedToday = ({ nudgedAt }: { nudgedAt: Instant | null }, now: Instant): boolean =>
+  nudgedAt !== null && utcDateOf(nudgedAt) === utcDateOf(now);

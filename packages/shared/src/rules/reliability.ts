@@ -1,4 +1,6 @@
+import { HOUR_MS } from '../limits';
 import { countDays, type Day } from './day-states';
+import type { Instant } from './days';
 
 export type DayTally = { dueDays: number; approvedDays: number };
 
@@ -23,4 +25,26 @@ export const reliabilityOf = ({ dueDays, approvedDays }: DayTally): Reliability 
   const percent = Math.floor((approvedDays * 100) / dueDays);
   const base = dueDays < SOLID_BASE_DAYS ? ` · ${approvedDays} of ${dueDays} days` : '';
   return { percent, label: `${percent}%${base}` };
+};
+
+const OBSTACLE_PATIENCE_MS = 48 * HOUR_MS;
+
+export type LeaveExcuse = 'partner_missed' | 'rejection_stood' | 'cannot_install';
+
+type Leaver = {
+  dayNumber: number | null;
+  myDays: readonly Day[];
+  partnerDays: readonly Day[];
+  myProgress: { obstacle: { reportedAt: Instant; clearedAt: Instant | null } | null };
+};
+
+/** Why leaving now would not count as leaving early, or null if it would. */
+export const excuseForLeaving = (leaver: Leaver, now: Instant): LeaveExcuse | null => {
+  if (countDays(leaver.partnerDays, 'missed') > 0) return 'partner_missed';
+  const endedDays = leaver.myDays.filter((day) => day.dayNumber < (leaver.dayNumber ?? 0));
+  if (countDays(endedDays, 'rejected') > 0) return 'rejection_stood';
+  const { obstacle } = leaver.myProgress;
+  if (obstacle?.clearedAt !== null) return null;
+  const openFor = new Date(now).getTime() - new Date(obstacle.reportedAt).getTime();
+  return openFor >= OBSTACLE_PATIENCE_MS ? 'cannot_install' : null;
 };

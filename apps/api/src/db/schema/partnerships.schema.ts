@@ -1,6 +1,7 @@
 import { CLOSE_CAUSES, PARTNERSHIP_STATUSES, type Obstacle } from '@turnabout/shared';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   date,
   index,
@@ -35,6 +36,8 @@ export const partnerships = pgTable(
     closeCause: closeCause(),
     endedBy: userRef(),
     endReason: text(),
+    /** Judged once, on leaving, so that a later review cannot turn against the leaver. */
+    leftEarly: boolean().notNull().default(false),
     /** The next instant at which the clock alone changes something here. */
     settleAt: instant(),
     createdAt: instant().notNull(),
@@ -76,6 +79,7 @@ export const sides = pgTable(
     playEmailSharedAt: instant(),
     admittedAt: instant(),
     optedInAt: instant(),
+    installedAt: instant(),
     obstacle: text().$type<Obstacle>(),
     obstacleReportedAt: instant(),
     obstacleClearedAt: instant(),
@@ -96,3 +100,9 @@ export const sides = pgTable(
     index('sides_by_tested_app').on(side.testedAppId),
   ],
 );
+
+/** The last day on which each user was warned of its end: once, however many swaps are due. */
+export const dayWarnings = pgTable('day_warnings', {
+  userId: userRef().primaryKey(),
+  warnedOn: date().notNull(),
+});

@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { NotificationsModule } from '../notifications/notifications.module';
+import { GettingInController } from './getting-in.controller';
+import { GettingInService } from './getting-in.service';
+import { PartnershipsController } from './partnerships.controller';
+import { PartnershipsService } from './partnerships.service';
+import { Settler } from './settler';
+import { Swaps } from './swaps';
+
+@Module({
+  imports: [NotificationsModule],
+  controllers: [PartnershipsController, GettingInController],
+  providers: [PartnershipsService, GettingInService, Settler, Swaps],
+  exports: [PartnershipsService, Settler, Swaps],
+})
+export class PartnershipsModule {}
