@@ -50,3 +50,10 @@ export const isDue = (days: readonly Day[], today: number | null): boolean =>
   days.some(
     ({ dayNumber, state }) => dayNumber === today && (state === 'today' || state === 'rejected'),
   );
+
+/** How many days in a row a tester has missed since they last sent anything. */
+export const missedInARow = (days: readonly Day[]): number =>
+  days.reduce((run, { state }) => {
+    if (state === 'missed') return run + 1;
+    return EVIDENCE_STATES.some((sent) => sent === state) ? 0 : run;
+  }, 0);

@@ -1,0 +1,3 @@
+export { openPartnershipsQuery, showPartnership } from './queries';
+export { useActivePartnerships } from './useActivePartnerships';
+export { usePartnership } from './usePartnership';

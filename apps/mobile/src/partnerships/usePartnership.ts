@@ -1,0 +1,15 @@
+import { useQuery } from '@tanstack/react-query';
+import { DAY_MS } from '@turnabout/shared';
+import { useMemo } from 'react';
+import { findInLists, partnershipQuery } from './queries';
+import { toShow } from './toShow';
+
+/** One partnership as it stands today. It opens at once from My Tests' copy, offline too. */
+export const usePartnership = (id: string) => {
+  const today = useNow(DAY_MS);
+  const { data, dataUpdatedAt, error, refetch } = useQuery(partnershipQuery(id));
+  const { swap: listed, updatedAt: listedAt = 0 } = findInLists(id);
+  const [latest, updatedAt] = listed && listedAt > dataUpdatedAt ? [listed, listedAt] : [data, dataUpdatedAt];
+  const swap = useMemo(() => latest && toShow(latest, today), [latest, today]);
+  return { swap, updatedAt, error, refetch: () => refetch() };
+};

@@ -1,0 +1,1 @@
+export { explainRecord, RecordSheet } from './RecordSheet';
