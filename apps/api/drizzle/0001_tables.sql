@@ -143,6 +143,11 @@ CREATE TABLE "notifications" (
 	"seen_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "day_warnings" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"warned_on" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "partnerships" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"requester_id" uuid NOT NULL,
@@ -158,6 +163,7 @@ CREATE TABLE "partnerships" (
 	"close_cause" "close_cause",
 	"ended_by" uuid,
 	"end_reason" text,
+	"left_early" boolean DEFAULT false NOT NULL,
 	"settle_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
@@ -174,6 +180,7 @@ CREATE TABLE "sides" (
 	"play_email_shared_at" timestamp (3) with time zone,
 	"admitted_at" timestamp (3) with time zone,
 	"opted_in_at" timestamp (3) with time zone,
+	"installed_at" timestamp (3) with time zone,
 	"obstacle" text,
 	"obstacle_reported_at" timestamp (3) with time zone,
 	"obstacle_cleared_at" timestamp (3) with time zone,
@@ -255,6 +262,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" 
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_partnership_id_partnerships_id_fk" FOREIGN KEY ("partnership_id") REFERENCES "public"."partnerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_evidence_id_evidence_id_fk" FOREIGN KEY ("evidence_id") REFERENCES "public"."evidence"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_app_id_apps_id_fk" FOREIGN KEY ("app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "day_warnings" ADD CONSTRAINT "day_warnings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_requester_app_id_apps_id_fk" FOREIGN KEY ("requester_app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_recipient_id_users_id_fk" FOREIGN KEY ("recipient_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

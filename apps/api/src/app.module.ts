@@ -4,12 +4,16 @@ import { AuthModule } from './auth/auth.module';
 import { HealthModule } from './health/health.module';
 import { MetaModule } from './meta/meta.module';
 import { NotificationsModule } from './notifications/notifications.module';
+import { PartnershipsModule } from './partnerships/partnerships.module';
+import { RequestsModule } from './requests/requests.module';
 import { SocketModule } from './socket/socket.module';
 import { UsersModule } from './users/users.module';
 
 @Module({
   // A feature imports only those that come after it.
   imports: [
+    RequestsModule,
+    PartnershipsModule,
     AppsModule,
     NotificationsModule,
     SocketModule,

@@ -1,6 +1,6 @@
-import { DELETED_APP_NAME } from '@turnabout/shared';
 import { and, type AnyColumn, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { appLabelColumns } from '../apps/app.columns';
 import type { Db } from '../db/driver';
 import { apps, partnerships, sides, users } from '../db/schema';
 import { hasMember } from './conditions';
@@ -11,12 +11,6 @@ const myApp = alias(apps, 'my_app');
 const partnerApp = alias(apps, 'partner_app');
 const mine = alias(sides, 'mine');
 const theirs = alias(sides, 'theirs');
-
-const labelOf = (app: typeof myApp | typeof partnerApp) => ({
-  id: app.id,
-  name: sql<string>`case when ${app.deletedAt} is null then ${app.name} else ${DELETED_APP_NAME} end`,
-  iconUrl: sql<string | null>`'/icons/' || ${app.iconId}`,
-});
 
 const progressOf = (side: typeof mine | typeof theirs) => ({
   // Drizzle takes a joined row to be missing when its first column is null.
@@ -61,9 +55,9 @@ export function selectAsMember(db: Db, which: SQL | undefined, limit: number) {
         approvalsGiven: partner.approvalsGiven,
       },
       myPlayEmail: users.playEmail,
-      myApp: { ...labelOf(myApp), admission: myApp.admission },
+      myApp: { ...appLabelColumns(myApp), admission: myApp.admission },
       partnerApp: {
-        ...labelOf(partnerApp),
+        ...appLabelColumns(partnerApp),
         packageName: partnerApp.packageName,
         testLink: partnerApp.testLink,
         admission: partnerApp.admission,

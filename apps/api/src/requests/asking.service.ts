@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { MAX_OUTGOING_REQUESTS, type newRequestSchema, requestExpiresAt } from '@turnabout/shared';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import type { z } from 'zod';
+import { isFindableBy } from '../apps/app.visibility';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
 import { onlyRow } from '../db/only-row';
@@ -13,7 +14,6 @@ import { isPendingAt, joinsApps } from '../partnerships/conditions';
 import { Settler, STATUS_TOPICS } from '../partnerships/settler';
 import { isAmong, lockUsers } from '../partnerships/swap';
 import { Swaps } from '../partnerships/swaps';
-import { inGoodStanding } from '../users/users.service';
 import { pairIsTaken, requirePending } from './request.errors';
 
 type NewRequest = z.output<typeof newRequestSchema>;
@@ -55,7 +55,7 @@ export class AskingService {
       }
       const [existing] = await tx.select().from(partnerships).where(isOpenPair);
       if (existing) throw pairIsTaken(existing, userId);
-      await requireListed(tx, wanted.id);
+      await requireListed(tx, userId, wanted.id);
       await requireRoomToAsk(tx, userId, now);
 
       const { id } = await tx
@@ -115,12 +115,12 @@ async function findRepeat(tx: Tx, userId: string, clientId?: string) {
   return repeat?.id;
 }
 
-async function requireListed(tx: Tx, appId: string): Promise<void> {
+async function requireListed(tx: Tx, userId: string, appId: string): Promise<void> {
   const [listed] = await tx
     .select({ id: apps.id })
     .from(apps)
     .innerJoin(users, eq(users.id, apps.ownerId))
-    .where(and(eq(apps.id, appId), eq(apps.status, 'listed'), inGoodStanding));
+    .where(and(eq(apps.id, appId), isFindableBy(userId)));
   if (!listed) throw notListed();
 }
 

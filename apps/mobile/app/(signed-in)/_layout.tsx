@@ -4,6 +4,7 @@ import { useDestination } from '@/auth/destination';
 import { usePendingCode } from '@/auth/pendingCode';
 import { useEntry } from '@/auth/useEntry';
 import { MeContext } from '@/profile';
+import { RecordSheet } from '@/record';
 
 /** A screen that a link opens has the tabs beneath it, so Back stays in the app. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -24,6 +25,7 @@ export default function SignedInLayout() {
       return (
         <MeContext value={entry.me}>
           <Stack screenOptions={{ headerShown: false }} />
+          <RecordSheet />
         </MeContext>
       );
   }

@@ -24,7 +24,10 @@ export const atTime = (swap: Partnership, now: Instant): Partnership => {
 
   return {
     ...swap,
-    ...(today > TEST_DAYS && { status: 'completed', closedAt: completesAt(startDate).toISOString() }),
+    ...(today > TEST_DAYS && {
+      status: 'completed',
+      closedAt: completesAt(startDate).toISOString(),
+    }),
     dayNumber: Math.min(today, TEST_DAYS),
     myDays: turnTo(today, swap.myDays, 'missed'),
     // The partner may have sent evidence since, so only the server may call their day missed.

@@ -1,4 +1,11 @@
-import { awaitsAdding, countDays, isDue, missedInARow, openObstacle, type Partnership } from '@turnabout/shared';
+import {
+  awaitsAdding,
+  countDays,
+  isDue,
+  missedInARow,
+  openObstacle,
+  type Partnership,
+} from '@turnabout/shared';
 
 /** What can call for attention, the most pressing first. */
 const CONCERNS: ((swap: Partnership) => boolean)[] = [

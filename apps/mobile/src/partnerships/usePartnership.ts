@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { DAY_MS } from '@turnabout/shared';
 import { useMemo } from 'react';
+import { useNow } from '@/time';
 import { findInLists, partnershipQuery } from './queries';
 import { toShow } from './toShow';
 
@@ -9,7 +10,8 @@ export const usePartnership = (id: string) => {
   const today = useNow(DAY_MS);
   const { data, dataUpdatedAt, error, refetch } = useQuery(partnershipQuery(id));
   const { swap: listed, updatedAt: listedAt = 0 } = findInLists(id);
-  const [latest, updatedAt] = listed && listedAt > dataUpdatedAt ? [listed, listedAt] : [data, dataUpdatedAt];
+  const [latest, updatedAt] =
+    listed && listedAt > dataUpdatedAt ? [listed, listedAt] : [data, dataUpdatedAt];
   const swap = useMemo(() => latest && toShow(latest, today), [latest, today]);
   return { swap, updatedAt, error, refetch: () => refetch() };
 };

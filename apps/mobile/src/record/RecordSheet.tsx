@@ -1,7 +1,10 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { Sheet } from '@/components/molecules';
-import { RecordExplanation, type KnownRecord } from '@/components/organisms/record/RecordExplanation';
+import {
+  RecordExplanation,
+  type KnownRecord,
+} from '@/components/organisms/record/RecordExplanation';
 import { useMe } from '@/profile';
 
 const useShown = create<{ record?: KnownRecord }>(() => ({}));

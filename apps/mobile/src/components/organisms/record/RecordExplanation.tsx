@@ -20,14 +20,23 @@ export const RecordExplanation = ({ record }: Props) => {
           <Text variant="display">{percent === null ? 'New' : `${percent}%`}</Text>
           <Text tone="secondary">{percent === null ? 'No day has counted yet' : base}</Text>
         </Row>
-        {percent === null ? null : <ProgressBar label="Reliability" value={approvedDays} max={dueDays} />}
+        {percent === null ? null : (
+          <ProgressBar label="Reliability" value={approvedDays} max={dueDays} />
+        )}
       </Column>
       <RowGroup>
         <FactRow label="Completed tests" value={String(completedCount)} />
-        {activeCount === undefined ? null : <FactRow label="Active now" value={String(activeCount)} />}
-        {leftEarlyCount === undefined ? null : <FactRow label="Left early" value={String(leftEarlyCount)} />}
+        {activeCount === undefined ? null : (
+          <FactRow label="Active now" value={String(activeCount)} />
+        )}
+        {leftEarlyCount === undefined ? null : (
+          <FactRow label="Left early" value={String(leftEarlyCount)} />
+        )}
         {reviewsGiven > 0 ? (
-          <FactRow label="As a reviewer" value={`Approves ${approvalsGiven} of ${countOf(reviewsGiven, 'proof')}`} />
+          <FactRow
+            label="As a reviewer"
+            value={`Approves ${approvalsGiven} of ${countOf(reviewsGiven, 'proof')}`}
+          />
         ) : null}
       </RowGroup>
       <Section title="How reliability is counted">
