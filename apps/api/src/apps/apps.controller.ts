@@ -1,7 +1,10 @@
-import { Controller } from '@nestjs/common';
+import { Controller, Req } from '@nestjs/common';
 import { endpoints, type InputOf } from '@turnabout/shared';
+import type { FastifyRequest } from 'fastify';
 import { Caller, type SignedIn } from '../http/caller.decorator';
 import { Input, Route } from '../http/route.decorator';
+import { ImageIntake } from '../images/image.intake';
+import { AppIconsService } from './app-icons.service';
 import { AppsService } from './apps.service';
 import { OwnApps } from './own-apps';
 
@@ -10,6 +13,8 @@ export class AppsController {
   constructor(
     private readonly apps: AppsService,
     private readonly ownApps: OwnApps,
+    private readonly icons: AppIconsService,
+    private readonly intake: ImageIntake,
   ) {}
 
   @Route(endpoints.listMyApps)
@@ -28,5 +33,24 @@ export class AppsController {
     @Input() { params, body }: InputOf<typeof endpoints.updateApp>,
   ) {
     return this.apps.update(userId, params.id, body);
+  }
+
+  @Route(endpoints.setAppIcon)
+  setIcon(
+    @Caller() { userId }: SignedIn,
+    @Input() { params }: InputOf<typeof endpoints.setAppIcon>,
+    @Req() request: FastifyRequest,
+  ) {
+    return this.intake.receive(request, endpoints.setAppIcon, (upload) =>
+      this.icons.set(userId, params.id, upload),
+    );
+  }
+
+  @Route(endpoints.removeAppIcon)
+  removeIcon(
+    @Caller() { userId }: SignedIn,
+    @Input() { params }: InputOf<typeof endpoints.removeAppIcon>,
+  ) {
+    return this.icons.remove(userId, params.id);
   }
 }

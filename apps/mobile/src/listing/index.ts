@@ -1,0 +1,1 @@
+export { myAppsQuery, updateApp, useMyApps } from './queries';
