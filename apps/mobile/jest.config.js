@@ -1,4 +1,6 @@
 const android = require('jest-expo/android/jest-preset');
+const devSettings = require('../../dev/app/settings.json');
+const { chosenAdapters } = require('./adapters.config');
 
 const { '\\.[jt]sx?$': babel, ...assetTransforms } = android.transform;
 
@@ -13,6 +15,10 @@ module.exports = {
   testMatch: ['**/*.{spec,test}.{ts,tsx}'],
   // The shared package's source needs Babel's helpers too.
   modulePaths: ['<rootDir>/node_modules'],
+  moduleNameMapper: {
+    ...Object.fromEntries(chosenAdapters(devSettings)),
+    ...android.moduleNameMapper,
+  },
   transform: {
     ...assetTransforms,
     '\\.(mjs|[jt]sx?)$': [

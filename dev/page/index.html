@@ -48,6 +48,24 @@
         </fieldset>
         <p id="move-failed" class="problem" role="alert" hidden></p>
       </section>
+
+      <section aria-labelledby="receipts-title">
+        <h2 id="receipts-title">Boost receipts</h2>
+        <p>The app’s test payment sheet gets its receipts here. No money moves.</p>
+        <p id="no-apps" class="empty" hidden>
+          Open the app in this browser, sign in and add an app. It then shows here.
+        </p>
+        <fieldset id="order" aria-label="Make a receipt" hidden>
+          <select id="receipt-app" aria-label="App"></select>
+          <button class="button" value="paid">Paid receipt</button>
+          <button class="button" value="declined">Declined receipt</button>
+        </fieldset>
+        <div id="receipt" class="reading" hidden>
+          <p id="receipt-text" class="empty address"></p>
+          <button id="send-receipt" class="button">Send to the server</button>
+        </div>
+        <p id="receipt-result" role="status"></p>
+      </section>
     </main>
 
     <template id="code-row">

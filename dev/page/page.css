@@ -78,7 +78,23 @@ p {
 
 fieldset {
   gap: 8px;
+  min-width: 0;
   border: 0;
+}
+
+[hidden] {
+  display: none;
+}
+
+select {
+  flex: 1 1 10rem;
+  min-width: 0;
+  min-height: 48px;
+  padding: 0 12px;
+  border: 1px solid var(--line);
+  border-radius: 12px;
+  background: var(--card);
+  font: inherit;
 }
 
 li {

@@ -1,22 +1,9 @@
+import { byId, call } from './call.js';
+import './receipts.js';
+
 const HOUR_MS = 3_600_000;
 const POLL_MS = 1_500;
 const CODES_SHOWN = 5;
-
-const byId = (id) => document.getElementById(id);
-
-async function call(path, body) {
-  const response = await fetch(
-    path,
-    body && {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify(body),
-    },
-  );
-  const reply = await response.json();
-  if (!response.ok) throw new Error(reply.message);
-  return reply;
-}
 
 function codeRow({ to, code }) {
   const row = byId('code-row').content.cloneNode(true);

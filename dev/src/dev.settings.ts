@@ -17,6 +17,7 @@ export function readDevSettings(environment: NodeJS.ProcessEnv): Settings {
     CODES_PER_CLIENT_PER_HOUR: NO_PRACTICAL_LIMIT,
     MAIL_ADAPTER: outboxAdapter,
     SMS_ADAPTER: outboxAdapter,
+    BILLING_ADAPTER: require.resolve('./billing/billing.adapter'),
     OPERATOR_NAME: 'Turnabout (development)',
     OPERATOR_CONTACT: 'operator@example.com',
     AUTH_SECRET: secretIn(dataDir),

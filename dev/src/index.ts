@@ -1,3 +1,4 @@
+export { FakeStore } from './billing/fake.store';
 export { MovableClock } from './clock/movable.clock';
 export { FakeMailer, FakeSmsSender } from './outbox/fake.senders';
 export { Outbox } from './outbox/outbox';

@@ -6,7 +6,7 @@ import { launch } from '../lib/processes.mjs';
 /** @param {string[]} folders such as `apps/api`, or none for all */
 export async function main(folders) {
   await install();
-  const typed = [...workspaceFolders(), 'scripts'].filter((folder) =>
+  const typed = [...workspaceFolders(), 'dev/app', 'scripts'].filter((folder) =>
     existsSync(inRoot(folder, 'tsconfig.json')),
   );
   const tsc = binOf('tooling', 'typescript', 'tsc');

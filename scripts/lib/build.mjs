@@ -1,6 +1,6 @@
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { delimiter } from 'node:path';
-import { APP, exportApp } from './expo.mjs';
+import { APP, devAdapters, exportApp } from './expo.mjs';
 import { makeIfStale } from './freshness.mjs';
 import { step } from './output.mjs';
 import { inRoot, readJson } from './paths.mjs';
@@ -11,7 +11,13 @@ export const SERVER_PACKAGES = ['packages/shared', 'apps/api', 'dev'];
 export const WEB_BUILD = inRoot(APP, 'dist');
 
 const APP_SOURCES = ['app', 'src', 'assets', 'public'];
-const APP_SETTINGS = ['app.config.ts', 'metro.config.js', 'package.json', 'tsconfig.json'];
+const APP_SETTINGS = [
+  'adapters.config.js',
+  'app.config.ts',
+  'metro.config.js',
+  'package.json',
+  'tsconfig.json',
+];
 
 /**
  * Runs a package's own build script, without the second it takes to start a package manager.
@@ -39,7 +45,7 @@ export async function buildPackages(folders) {
 async function exportWeb() {
   const draft = inRoot(APP, '.expo/web-draft');
   // With no address set, the app talks to the server that served it.
-  await exportApp('web', draft, { env: { EXPO_PUBLIC_SERVER_URL: '' } });
+  await exportApp('web', draft, { env: { ...devAdapters(), EXPO_PUBLIC_SERVER_URL: '' } });
   rmSync(WEB_BUILD, { recursive: true, force: true });
   renameSync(draft, WEB_BUILD);
 }

@@ -1,5 +1,5 @@
 import { availableParallelism } from 'node:os';
-import { binOf, inRoot } from './paths.mjs';
+import { binOf, inRoot, readJson } from './paths.mjs';
 import { tryPort } from './ports.mjs';
 import { launch, runQuietly } from './processes.mjs';
 
@@ -8,6 +8,9 @@ export const APP = 'apps/mobile';
 export const expoBin = () => binOf(APP, 'expo');
 
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** The settings that put the adapters in dev/ into a bundle. */
+export const devAdapters = () => readJson(inRoot('dev/app/settings.json'));
 
 // Each worker loads its own Babel, and past four they cost more memory than they save time.
 const METRO_WORKERS = ['--max-workers', String(Math.min(availableParallelism(), 4))];
@@ -40,5 +43,5 @@ export const metroPort = () =>
 export const launchMetro = (flags, env) =>
   launch(process.execPath, [expoBin(), 'start', ...METRO_WORKERS, ...flags], {
     cwd: inRoot(APP),
-    env: { ...EXPO_ENV, NODE_ENV: 'development', ...env },
+    env: { ...EXPO_ENV, ...devAdapters(), NODE_ENV: 'development', ...env },
   });

@@ -3,7 +3,14 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createApp, readSettings } from '@turnabout/api';
-import { DevModule, FakeMailer, FakeSmsSender, MovableClock, Outbox } from '@turnabout/dev';
+import {
+  DevModule,
+  FakeMailer,
+  FakeSmsSender,
+  FakeStore,
+  MovableClock,
+  Outbox,
+} from '@turnabout/dev';
 import { createPostgresDatabase, onPostgres, openInMemoryDatabase } from './databases.mjs';
 
 const TEST_SETTINGS = {
@@ -19,7 +26,7 @@ const TEST_SETTINGS = {
 };
 
 /**
- * The real server, with fake mail and SMS, a movable clock and the /dev routes, on a free port.
+ * The real server, with fake adapters, a movable clock and the /dev routes, on a free port.
  * Its database is new: in memory, or on the PostgreSQL server that TEST_DATABASE_URL names.
  */
 export async function startInMemoryServer({ settings = {}, adapters = {}, modules = [] } = {}) {
@@ -49,6 +56,7 @@ export async function startInMemoryServer({ settings = {}, adapters = {}, module
         clock,
         mailer: new FakeMailer(outbox),
         sms: new FakeSmsSender(outbox),
+        billing: new FakeStore(checked.AUTH_SECRET),
         database: needsDatabase && !postgres ? await openInMemoryDatabase() : undefined,
         ...adapters,
       },

@@ -8,6 +8,7 @@ const server = {
     'readiness',
     'reports',
     'boosts',
+    'app-deletion',
     'evidence',
     'chat',
     'discover',
@@ -18,7 +19,7 @@ const server = {
     'socket',
     'auth',
     'users',
-    ['config', 'db', 'clock', 'events', 'jobs', 'http', 'images', 'delivery', 'logging'],
+    ['config', 'db', 'clock', 'events', 'jobs', 'http', 'images', 'delivery', 'billing', 'logging'],
   ],
 };
 

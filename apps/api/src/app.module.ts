@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AppsModule } from './apps/apps.module';
 import { AuthModule } from './auth/auth.module';
+import { BoostsModule } from './boosts/boosts.module';
 import { HealthModule } from './health/health.module';
 import { MetaModule } from './meta/meta.module';
 import { NotificationsModule } from './notifications/notifications.module';
@@ -12,6 +13,7 @@ import { UsersModule } from './users/users.module';
 @Module({
   // A feature imports only those that come after it.
   imports: [
+    BoostsModule,
     RequestsModule,
     PartnershipsModule,
     AppsModule,

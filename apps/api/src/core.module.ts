@@ -1,4 +1,5 @@
 import { type DynamicModule, Module, type OnApplicationShutdown } from '@nestjs/common';
+import { ReceiptChecker } from './billing/receipt-checker';
 import { Clock } from './clock/clock';
 import type { Adapters } from './config/adapters';
 import { SETTINGS, type Settings } from './config/settings';
@@ -30,6 +31,7 @@ export class CoreModule implements OnApplicationShutdown {
       { provide: Clock, useValue: core.clock },
       { provide: Mailer, useValue: core.mailer },
       { provide: SmsSender, useValue: core.sms },
+      { provide: ReceiptChecker, useValue: core.billing },
       { provide: ImageStore, useValue: core.images },
       Events,
       Changes,

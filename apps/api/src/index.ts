@@ -1,3 +1,4 @@
+export { type Payment, ReceiptChecker } from './billing/receipt-checker';
 export { Clock } from './clock/clock';
 export { type Environment, readSettings, SETTINGS, type Settings } from './config/settings';
 export { StartupError } from './config/startup.error';

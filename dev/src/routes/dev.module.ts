@@ -3,8 +3,9 @@ import { MovableClock } from '../clock/movable.clock';
 import { Outbox } from '../outbox/outbox';
 import { DevController } from './dev.controller';
 import { PageController } from './page.controller';
+import { ReceiptsController } from './receipts.controller';
 
-@Module({ controllers: [DevController, PageController] })
+@Module({ controllers: [DevController, PageController, ReceiptsController] })
 export class DevModule {
   static with({ clock, outbox }: { clock: MovableClock; outbox: Outbox }): DynamicModule {
     return {

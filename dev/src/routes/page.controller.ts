@@ -1,9 +1,10 @@
 import { createReadStream } from 'node:fs';
 import { join } from 'node:path';
-import { Controller, Get, Header, StreamableFile, UseGuards } from '@nestjs/common';
-import { Public } from '@turnabout/api';
+import { Controller, Get, Header, Param, StreamableFile, UseGuards } from '@nestjs/common';
+import { ApiError, Public } from '@turnabout/api';
 import { LocalOnlyGuard } from './local-only.guard';
 
+const SCRIPTS = ['page', 'call', 'receipts'];
 const POLICY = "default-src 'self'; img-src data:; base-uri 'none'; frame-ancestors 'none'";
 
 const pageFile = (name: string, type: string) =>
@@ -26,8 +27,9 @@ export class PageController {
     return pageFile('page.css', 'text/css');
   }
 
-  @Get('page.js')
-  script() {
-    return pageFile('page.js', 'text/javascript');
+  @Get(':name.js')
+  script(@Param('name') name: string) {
+    if (!SCRIPTS.includes(name)) throw ApiError.notFound();
+    return pageFile(`${name}.js`, 'text/javascript');
   }
 }

@@ -1,5 +1,6 @@
 import { appEndpoints } from './contracts/apps';
 import { authEndpoints } from './contracts/auth';
+import { boostEndpoints } from './contracts/boosts';
 import { chatEndpoints } from './contracts/chat';
 import { discoverEndpoints } from './contracts/discover';
 import { evidenceEndpoints } from './contracts/evidence';
@@ -15,6 +16,7 @@ export const endpoints = {
   ...authEndpoints,
   ...userEndpoints,
   ...appEndpoints,
+  ...boostEndpoints,
   ...discoverEndpoints,
   ...requestEndpoints,
   ...partnershipEndpoints,

@@ -1,6 +1,7 @@
 export * from './categories';
 export * from './contracts/apps';
 export * from './contracts/auth';
+export * from './contracts/boosts';
 export * from './contracts/chat';
 export * from './contracts/discover';
 export * from './contracts/evidence';
@@ -22,6 +23,7 @@ export * from './http/endpoint';
 export * from './limits';
 export * from './listing-text/play-links';
 export * from './listing-text/read-listing-text';
+export * from './rules/boost';
 export * from './rules/day-states';
 export * from './rules/days';
 export * from './rules/getting-in';

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
+import type { ReceiptChecker } from '../billing/receipt-checker';
 import { type Clock, SystemClock } from '../clock/clock';
 import type { Mailer } from '../delivery/mailer';
 import type { SmsSender } from '../delivery/sms-sender';
@@ -14,6 +15,7 @@ export interface Adapters {
   clock: Clock;
   mailer: Mailer;
   sms: SmsSender | null;
+  billing: ReceiptChecker | null;
   images: ImageStore;
 }
 
@@ -46,6 +48,7 @@ export async function loadAdapters(
 
   const mailer = await choose(given.mailer, 'MAIL_ADAPTER', 'createMailer');
   const sms = await choose(given.sms, 'SMS_ADAPTER', 'createSmsSender');
+  const billing = await choose(given.billing, 'BILLING_ADAPTER', 'createReceiptChecker');
   const images = await choose(given.images, 'IMAGE_ADAPTER', 'createImageStore');
 
   if (problems.length > 0) throw StartupError.listing(problems);
@@ -54,6 +57,7 @@ export async function loadAdapters(
     clock: given.clock ?? new SystemClock(),
     mailer,
     sms,
+    billing,
     images: images ?? new FolderImageStore(join(settings.DATA_DIR, 'images')),
   };
 }

@@ -40,6 +40,7 @@ const settingsSchema = z.object({
   ),
   MAIL_ADAPTER: path.optional(),
   SMS_ADAPTER: path.optional(),
+  BILLING_ADAPTER: path.optional(),
   IMAGE_ADAPTER: path.optional(),
   WEB_DIR: path.optional(),
   /** Only these peers are believed when they say whom they forward for. */

@@ -1,5 +1,6 @@
 import { Controller, Get, Inject } from '@nestjs/common';
 import { endpoints } from '@turnabout/shared';
+import { ReceiptChecker } from '../billing/receipt-checker';
 import { SETTINGS, type Settings } from '../config/settings';
 import { SmsSender } from '../delivery/sms-sender';
 import { Public, Route } from '../http/route.decorator';
@@ -12,13 +13,14 @@ export class MetaController {
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
     @Inject(SmsSender) private readonly sms: SmsSender | null,
+    @Inject(ReceiptChecker) private readonly billing: ReceiptChecker | null,
   ) {}
 
   @Route(endpoints.serviceInfo)
   serviceInfo() {
     return {
       phoneSignIn: this.sms !== null,
-      boostsOnSale: false,
+      boostsOnSale: this.billing !== null,
       operator: { name: this.settings.OPERATOR_NAME, contact: this.settings.OPERATOR_CONTACT },
     };
   }
