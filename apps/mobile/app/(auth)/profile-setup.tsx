@@ -7,7 +7,7 @@ import { FormPage } from '@/components/templates';
 import { ProfileFields, useProfileForm } from '@/profile';
 
 export default function ProfileSetupScreen() {
-  const { form, save } = useProfileForm({ displayName: '', bio: '' }, leadToAddApp);
+  const { form, save } = useProfileForm({ displayName: '', bio: '' });
   const { displayName, bio } = useWatch({ control: form.control });
   return (
     <FormPage
@@ -16,7 +16,7 @@ export default function ProfileSetupScreen() {
       footer={
         <>
           <FormError message={form.formState.errors.root?.message} />
-          <Button label="Continue" onPress={save} />
+          <Button label="Continue" onPress={() => save(leadToAddApp)} />
           <TermsNotice by="continuing" />
         </>
       }

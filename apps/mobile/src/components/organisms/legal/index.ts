@@ -1,0 +1,3 @@
+export { Article, type ArticleText } from './Article';
+export { ContactCard } from './ContactCard';
+export { type Point, PointList } from './PointList';

@@ -1,0 +1,2 @@
+export { AccountCard } from './AccountCard';
+export { MyRecord } from './MyRecord';
