@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AppDeletionModule } from './app-deletion/app-deletion.module';
 import { AppsModule } from './apps/apps.module';
 import { AuthModule } from './auth/auth.module';
 import { BoostsModule } from './boosts/boosts.module';
@@ -14,6 +15,7 @@ import { UsersModule } from './users/users.module';
   // A feature imports only those that come after it.
   imports: [
     BoostsModule,
+    AppDeletionModule,
     RequestsModule,
     PartnershipsModule,
     AppsModule,

@@ -19,6 +19,8 @@ const ownAppColumns = {
   pendingCount: partnershipCount('pending'),
 };
 
+const noSuchApp = () => ApiError.notFound('That app could not be found.');
+
 /** Reads, locks and writes apps on behalf of their owner. */
 @Injectable()
 export class OwnApps {
@@ -46,12 +48,18 @@ export class OwnApps {
 
   /** Answers alike for an app that is missing, deleted or someone else's. */
   async lock(tx: Tx, ownerId: string, appId: string): Promise<AppRow> {
+    const app = await this.lockEvenIfDeleted(tx, ownerId, appId);
+    if (app.deletedAt) throw noSuchApp();
+    return app;
+  }
+
+  async lockEvenIfDeleted(tx: Tx, ownerId: string, appId: string): Promise<AppRow> {
     const [app] = await tx
       .select()
       .from(apps)
-      .where(and(eq(apps.id, appId), isOwnedBy(ownerId)))
+      .where(and(eq(apps.id, appId), eq(apps.ownerId, ownerId)))
       .for('update');
-    if (!app) throw ApiError.notFound('That app could not be found.');
+    if (!app) throw noSuchApp();
     return app;
   }
 

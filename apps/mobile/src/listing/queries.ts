@@ -1,6 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { endpoints, OwnApp, RequestOf } from '@turnabout/shared';
-import { api, hasStatus } from '@/api';
+import { api } from '@/api';
 import { queryClient, refreshTopics } from '@/offline';
 import type { LocalFile } from '@/platform/localFile';
 
@@ -39,8 +39,6 @@ export const setAppIcon = (id: string, file: LocalFile) =>
 export const removeAppIcon = (id: string) => api.removeAppIcon({ params: { id } }).then(remember);
 
 export const deleteApp = async (id: string) => {
-  await api.deleteApp({ params: { id } }).catch((error: unknown) => {
-    if (!hasStatus(error, 404)) throw error;
-  });
+  await api.deleteApp({ params: { id } });
   await showAtOnce((apps) => apps.filter((app) => app.id !== id));
 };

@@ -16,8 +16,15 @@ export const APP_STATUSES = ['listed', 'unlisted'] as const;
 export const ADMISSIONS = ['email_list', 'google_group'] as const;
 export type Admission = (typeof ADMISSIONS)[number];
 
+const NOT_A_VERSION = 'Give an Android version, such as 9, and not an API level.';
+
 export const testerNeedsSchema = z.object({
-  minAndroid: z.int().min(5).max(30).nullish().describe('The lowest Android version, such as 9.'),
+  minAndroid: z
+    .int(NOT_A_VERSION)
+    .min(5, NOT_A_VERSION)
+    .max(30, NOT_A_VERSION)
+    .nullish()
+    .describe('The lowest Android version, such as 9.'),
   languages: optionalText({ max: MAX_LENGTH.testerNeed }),
   countries: optionalText({ max: MAX_LENGTH.testerNeed }),
   costsMoney: z.boolean().optional(),
@@ -68,12 +75,9 @@ export const appFieldsSchema = z.object({
   needs: testerNeedsSchema.optional(),
 });
 
-export const newAppSchema = appFieldsSchema
-  .extend({ clientId: idSchema.optional().describe('Sent again, it returns the same app.') })
-  .refine(({ admission, groupLink }) => admission !== 'google_group' || Boolean(groupLink), {
-    path: ['groupLink'],
-    error: GROUP_LINK_NEEDED,
-  });
+export const newAppSchema = appFieldsSchema.extend({
+  clientId: idSchema.optional().describe('Sent again, it returns the same app.'),
+});
 export type NewApp = z.output<typeof newAppSchema>;
 
 export const appChangesSchema = appFieldsSchema
