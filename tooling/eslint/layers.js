@@ -19,6 +19,7 @@ const server = {
     'socket',
     'auth',
     'users',
+    'directory',
     ['config', 'db', 'clock', 'events', 'jobs', 'http', 'images', 'delivery', 'billing', 'logging'],
   ],
 };

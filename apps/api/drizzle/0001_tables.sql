@@ -27,6 +27,8 @@ CREATE TABLE "apps" (
 	"test_restarted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
+	"search_text" text DEFAULT '' NOT NULL,
+	"search_names" text DEFAULT '' NOT NULL,
 	CONSTRAINT "apps_deleted_is_unlisted" CHECK ("apps"."deleted_at" is null or not "apps"."status" = 'listed'),
 	CONSTRAINT "apps_group_has_link" CHECK ("apps"."admission" <> 'google_group' or "apps"."group_link" is not null)
 );
@@ -96,6 +98,15 @@ CREATE TABLE "read_markers" (
 	"last_read_seq" integer DEFAULT 0 NOT NULL,
 	"last_read_at" timestamp (3) with time zone,
 	CONSTRAINT "read_markers_user_id_partnership_id_pk" PRIMARY KEY("user_id","partnership_id")
+);
+--> statement-breakpoint
+CREATE TABLE "app_ranks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"rank" integer NOT NULL,
+	"category" text NOT NULL,
+	"listed" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "evidence" (
@@ -235,6 +246,10 @@ CREATE TABLE "users" (
 	"left_early_count" integer DEFAULT 0 NOT NULL,
 	"reviews_given" integer DEFAULT 0 NOT NULL,
 	"approvals_given" integer DEFAULT 0 NOT NULL,
+	"reliability_rank" integer GENERATED ALWAYS AS (case when due_days = 0 then 1 when approved_days = 0 then 0 else (
+  1000000 * (approved_days + 1.9208
+    - 1.96 * sqrt(approved_days::float8 * abs(due_days - approved_days) / due_days + 0.9604)
+  ) / (due_days + 3.8416))::int end) STORED NOT NULL,
 	CONSTRAINT "users_auth_subject" UNIQUE("auth_subject"),
 	CONSTRAINT "users_approved_within_due" CHECK ("users"."approved_days" between 0 and "users"."due_days"),
 	CONSTRAINT "users_active_cap" CHECK ("users"."active_count" between 0 and 20)
@@ -253,6 +268,8 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_quoted_message_id_messages_id_fk
 ALTER TABLE "messages" ADD CONSTRAINT "messages_quoted_evidence_id_evidence_id_fk" FOREIGN KEY ("quoted_evidence_id") REFERENCES "public"."evidence"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_partnership_id_partnerships_id_fk" FOREIGN KEY ("partnership_id") REFERENCES "public"."partnerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "app_ranks" ADD CONSTRAINT "app_ranks_id_apps_id_fk" FOREIGN KEY ("id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "app_ranks" ADD CONSTRAINT "app_ranks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evidence" ADD CONSTRAINT "evidence_partnership_id_partnerships_id_fk" FOREIGN KEY ("partnership_id") REFERENCES "public"."partnerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evidence" ADD CONSTRAINT "evidence_tester_id_users_id_fk" FOREIGN KEY ("tester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evidence" ADD CONSTRAINT "evidence_app_id_apps_id_fk" FOREIGN KEY ("app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -283,7 +300,9 @@ CREATE UNIQUE INDEX "apps_package_per_owner" ON "apps" USING btree ("owner_id","
 CREATE UNIQUE INDEX "apps_client_id" ON "apps" USING btree ("owner_id","client_id") WHERE "apps"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "apps_newest" ON "apps" USING btree ("created_at","id") WHERE "apps"."status" = 'listed';--> statement-breakpoint
 CREATE INDEX "apps_newest_in_category" ON "apps" USING btree ("category","created_at","id") WHERE "apps"."status" = 'listed';--> statement-breakpoint
-CREATE INDEX "apps_boosted" ON "apps" USING btree ("boost_until") WHERE "apps"."boost_until" is not null;--> statement-breakpoint
+CREATE INDEX "apps_boosted" ON "apps" USING btree ("boosted_at","id","boost_until") WHERE "apps"."status" = 'listed' and "apps"."boosted_at" is not null;--> statement-breakpoint
+CREATE INDEX "apps_boosted_in_category" ON "apps" USING btree ("category","boosted_at","id","boost_until") WHERE "apps"."status" = 'listed' and "apps"."boosted_at" is not null;--> statement-breakpoint
+CREATE INDEX "apps_search" ON "apps" USING gin (search_keys("search_text", "search_names")) WITH (fastupdate=false) WHERE "apps"."status" = 'listed';--> statement-breakpoint
 CREATE INDEX "apps_by_icon" ON "apps" USING btree ("icon_id") WHERE "apps"."icon_id" is not null;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_sign_in" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_expiry" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint
@@ -294,6 +313,9 @@ CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statem
 CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("partnership_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_id" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
+CREATE INDEX "app_ranks_by_owner" ON "app_ranks" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "app_ranks_best" ON "app_ranks" USING btree ("rank","created_at","id") WHERE "app_ranks"."listed";--> statement-breakpoint
+CREATE INDEX "app_ranks_best_in_category" ON "app_ranks" USING btree ("category","rank","created_at","id") WHERE "app_ranks"."listed";--> statement-breakpoint
 CREATE UNIQUE INDEX "evidence_attempts" ON "evidence" USING btree ("partnership_id","tester_id","day_number","attempt");--> statement-breakpoint
 CREATE UNIQUE INDEX "evidence_client_id" ON "evidence" USING btree ("tester_id","client_id");--> statement-breakpoint
 CREATE INDEX "evidence_awaiting_review" ON "evidence" USING btree ("app_id","submitted_at") WHERE "evidence"."state" = 'submitted';--> statement-breakpoint

@@ -3,6 +3,7 @@ import { AppDeletionModule } from './app-deletion/app-deletion.module';
 import { AppsModule } from './apps/apps.module';
 import { AuthModule } from './auth/auth.module';
 import { BoostsModule } from './boosts/boosts.module';
+import { DiscoverModule } from './discover/discover.module';
 import { HealthModule } from './health/health.module';
 import { MetaModule } from './meta/meta.module';
 import { NotificationsModule } from './notifications/notifications.module';
@@ -16,6 +17,7 @@ import { UsersModule } from './users/users.module';
   imports: [
     BoostsModule,
     AppDeletionModule,
+    DiscoverModule,
     RequestsModule,
     PartnershipsModule,
     AppsModule,

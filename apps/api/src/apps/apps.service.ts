@@ -5,6 +5,7 @@ import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
 import { onlyRow } from '../db/only-row';
 import { apps, partnerships, sides, users } from '../db/schema';
+import { fileApps } from '../directory/directory';
 import { Changes } from '../events/changes';
 import { ApiError } from '../http/api.error';
 import { Notifier } from '../notifications/notifier';
@@ -45,6 +46,7 @@ export class AppsService {
         .values({ ...fields, ...admissionOf(fields), ownerId, createdAt: this.clock.now() })
         .returning({ id: apps.id })
         .then(onlyRow);
+      await fileApps(tx, eq(apps.id, id));
       this.changes.tell(tx, [ownerId], ['myApps']);
       return this.ownApps.read(tx, id);
     });

@@ -3,6 +3,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { Database, type Tx } from '../db/database';
 import { onlyRow } from '../db/only-row';
 import { apps } from '../db/schema';
+import { fileApps } from '../directory/directory';
 import { Changes } from '../events/changes';
 import { ApiError } from '../http/api.error';
 import { appColumns } from './app.columns';
@@ -70,6 +71,7 @@ export class OwnApps {
       .update(apps)
       .set({ ...values, ownerId })
       .where(eq(apps.id, id));
+    await fileApps(tx, eq(apps.id, id));
     this.changes.tell(tx, [ownerId], ['myApps']);
   }
 }

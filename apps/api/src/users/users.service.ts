@@ -5,7 +5,8 @@ import type { z } from 'zod';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
 import { onlyRow } from '../db/only-row';
-import { users } from '../db/schema';
+import { apps, users } from '../db/schema';
+import { fileApps } from '../directory/directory';
 import { Changes } from '../events/changes';
 import { ApiError } from '../http/api.error';
 
@@ -56,6 +57,8 @@ export class UsersService {
         .where(and(eq(users.id, userId), inGoodStanding))
         .returning()
         .then(requireAccount);
+      if (edits.displayName)
+        await fileApps(tx, and(eq(apps.ownerId, userId), isNull(apps.deletedAt)));
       this.changes.tell(tx, [userId], ['me']);
       return user;
     });

@@ -3,7 +3,7 @@ import { create, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'a
 import { noteServerTime } from '@/time/serverClock';
 import { ApiError } from './ApiError';
 import { noteReachable } from './connection';
-import { serverUrl } from './serverAddress';
+import { serverUrl } from '@/platform/serverAddress';
 
 const TOO_LARGE = { code: 'too_large', message: 'This is too large to send.' };
 

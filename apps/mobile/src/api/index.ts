@@ -2,5 +2,5 @@ export { ApiError, hasStatus, isOffline, isRefusal, messageOf } from './ApiError
 export { api } from './client';
 export { useConnection } from './connection';
 export { showErrorOnForm } from './fieldErrors';
-export { imageUrl } from './serverAddress';
+export { imageUrl } from '@/platform/serverAddress';
 export { usePrivateImage } from './usePrivateImage';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { bearer, session } from './client';
-import { imageUrl } from './serverAddress';
+import { imageUrl } from '@/platform/serverAddress';
 
 /**
  * Props for a `Picture` that needs a sign-in. Its request bypasses axios, so a failure gets one

@@ -1,5 +1,5 @@
 import { session } from '@/api/client';
-import { socketUrl } from '@/api/serverAddress';
+import { socketUrl } from '@/platform/serverAddress';
 import { LiveSocket } from './LiveSocket';
 
 export const socket = new LiveSocket({

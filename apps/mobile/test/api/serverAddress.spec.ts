@@ -5,7 +5,7 @@ const load = (setting: string, { isRelease = true } = {}) => {
   try {
     let address;
     jest.isolateModules(() => {
-      address = require('@/api/serverAddress');
+      address = require('@/platform/serverAddress');
     });
     return address;
   } finally {

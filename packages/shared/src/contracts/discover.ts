@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { categorySchema } from '../categories';
 import { plainText } from '../fields/text';
-import { countSchema, cursorQuery, idParams, idSchema, pageOf, queryParam } from '../http/common';
+import { countSchema, cursorQuery, idParams, pageOf, queryParam } from '../http/common';
 import { endpoint } from '../http/endpoint';
 import { MAX_LENGTH } from '../limits';
 import { appLabelSchema, appSchema } from './apps';
@@ -10,15 +10,10 @@ import { developerProfileSchema, developerSchema } from './users';
 export const DISCOVER_SORTS = ['newest', 'reliable'] as const;
 export type DiscoverSort = (typeof DISCOVER_SORTS)[number];
 
-/** Where the caller stands with an app: I asked, they asked, or we are swapping. */
-export const standingSchema = z.enum(['requested', 'incoming', 'partners']);
-export type Standing = z.output<typeof standingSchema>;
-
 /** Another developer's app, as Discover shows it. */
 export const listingSchema = appSchema.extend({
   owner: developerSchema,
   boosted: z.boolean(),
-  standing: standingSchema.nullable(),
 });
 export type Listing = z.output<typeof listingSchema>;
 
@@ -30,12 +25,14 @@ export const listingDetailSchema = listingSchema.extend({
   owner: developerProfileSchema.extend({ lastActive: lastActiveSchema }),
   testerCount: countSchema,
   otherApps: z.array(appLabelSchema),
-  openSwaps: z
-    .array(z.object({ partnershipId: idSchema, myAppId: idSchema, standing: standingSchema }))
-    .describe('Pending and active partnerships between this app and mine.'),
-  myAppsOwnerTests: z.array(idSchema).describe('My apps that this owner already tests.'),
 });
 export type ListingDetail = z.output<typeof listingDetailSchema>;
+
+export const suggestionSchema = listingSchema.extend({
+  owner: developerSchema.extend({ lastActive: lastActiveSchema }),
+  testerCount: countSchema,
+});
+export type Suggestion = z.output<typeof suggestionSchema>;
 
 export const discoverEndpoints = {
   discoverApps: endpoint({
@@ -47,7 +44,9 @@ export const discoverEndpoints = {
       q: queryParam(plainText({ max: MAX_LENGTH.search, multiline: true })),
       sort: queryParam(z.enum(DISCOVER_SORTS, 'Sort by newest or reliable.')),
     }),
-    reply: pageOf(listingSchema),
+    reply: pageOf(listingSchema).extend({
+      isClose: z.boolean().describe('Nothing matched as typed, so a typo in a name was forgiven.'),
+    }),
   }),
   getApp: endpoint({
     method: 'GET',
@@ -62,6 +61,6 @@ export const discoverEndpoints = {
     summary: 'Suggest partners for my app, one app per person',
     params: idParams,
     query: cursorQuery,
-    reply: pageOf(listingSchema),
+    reply: pageOf(suggestionSchema),
   }),
 };

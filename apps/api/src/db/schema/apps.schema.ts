@@ -1,5 +1,5 @@
 import { ADMISSIONS, APP_STATUSES, type Category, type TesterNeeds } from '@turnabout/shared';
-import { sql } from 'drizzle-orm';
+import { type AnyColumn, sql } from 'drizzle-orm';
 import { check, index, jsonb, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { id, instant } from './columns';
 import { images } from './images.schema';
@@ -7,6 +7,9 @@ import { userRef } from './users.schema';
 
 export const appStatus = pgEnum('app_status', APP_STATUSES);
 export const admission = pgEnum('admission', ADMISSIONS);
+
+export const searchKeysOf = (app: Record<'searchText' | 'searchNames', AnyColumn>) =>
+  sql`search_keys(${app.searchText}, ${app.searchNames})`;
 
 export const apps = pgTable(
   'apps',
@@ -32,18 +35,28 @@ export const apps = pgTable(
     testRestartedAt: instant(),
     createdAt: instant().notNull(),
     deletedAt: instant(),
+
+    // Folded words, which `fileApps` keeps: all that search reads, and the app's and owner's names.
+    searchText: text().notNull().default(''),
+    searchNames: text().notNull().default(''),
   },
   (app) => {
     const listed = sql`${app.status} = 'listed'`;
     const kept = sql`${app.deletedAt} is null`;
+    const everBoosted = sql`${listed} and ${app.boostedAt} is not null`;
     return [
       uniqueIndex('apps_package_per_owner').on(app.ownerId, app.packageName).where(kept),
       uniqueIndex('apps_client_id').on(app.ownerId, app.clientId).where(kept),
       index('apps_newest').on(app.createdAt, app.id).where(listed),
       index('apps_newest_in_category').on(app.category, app.createdAt, app.id).where(listed),
-      index('apps_boosted')
-        .on(app.boostUntil)
-        .where(sql`${app.boostUntil} is not null`),
+      index('apps_boosted').on(app.boostedAt, app.id, app.boostUntil).where(everBoosted),
+      index('apps_boosted_in_category')
+        .on(app.category, app.boostedAt, app.id, app.boostUntil)
+        .where(everBoosted),
+      index('apps_search')
+        .using('gin', searchKeysOf(app))
+        .with({ fastupdate: false })
+        .where(listed),
       index('apps_by_icon')
         .on(app.iconId)
         .where(sql`${app.iconId} is not null`),

@@ -2,6 +2,7 @@ export * from './apps.schema';
 export * from './auth.schema';
 export * from './boosts.schema';
 export * from './chat.schema';
+export * from './directory.schema';
 export * from './evidence.schema';
 export * from './images.schema';
 export * from './notifications.schema';

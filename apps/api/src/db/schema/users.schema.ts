@@ -5,6 +5,7 @@ import {
   check,
   date,
   index,
+  integer,
   jsonb,
   pgEnum,
   pgTable,
@@ -15,6 +16,15 @@ import {
 import { counter, id, instant } from './columns';
 
 export const userStatus = pgEnum('user_status', ['active', 'deleted']);
+
+/**
+ * The lower Wilson bound of reliability at 95%, in millionths, so that 97 of 100 beats 1 of 1.
+ * Someone new stands just above those who have never had a day approved.
+ */
+const wilsonRank = sql`case when due_days = 0 then 1 when approved_days = 0 then 0 else (
+  1000000 * (approved_days + 1.9208
+    - 1.96 * sqrt(approved_days::float8 * abs(due_days - approved_days) / due_days + 0.9604)
+  ) / (due_days + 3.8416))::int end`;
 
 export const users = pgTable(
   'users',
@@ -46,6 +56,7 @@ export const users = pgTable(
     leftEarlyCount: counter(),
     reviewsGiven: counter(),
     approvalsGiven: counter(),
+    reliabilityRank: integer().notNull().generatedAlwaysAs(wilsonRank),
   },
   (user) => [
     check('users_approved_within_due', sql`${user.approvedDays} between 0 and ${user.dueDays}`),

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { imageUrl } from '@/platform/serverAddress';
 import { useTheme } from '@/theme';
 import { Initials } from './Initials';
 import { Picture } from './Picture';
 
 type Props = {
   name: string;
-  /** An absolute address. Without one, or if it fails to load, the name's initials stand in. */
+  /** Without one, or if it fails to load, the name's initials stand in. */
   uri?: string | null;
   size?: number;
 };
@@ -20,7 +21,7 @@ export const AppIcon = ({ name, uri, size = 52 }: Props) => {
   return (
     <View aria-hidden>
       <Picture
-        uri={uri}
+        uri={imageUrl(uri)}
         alt=""
         onError={() => setFailedUri(uri)}
         style={{ width: size, height: size, borderRadius, backgroundColor: colors.muted }}

@@ -1,5 +1,5 @@
 import { SOCKET_PATH } from '@turnabout/shared';
-import { pageOrigin } from '@/platform/pageOrigin';
+import { pageOrigin } from './pageOrigin';
 
 const readServerUrl = (setting: string | undefined): string => {
   const address = setting?.trim().replace(/\/+$/, '');

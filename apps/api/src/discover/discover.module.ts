@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { DiscoverController } from './discover.controller';
+import { DiscoverService } from './discover.service';
+import { ListingDetailService } from './listing-detail.service';
+import { SuggestionsService } from './suggestions.service';
+
+@Module({
+  controllers: [DiscoverController],
+  providers: [DiscoverService, ListingDetailService, SuggestionsService],
+})
+export class DiscoverModule {}

@@ -1,0 +1,47 @@
+import { schema } from '@turnabout/api';
+import { BOOST_DAYS, DAY_MS } from '@turnabout/shared';
+import { eq } from 'drizzle-orm';
+import { expect } from 'vitest';
+import { rerankApps } from '../../../apps/api/src/directory/directory';
+import { listApp } from '../../support/swaps';
+
+/** Lists an app for a developer of its own. */
+export async function listByNewcomer(server, { displayName, ...fields } = {}) {
+  const owner = await server.developer({ displayName });
+  return { ...(await listApp(owner, fields)), owner };
+}
+
+export async function discover(viewer, query = {}) {
+  const reply = await viewer.get(`/apps?${new URLSearchParams(query)}`);
+  expect(reply).toMatchObject({ status: 200 });
+  return reply.body;
+}
+
+/** Every item of every page. `betweenPages` may change the world meanwhile. */
+export async function discoverAll(viewer, query = {}, betweenPages = async () => {}) {
+  const items = [];
+  for (let cursor = ''; cursor !== null; await betweenPages()) {
+    const page = await discover(viewer, { ...query, cursor });
+    items.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return items;
+}
+
+export const namesOf = ({ items }) => items.map(({ name }) => name);
+
+/** Leaves the app as a purchase would, for a Boost that has this long to run. */
+export async function boost(server, app, forMs = BOOST_DAYS * DAY_MS) {
+  await server.clock.advance(1);
+  const boostedAt = server.clock.now();
+  await server.db
+    .update(schema.apps)
+    .set({ boostedAt, boostUntil: new Date(boostedAt.getTime() + forMs) })
+    .where(eq(schema.apps.id, app.id));
+}
+
+/** Gives someone a record, in place of the months that would earn it. */
+export async function setRecord(server, developer, record) {
+  await server.db.update(schema.users).set(record).where(eq(schema.users.id, developer.id));
+  await rerankApps(server.db, [developer.id]);
+}
