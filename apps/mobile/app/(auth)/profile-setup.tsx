@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { signOut } from '@/auth';
 import { leadToAddApp } from '@/auth/destination';
-import { Button, Wordmark } from '@/components/atoms';
+import { BrandMark, Button } from '@/components/atoms';
 import { FormError, ProfilePreview, StepIntro, TermsNotice } from '@/components/organisms/auth';
 import { FormPage } from '@/components/templates';
 import { ProfileFields, useProfileForm } from '@/profile';
@@ -11,7 +11,7 @@ export default function ProfileSetupScreen() {
   const { displayName, bio } = useWatch({ control: form.control });
   return (
     <FormPage
-      title={<Wordmark />}
+      title={<BrandMark />}
       aside={<Button label="Sign out" variant="text" size="pill" onPress={signOut} />}
       footer={
         <>

@@ -19,7 +19,7 @@ export default function WelcomeScreen() {
         <WelcomeSlides />
         <Column gap="sm" style={styles.actions}>
           {wasSignedOut ? (
-            <Callout icon={icons.info}>You were signed out. Sign in again to carry on.</Callout>
+            <Callout icon={icons.info}>You were signed out. Sign in to carry on.</Callout>
           ) : null}
           <Button
             label="Sign in with email"

@@ -13,7 +13,7 @@ const LABEL = 'Sign-in code';
 
 const BY_EMAIL = {
   title: 'Check your email',
-  help: 'It can take a minute. Look in your spam folder too.',
+  help: 'It can take a minute. Look in spam too.',
   change: 'Change email address',
   form: '/sign-in',
 };

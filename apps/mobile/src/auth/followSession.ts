@@ -24,7 +24,8 @@ const inTurn = takeTurns();
 
 const openAccount = async (userId: string, { outboxKinds, services }: SignedInWork) => {
   const [closeQueries] = await Promise.all([openSavedQueries(userId), openDrafts(userId)]);
-  await outbox.open(userId, outboxKinds);
+  // Storage that cannot be listed must not keep the app on its splash screen.
+  await outbox.open(userId, outboxKinds).catch(() => undefined);
   const stops = [
     ...services.map((start) => start(userId)),
     onWriteInOtherTab(OUTBOX_PREFIX, () => void outbox.reload()),

@@ -9,12 +9,17 @@ import { create } from 'zustand';
 import { api, session } from '@/api/client';
 import { parseJson } from '@/platform/keyValueStore';
 import { serverNow } from '@/time';
+import { destination } from './destination';
 
 const STORAGE_KEY = 'pending-code';
 
 export const RESEND_AFTER_MS = 30_000;
 
-const pendingCodeSchema = z.object({ address: signInAddressSchema, sentAt: z.number() });
+const pendingCodeSchema = z.object({
+  address: signInAddressSchema,
+  sentAt: z.number(),
+  destination: z.string().nullable(),
+});
 export type PendingCode = z.output<typeof pendingCodeSchema>;
 
 /** Where the last code went. It is saved, since Android may close the app behind the mail app. */
@@ -29,7 +34,8 @@ export const restorePendingCode = async (): Promise<void> => {
   const pending = parseJson(pendingCodeSchema, text);
   const isLive = pending && serverNow() - pending.sentAt < SIGN_IN_CODE_LIFETIME_MS;
   usePendingCode.setState(isLive ? pending : null, true);
-  if (text !== null && !isLive) await erase();
+  if (isLive) destination.setState(pending.destination);
+  else if (text !== null) await erase();
 };
 
 export const forgetPendingCode = async (): Promise<void> => {
@@ -44,7 +50,7 @@ export const sendCode = async (address: SignInAddress): Promise<void> => {
   if (isRepeat && serverNow() - last.sentAt < RESEND_AFTER_MS) return;
 
   await api.requestCode({ body: address });
-  const pending = { address, sentAt: serverNow() };
+  const pending = { address, sentAt: serverNow(), destination: destination.getState() };
   usePendingCode.setState(pending, true);
   await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(pending)).catch(() => undefined);
 };

@@ -16,7 +16,7 @@ export const ConnectionBanner = ({ updatedAt }: Props) => {
   return (
     <OfflineBanner
       title={connection === 'slow' ? 'Slow connection.' : 'Offline.'}
-      detail={seen ? `Showing what you saw ${seen}.` : undefined}
+      detail={seen ? `Showing what you saw ${seen}.` : 'Still trying.'}
     />
   );
 };

@@ -112,8 +112,10 @@ export class LiveSocket {
     // The server checks the token after the handshake, so its first frame is the real opening.
     if (this.attempt?.isOpen === false) {
       this.attempt.isOpen = true;
-      this.failures = 0;
       this.openListeners.forEach((listener) => listener());
+    } else {
+      // Not at the opening: a server that accepts and then drops each socket gets a backoff too.
+      this.failures = 0;
     }
     this.frameListeners.forEach((listener) => listener(frame));
   }

@@ -70,6 +70,18 @@ it('opens the link that someone came by, once they have signed in', async () => 
   await findHeading('Discover');
 });
 
+it('opens a link that arrives while Welcome is showing', async () => {
+  const { email } = await createDeveloper();
+  renderApp('/', { routes });
+  await findHeading(/You test mine/);
+
+  await act(async () => router.navigate('/linked/7?day=3'));
+  await waitFor(() => expect(currentRoute()).toBe('/welcome'));
+  await signInAs(email);
+
+  await waitFor(() => expect(currentRoute()).toBe('/linked/7?day=3'));
+});
+
 it('takes a phone number as people type it', async () => {
   const line = randomInt(100_000, 999_999);
   renderApp();

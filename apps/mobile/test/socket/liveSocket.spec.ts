@@ -102,6 +102,18 @@ it('has a refused token replaced, even if the first refresh fails', async () => 
   expect(lines[1].token).toBe('in place of token 0');
 });
 
+it('backs off from a server that accepts each socket and then drops it', async () => {
+  const { lines } = await start();
+
+  for (let second = 0; second < 60; second += 1) {
+    lines.at(-1).accept();
+    lines.at(-1).emit('close', { code: 1012 });
+    await pass(1000);
+  }
+
+  expect(lines.length).toBeLessThan(15);
+});
+
 it('waits longer after each failure, up to a cap, and never all alike', () => {
   const waits = (failures: number) => Array.from({ length: 50 }, () => backoffMs(failures));
 

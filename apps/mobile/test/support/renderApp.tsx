@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { ExpoRoot, useUnstableGlobalHref } from 'expo-router';
+import { ExpoRoot } from 'expo-router';
 import { readdirSync } from 'node:fs';
 import { join, sep } from 'node:path';
 import type { ComponentType } from 'react';
 import { TOKENS_KEY } from '@/api/Session';
+import { useCurrentLink } from '@/navigation/useCurrentLink';
 import type { TestDeveloper } from './developers';
 import { render } from './render';
 import { keystore } from './secureStore';
@@ -11,7 +12,7 @@ import { keystore } from './secureStore';
 let href = '';
 
 const RouteWatcher = ({ children }) => {
-  href = useUnstableGlobalHref();
+  href = useCurrentLink();
   return children;
 };
 

@@ -10,6 +10,6 @@ export const TermsNotice = ({ by }: Props) => (
   <Text variant="caption" tone="tertiary" align="center">
     By {by} you accept the{' '}
     <InlineLink onPress={() => router.navigate('/legal/terms')}>Terms</InlineLink> and{' '}
-    <InlineLink onPress={() => router.navigate('/legal/privacy')}>Privacy notice</InlineLink>.
+    <InlineLink onPress={() => router.navigate('/legal/privacy')}>Privacy&nbsp;notice</InlineLink>.
   </Text>
 );

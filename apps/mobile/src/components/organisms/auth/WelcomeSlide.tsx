@@ -7,8 +7,8 @@ import { Column, Text } from '../../atoms';
 const CANVAS = { width: 342, height: 284 };
 
 /** The height that the wordmark, the words and the sign-in buttons need. */
-const REST_OF_PAGE = 440;
-const SMALLEST_SCALE = 0.5;
+const REST_OF_PAGE = 444;
+const SMALLEST_SCALE = 0.44;
 
 type Props = { width: number; art: ReactNode; title: string; message: string };
 
