@@ -21,6 +21,7 @@ export * from './http/client';
 export * from './http/common';
 export * from './http/endpoint';
 export * from './limits';
+export * from './listing-text/doubt-test-link';
 export * from './listing-text/play-links';
 export * from './listing-text/read-listing-text';
 export * from './rules/boost';

@@ -39,6 +39,7 @@ export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
 export const MAX_IMAGE_PIXELS = 50_000_000;
 /** Only the short side is bounded, so that a tall scrolling screenshot stays readable. */
 export const SCREENSHOT_SHORT_SIDE = 1080;
+export const ICON_SIDE = 256;
 
 export const SIGN_IN_CODE_DIGITS = 8;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;

@@ -38,7 +38,7 @@ export class AppEraser {
   }
 
   async eraseAllOf(tx: Tx, ownerId: string): Promise<void> {
-    const owned = await tx.select().from(apps).where(isOwnedBy(ownerId)).for('update');
+    const owned = await tx.select().from(apps).where(isOwnedBy(ownerId)).for('no key update');
     for (const app of owned) await this.erase(tx, app);
   }
 }

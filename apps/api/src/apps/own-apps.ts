@@ -15,6 +15,7 @@ export type AppRow = typeof apps.$inferSelect;
 const ownAppColumns = {
   ...appColumns,
   instructions: apps.instructions,
+  clientId: apps.clientId,
   testerCount,
   activeCount: partnershipCount('active'),
   pendingCount: partnershipCount('pending'),
@@ -59,7 +60,7 @@ export class OwnApps {
       .select()
       .from(apps)
       .where(and(eq(apps.id, appId), eq(apps.ownerId, ownerId)))
-      .for('update');
+      .for('no key update');
     if (!app) throw noSuchApp();
     return app;
   }

@@ -58,6 +58,9 @@ export const useDraft = <Value>(kind: DraftKind<Value>, id: string): Value | und
   return useMemo(() => parseJson(kind.schema, text), [kind, text]);
 };
 
+export const useHasDraft = (kind: DraftKind<unknown>, id: string): boolean =>
+  useDrafts(({ texts }) => texts.has(slotOf(kind, id)));
+
 export const useDraftCount = (): number => useDrafts(({ texts }) => texts.size);
 
 /** Drafts are all read before the first screen, so that a form can start from its own at once. */

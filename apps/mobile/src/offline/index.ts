@@ -1,6 +1,6 @@
 export { ConnectionBanner } from './ConnectionBanner';
 export { outbox, useOutboxEntries } from './deviceOutbox';
-export { clearDraft, readDraft, saveDraft, useDraft, type DraftKind } from './drafts';
+export { clearDraft, readDraft, saveDraft, useDraft, useHasDraft, type DraftKind } from './drafts';
 export { listState, usePagedListState } from './listState';
 export type { OutboxEntry, OutboxKind } from './outboxEntry';
 export { byCursor, fetchAllPages, itemsOf } from './paging';

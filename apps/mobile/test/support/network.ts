@@ -51,6 +51,11 @@ export const netInfo = {
   },
 };
 
+const bytesAt = (uri: string) =>
+  uri.startsWith('data:')
+    ? Buffer.from(uri.split(',')[1], 'base64')
+    : readFileSync(fileURLToPath(uri));
+
 /** Does with React Native's form what Android does: it reads each file from its `uri`. */
 export const encodeForm = (form) =>
   Buffer.concat(
@@ -58,7 +63,7 @@ export const encodeForm = (form) =>
       ...form.getParts().flatMap(({ headers, string, uri, type }) => {
         if (uri && !type) throw new Error('Binary FormData part needs a content-type header.');
         const lines = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);
-        const content = uri ? readFileSync(fileURLToPath(uri)) : string;
+        const content = uri ? bytesAt(uri) : string;
         return [`--${BOUNDARY}\r\n${lines.join('')}\r\n`, content, '\r\n'];
       }),
       `--${BOUNDARY}--\r\n`,

@@ -16,6 +16,11 @@ export const APP_STATUSES = ['listed', 'unlisted'] as const;
 export const ADMISSIONS = ['email_list', 'google_group'] as const;
 export type Admission = (typeof ADMISSIONS)[number];
 
+export const ADMISSION_LABELS: Record<Admission, string> = {
+  email_list: 'Email list',
+  google_group: 'Google Group',
+};
+
 const NOT_A_VERSION = 'Give an Android version, such as 9, and not an API level.';
 
 export const testerNeedsSchema = z.object({
@@ -57,6 +62,7 @@ export type App = z.output<typeof appSchema>;
 
 export const ownAppSchema = appSchema.extend({
   instructions: z.string().nullable().describe('What to try. Only active partners see it.'),
+  clientId: idSchema.nullable(),
   testerCount: countSchema,
   activeCount: countSchema.describe('Active partnerships, which block deleting the app.'),
   pendingCount: countSchema,
