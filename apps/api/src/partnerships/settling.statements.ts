@@ -2,6 +2,7 @@ import { REVIEW_WINDOW_MS, trackRecordSchema, utcDateOf } from '@turnabout/share
 import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
 import type { Tx } from '../db/database';
 import { dayWarnings, evidence, partnerships, sides, users } from '../db/schema';
+import { rerankApps } from '../directory/directory';
 import type { Reckoning } from './reckoning';
 import { isAmong, lockUsers, type PartnershipRow, type Side } from './swap';
 
@@ -102,6 +103,10 @@ export async function saveRecords(tx: Tx, records: Reckoning['records']): Promis
         group by id) as gain`,
     )
     .where(eq(users.id, sql`gain.id`));
+  await rerankApps(
+    tx,
+    steps.map(({ id }) => id),
+  );
 }
 
 /** Keeps one of these sides for each user who has not yet been warned today. */

@@ -4,7 +4,7 @@ import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
 import { onlyRow } from '../db/only-row';
-import { apps, partnerships, sides } from '../db/schema';
+import { apps, partnerships, sides, users } from '../db/schema';
 import { Changes } from '../events/changes';
 import { ApiError } from '../http/api.error';
 import { Notifier } from '../notifications/notifier';
@@ -56,6 +56,7 @@ export class Swaps {
       const lock = () => lockPartnerships(tx, and(eq(partnerships.id, id), hasMember(userId)));
       let [row] = await lock();
       if (!row) throw noSuchPartnership();
+      if (row.closedAt) await requireAccount(tx, userId);
       const now = this.clock.now();
       if (row.settleAt && row.settleAt <= now) {
         await this.settler.settle(tx, [row], now);
@@ -96,12 +97,15 @@ export class Swaps {
 
   /** Cancels the requests and ends the swaps of someone whose account is being deleted. */
   async closeForUser(tx: Tx, userId: string): Promise<void> {
+    // Past ones too, since a late review or upload may be under way in them.
+    await lockPartnerships(tx, hasMember(userId));
     await lockUsers(tx, [userId]);
     await this.closeOpen(tx, userId, undefined, (turn) => this.close(tx, turn, 'account_deleted'));
   }
 
   /** Closes all that is open between two people, just as if the first had done so by hand. */
   async closeBetween(tx: Tx, userId: string, otherId: string): Promise<void> {
+    await lockPartnerships(tx, and(hasMember(userId), hasMember(otherId)));
     await lockUsers(tx, [userId, otherId]);
     await this.closeOpen(tx, userId, hasMember(otherId), (turn) =>
       this.close(tx, turn, turn.partnership.status === 'active' ? 'left' : 'withdrawn'),
@@ -162,6 +166,12 @@ export class Swaps {
     await this.settler.settle(tx, closed, now);
     this.changes.tell(tx, closed.flatMap(membersOf), STATUS_TOPICS);
   }
+}
+
+/** The caller's account may have been deleted while they waited for the lock. */
+async function requireAccount(tx: Tx, userId: string): Promise<void> {
+  const isDeleted = and(eq(users.id, userId), eq(users.status, 'deleted'));
+  if (await tx.$count(users, isDeleted)) throw ApiError.unauthorized();
 }
 
 function turnOf({ partnership, sides: both }: Swap, userId: string, now: Date): Turn {
