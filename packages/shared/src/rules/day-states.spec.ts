@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { daysOf } from './day-states';
+import { daysOf, isDue, missedInARow } from './day-states';
 import { completesAt, dayNumberAt } from './days';
 import { reliabilityOf, tallyDays } from './reliability';
 
@@ -46,6 +46,27 @@ describe('day states', () => {
   it('counts no more than 14 days however late it is asked', () => {
     expect(tallyDays(daysOf(running, [], '2028-01-01T00:00:00Z')).dueDays).toBe(14);
   });
+});
+
+const daysIn = (states) =>
+  states.split(' ').map((state, index) => ({ dayNumber: index + 1, state }));
+
+it.each([
+  ['approved today', true],
+  ['approved rejected', true],
+  ['rejected submitted', false],
+  ['missed approved', false],
+])('whether day 2 is due after "%s" is %s', (states, due) => {
+  expect(isDue(daysIn(states), 2)).toBe(due);
+});
+
+it.each([
+  ['approved today upcoming', 0],
+  ['missed approved missed today upcoming', 1],
+  ['approved missed missed today', 2],
+  ['missed missed submitted upcoming', 0],
+])('"%s" ends in %i missed days running', (states, count) => {
+  expect(missedInARow(daysIn(states))).toBe(count);
 });
 
 describe('reliability', () => {
