@@ -1,10 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { errorCode } from '../logging/error-code';
 import { ImageStore, type StoredImage } from './image.store';
 
 const PLAIN_FILE_NAME = /^\w{2}[\w.-]*$/;
+
+const partialOf = (file: string) => `${file}.partial`;
 
 export class FolderImageStore extends ImageStore {
   constructor(private readonly folder: string) {
@@ -13,7 +14,7 @@ export class FolderImageStore extends ImageStore {
 
   async write(key: string, bytes: Buffer): Promise<void> {
     const file = this.fileOf(key);
-    const partial = `${file}.${randomUUID()}.partial`;
+    const partial = partialOf(file);
     await mkdir(dirname(file), { recursive: true, mode: 0o700 });
     try {
       await writeFile(partial, bytes, { flush: true });
@@ -36,7 +37,8 @@ export class FolderImageStore extends ImageStore {
   }
 
   async remove(key: string): Promise<void> {
-    await rm(this.fileOf(key), { force: true });
+    const file = this.fileOf(key);
+    await Promise.all([file, partialOf(file)].map((path) => rm(path, { force: true })));
   }
 
   /** Spread by the key's first two characters, so that no one folder grows huge. */

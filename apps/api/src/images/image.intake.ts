@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Endpoint } from '@turnabout/shared';
 import type { FastifyRequest } from 'fastify';
 import pLimit from 'p-limit';
+import { ApiError } from '../http/api.error';
 import type { ImageKind } from './image.files';
 import { type PreparedImage, prepareImage } from './prepare-image';
 import { type Form, readForm } from './read-form';
@@ -10,7 +11,7 @@ import { Spool } from './spool';
 export interface Upload {
   /** The form's text parts, unchecked. */
   fields: Form['fields'];
-  /** The costly step. Refuses a file that is not a whole JPEG, PNG or WebP within the limits. */
+  /** The costly step. It wants at least one file, and each a whole JPEG, PNG or WebP. */
   prepare: (kind: ImageKind) => Promise<PreparedImage[]>;
 }
 
@@ -22,7 +23,7 @@ const ORDINALS = ['first', 'second', 'third'];
 export class ImageIntake {
   private readonly inTurn = pLimit(IMAGES_AT_ONCE);
 
-  /** Reads an endpoint's multipart form, which has at least one file, and lends it to `use`. */
+  /** Reads an endpoint's multipart form, and lends it to `use`. */
   async receive<Result>(
     request: FastifyRequest,
     { files: rule }: Required<Pick<Endpoint, 'files'>>,
@@ -38,6 +39,7 @@ export class ImageIntake {
   }
 
   private async prepare(files: Form['files'], kind: ImageKind, field: string) {
+    if (files.length === 0) throw ApiError.badField(field, 'Add at least one image.');
     const outcomes = await Promise.allSettled(
       files.map((read, index) => {
         const name = files.length === 1 ? 'The file' : `The ${ORDINALS[index] ?? 'last'} file`;

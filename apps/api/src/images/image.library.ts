@@ -28,27 +28,36 @@ export class ImageLibrary {
     jobs.register('sweep images', () => this.sweep(lte(images.discardAt, this.clock.now())));
   }
 
-  /**
-   * Writes the images, then runs `work` in a transaction. They stay only if it calls `keep`, which
-   * gives their ids, and commits. Otherwise they go at once or, after a crash, within the hour.
-   */
-  async store<Result>(
+  /** `offer`, with a transaction of its own. */
+  store<Result>(
     ownerId: string,
     prepared: PreparedImage[],
     work: (tx: Tx, keep: () => Promise<string[]>) => Promise<Result>,
+  ): Promise<Result> {
+    return this.offer(ownerId, prepared, (keep) =>
+      this.database.transaction((tx) => work(tx, () => keep(tx))),
+    );
+  }
+
+  /**
+   * Writes the images, then runs `work`. They stay only if it calls `keep`, which gives their ids,
+   * in a transaction that commits. Otherwise they go at once or, after a crash, within the hour.
+   */
+  async offer<Result>(
+    ownerId: string,
+    prepared: PreparedImage[],
+    work: (keep: (tx: Tx) => Promise<string[]>) => Promise<Result>,
   ): Promise<Result> {
     const staged = prepared.map((image) => ({ ...image, id: randomUUID(), ownerId }));
     const ids = staged.map(({ id }) => id);
     let unclaimed = ids;
     try {
       await this.stage(staged);
-      return await this.database.transaction((tx) =>
-        work(tx, async () => {
-          await this.claim(tx, ids);
-          tx.afterCommit(() => (unclaimed = []));
-          return ids;
-        }),
-      );
+      return await work(async (tx) => {
+        await this.claim(tx, ids);
+        tx.afterCommit(() => (unclaimed = []));
+        return ids;
+      });
     } finally {
       if (unclaimed.length > 0) {
         await this.sweep(inArray(images.id, unclaimed)).catch((error: unknown) => {

@@ -5,7 +5,7 @@ export interface StoredImage {
   size: number;
 }
 
-/** Keeps image files by key. A key is a plain file name that the server made up. */
+/** Keeps image files by key. A key is a plain file name that the server made up, and writes once. */
 export abstract class ImageStore {
   /** A reader sees the whole image or none of it. */
   abstract write(key: string, bytes: Buffer): Promise<void>;

@@ -35,8 +35,6 @@ export async function readForm(
     request.raw.unpipe().resume();
     throw error instanceof ApiError || isDiskFault(error) ? error : brokenForm();
   }
-
-  if (form.files.length === 0) throw ApiError.badField(rule.field, 'Add at least one image.');
   return form;
 }
 

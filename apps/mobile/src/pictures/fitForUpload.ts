@@ -4,6 +4,8 @@ import type { ImagePickerAsset } from 'expo-image-picker';
 import { TRANSPARENT_FORMAT } from './transparentFormat';
 import type { LocalFile } from '@/platform/localFile';
 
+export type LocalPicture = LocalFile & { width: number; height: number };
+
 const SERVER_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const SMALL_FILE_BYTES = 1024 * 1024;
 const WEBP_LONGEST_SIDE = 16_383;
@@ -29,7 +31,8 @@ const redraw = async ({ uri, mimeType }: ImagePickerAsset, shortSide: number) =>
     const isTooLong = Math.max(image.width, image.height) > WEBP_LONGEST_SIDE;
     const format = mimeType === 'image/jpeg' || isTooLong ? SaveFormat.JPEG : TRANSPARENT_FORMAT;
     const saved = await image.saveAsync({ format, compress: 0.9 });
-    return { uri: saved.uri, name: 'picture', type: `image/${format}` };
+    const { width, height } = saved;
+    return { uri: saved.uri, name: 'picture', type: `image/${format}`, width, height };
   } finally {
     image.release();
   }
@@ -39,7 +42,7 @@ const redraw = async ({ uri, mimeType }: ImagePickerAsset, shortSide: number) =>
 export const fitForUpload = async (
   asset: ImagePickerAsset,
   shortSide: number,
-): Promise<LocalFile | { problem: string }> => {
+): Promise<LocalPicture | { problem: string }> => {
   const { uri, width, height, mimeType: type = '', fileSize = Infinity, fileName } = asset;
   const refuse = (fault: string) => ({
     problem: `${fileName ? `“${fileName}”` : 'That file'} ${fault}`,
@@ -50,7 +53,7 @@ export const fitForUpload = async (
     return refuse(`is too large. The limit is ${MAX_IMAGE_PIXELS / 1e6} megapixels.`);
   }
   const isSmall = width > 0 && Math.min(width, height) <= shortSide && fileSize <= SMALL_FILE_BYTES;
-  if (isSmall && SERVER_TYPES.includes(type)) return { uri, name: 'picture', type };
+  if (isSmall && SERVER_TYPES.includes(type)) return { uri, name: 'picture', type, width, height };
 
   return redraw(asset, shortSide).catch(() =>
     refuse('is damaged, or is not a JPEG, PNG or WebP image.'),

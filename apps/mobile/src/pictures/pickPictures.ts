@@ -4,8 +4,7 @@ import {
   launchImageLibraryAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
-import { fitForUpload } from './fitForUpload';
-import type { LocalFile } from '@/platform/localFile';
+import { fitForUpload, type LocalPicture } from './fitForUpload';
 
 type Wanted = {
   limit: number;
@@ -16,7 +15,7 @@ type Wanted = {
 };
 
 export type Picked = {
-  files: LocalFile[];
+  files: LocalPicture[];
   /** A sentence for whatever was chosen and left out. */
   problems: string[];
 };

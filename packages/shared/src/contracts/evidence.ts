@@ -14,8 +14,9 @@ const pictureSchema = z.object({
   width: z.int(),
   height: z.int(),
 });
+export type EvidencePicture = z.output<typeof pictureSchema>;
 
-export const screenshotSchema = pictureSchema.extend({
+const screenshotSchema = pictureSchema.extend({
   sameAs: pictureSchema
     .extend({ dayNumber: z.int() })
     .nullable()
@@ -23,12 +24,18 @@ export const screenshotSchema = pictureSchema.extend({
 });
 export type Screenshot = z.output<typeof screenshotSchema>;
 
+/** What both sides are told of a screenshot that was first sent on `firstDay`. */
+export const reuseHint = (firstDay: number, thisDay: number): string =>
+  `Same image as ${firstDay === thisDay ? 'an earlier try' : `day ${firstDay}`}`;
+
 export const evidenceSchema = z.object({
   id: idSchema,
   partnershipId: idSchema,
   testerId: idSchema,
   appId: idSchema,
+  clientId: idSchema.nullable(),
   dayNumber: z.int(),
+  attempt: z.int().describe('1 for a day’s first try. The highest one decides the day.'),
   imageRefs: z.array(idSchema),
   imageUrls: z.array(z.string()),
   screenshots: z.array(screenshotSchema),
@@ -43,16 +50,27 @@ export const evidenceSchema = z.object({
 });
 export type Evidence = z.output<typeof evidenceSchema>;
 
-export const proofToReviewSchema = evidenceSchema.extend({
+const proofToReviewSchema = evidenceSchema.extend({
   tester: developerSchema,
   app: appLabelSchema,
+  earlierReason: z.string().nullable().describe('Why the try before this one was rejected.'),
+  resubmitUntil: instantSchema.describe('When the day, or the partnership, ends or ended.'),
 });
 export type ProofToReview = z.output<typeof proofToReviewSchema>;
+
+const NOT_A_DAY = 'This must be a day’s number.';
+const formFlag = queryParam(z.stringbool('This must be true or false.'));
 
 export const newEvidenceSchema = z.object({
   note: optionalText({ max: MAX_LENGTH.evidenceNote, multiline: true }),
   clientId: queryParam(idSchema),
-  showsObstacle: z.stringbool().optional(),
+  showsObstacle: formFlag,
+  dayNumber: queryParam(z.coerce.number<number>(NOT_A_DAY).int(NOT_A_DAY)).describe(
+    'The day that the sender means. On any other, the answer is 409 `day_changed`.',
+  ),
+  warnOfReuse: formFlag.describe(
+    'Answers 409 `reused_screenshot` to a picture that was sent before, instead of taking it.',
+  ),
 });
 
 export const rejectReasonField = requiredText({
@@ -105,12 +123,19 @@ export const evidenceEndpoints = {
     body: reviewSchema,
     reply: evidenceSchema,
   }),
+  askForSecondLook: endpoint({
+    method: 'POST',
+    path: '/evidence/:id/second-look',
+    summary: 'Ask my partner, once, to look again at evidence that they rejected',
+    params: idParams,
+    reply: evidenceSchema,
+  }),
   getScreenshot: endpoint({
     method: 'GET',
-    path: '/screenshots/:id',
+    path: '/evidence/:id/screenshots/:imageId',
     summary: 'Read a screenshot from one of my partnerships',
-    params: idParams,
-    query: z.object({ size: queryParam(z.enum(['full', 'thumbnail'])) }),
+    params: idParams.extend({ imageId: idSchema }),
+    query: z.object({ size: queryParam(z.enum(['full', 'thumbnail'], 'Choose full or thumbnail.')) }),
     produces: 'image/*',
   }),
 };

@@ -5,6 +5,7 @@ import {
   check,
   index,
   integer,
+  jsonb,
   pgEnum,
   pgTable,
   text,
@@ -15,6 +16,8 @@ import { appRef } from './apps.schema';
 import { id, instant } from './columns';
 import { partnershipRef } from './partnerships.schema';
 import { userRef } from './users.schema';
+
+export type Reuses = Record<string, { evidenceId: string; imageId: string; dayNumber: number }>;
 
 export const evidenceState = pgEnum('evidence_state', EVIDENCE_STATES);
 
@@ -31,6 +34,8 @@ export const evidence = pgTable(
     attempt: integer().notNull().default(1),
     /** Empty once the tester has deleted their account. */
     imageRefs: uuid().array().notNull(),
+    /** By image id: where this tester first sent the same pixels in this partnership. */
+    reuses: jsonb().$type<Reuses>().notNull().default({}),
     note: text(),
     showsObstacle: boolean().notNull().default(false),
     state: evidenceState().notNull().default('submitted'),

@@ -1,0 +1,89 @@
+import { Injectable } from '@nestjs/common';
+import { dayNumberAt, newEvidenceSchema, TEST_DAYS } from '@turnabout/shared';
+import { onlyRow } from '../db/only-row';
+import { evidence, type partnerships } from '../db/schema';
+import { ApiError } from '../http/api.error';
+import { parseInput } from '../http/parse-input';
+import type { Upload } from '../images/image.intake';
+import { ImageLibrary } from '../images/image.library';
+import { Swaps } from '../partnerships/swaps';
+import { EvidenceNews } from './evidence.news';
+import { EvidenceReader } from './evidence.reader';
+import { findLatestAttempt } from './latest-attempt';
+import { findFirstUses, refuseReuse, reusesOf } from './reuse';
+
+const repeatKey = newEvidenceSchema.pick({ clientId: true });
+
+@Injectable()
+export class SubmissionsService {
+  constructor(
+    private readonly swaps: Swaps,
+    private readonly reader: EvidenceReader,
+    private readonly images: ImageLibrary,
+    private readonly news: EvidenceNews,
+  ) {}
+
+  /** `beganAt` decides the day, so that a slow connection just before midnight loses nothing. */
+  async submit(testerId: string, partnershipId: string, upload: Upload, beganAt: Date) {
+    const { clientId } = parseInput(repeatKey, upload.fields);
+    const repeated = await this.reader.findSent(testerId, clientId);
+    if (repeated) return repeated;
+
+    const form = parseInput(newEvidenceSchema, upload.fields);
+    const pictures = await upload.prepare('screenshot');
+
+    return this.images.offer(testerId, pictures, (keep) =>
+      this.swaps.act(testerId, partnershipId, async (tx, { partnership, partnerId, now }) => {
+        const overtaken = await this.reader.findSent(testerId, clientId, tx);
+        if (overtaken) return overtaken;
+
+        const dayNumber = openDay(partnership, beganAt, form.dayNumber);
+        const day = { partnershipId, testerId, dayNumber };
+        const latest = await findLatestAttempt(tx, day);
+        if (latest && latest.state !== 'rejected') {
+          const message = `You have already sent your evidence for day ${dayNumber}.`;
+          throw ApiError.conflict('already_submitted', message, { existingId: latest.id });
+        }
+
+        const firstUses = await findFirstUses(tx, day, pictures);
+        if (form.warnOfReuse) refuseReuse(firstUses, dayNumber);
+
+        const imageRefs = await keep(tx);
+        const { id } = await tx
+          .insert(evidence)
+          .values({
+            ...day,
+            appId: testedAppOf(partnership, testerId),
+            clientId,
+            attempt: (latest?.attempt ?? 0) + 1,
+            imageRefs,
+            reuses: reusesOf(imageRefs, firstUses),
+            note: form.note,
+            showsObstacle: form.showsObstacle,
+            submittedAt: now,
+          })
+          .returning({ id: evidence.id })
+          .then(onlyRow);
+        await this.news.tell(tx, 'evidence_submitted', { id, partnershipId }, testerId, partnerId);
+        return this.reader.get(id, tx);
+      }),
+    );
+  }
+}
+
+type PartnershipRow = typeof partnerships.$inferSelect;
+
+const testedAppOf = (partnership: PartnershipRow, testerId: string) =>
+  partnership.requesterId === testerId ? partnership.recipientAppId : partnership.requesterAppId;
+
+function openDay({ status, startDate }: PartnershipRow, at: Date, meant?: number): number {
+  const dayNumber = startDate === null ? null : Math.max(dayNumberAt(startDate, at), 1);
+  if (dayNumber === null || dayNumber > TEST_DAYS || status === 'ended') {
+    const state = dayNumber === null ? 'has not started' : 'is over';
+    throw ApiError.conflict('not_active', `This partnership ${state}, so it takes no evidence.`);
+  }
+  if (meant !== undefined && meant !== dayNumber) {
+    throw ApiError.conflict('day_changed', `The day has changed. It is day ${dayNumber} now.`);
+  }
+  return dayNumber;
+}

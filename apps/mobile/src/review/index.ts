@@ -1,0 +1,2 @@
+export { queuedReview } from './queuedReview';
+export { useProofsToReview } from './useProofsToReview';
