@@ -1,2 +1,3 @@
 export { queuedReview } from './queuedReview';
+export { replyToNote } from './replyToNote';
 export { useProofsToReview } from './useProofsToReview';

@@ -1,0 +1,42 @@
+import type { Partnership } from '@turnabout/shared';
+import { icons } from '@/theme';
+import { AppIcon, Button, Card, Text } from '../../atoms';
+import { Callout, NameRow } from '../../molecules';
+
+type Props = {
+  app: Partnership['partnerApp'];
+  iconUri?: string;
+  ownerName: string;
+  /** The tester cannot install it. */
+  isBlocked: boolean;
+  onOpen: () => void;
+};
+
+/** The app to test today, and what its owner would like tried. */
+export const TestBrief = ({ app, iconUri, ownerName, isBlocked, onOpen }: Props) => (
+  <Card>
+    <NameRow
+      leading={<AppIcon name={app.name} uri={iconUri} size={44} />}
+      name={app.name}
+      detail={ownerName}
+      trailing={
+        <Button
+          label="Open"
+          aria-label={`Open ${app.name}`}
+          icon={icons.externalLink}
+          variant="tonal"
+          size="pill"
+          onPress={onOpen}
+        />
+      }
+    />
+    {isBlocked ? (
+<Callout tone="accent" icon={icons.wrench} title="Show what stops you">A screenshot of the error or the closed page is fair evidence for today.</Callout>
+) : (<Callout>
+      <Text weight="semibold" tone="primary">
+        What to try:{' '}
+      </Text>
+      {app.instructions ?? 'Use it for a few minutes, and take a screenshot of what you did.'}
+</Callout>)}
+</Card>
+);

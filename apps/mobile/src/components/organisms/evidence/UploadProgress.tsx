@@ -1,0 +1,22 @@
+import { Button, ProgressBar, Row, Text } from '../../atoms';
+
+type Props = { count: number; fraction: number; onCancel: () => void };
+
+export const UploadProgress = ({ count, fraction, onCancel }: Props) => {
+  const percent = Math.floor(fraction * 100);
+  const shots = count === 1 ? '1 screenshot' : `${count} screenshots`;
+  return (
+    <>
+      <Row spread>
+        <Text variant="small" tone="secondary">
+          {percent < 100 ? 'Uploading' : 'Saving'} {shots}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {percent}%
+        </Text>
+      </Row>
+      <ProgressBar label="Upload" value={percent} max={100} />
+      <Button label="Cancel" variant="outline" onPress={onCancel} />
+    </>
+  );
+};

@@ -1,0 +1,8 @@
+export { AttemptCard } from './AttemptCard';
+export { EvidenceFlags } from './EvidenceFlags';
+export { EvidenceNote } from './EvidenceNote';
+export { ShotPicker } from './ShotPicker';
+export { ShotSlots, useSlotStyles } from './ShotSlots';
+export { TestBrief } from './TestBrief';
+export { UploadProgress } from './UploadProgress';
+export { ZoomGallery } from './ZoomGallery';

@@ -1,0 +1,4 @@
+export { ProofDetails } from './ProofDetails';
+export { ProofTitle } from './ProofTitle';
+export { UndoBar } from './UndoBar';
+export { VerdictButtons } from './VerdictButtons';

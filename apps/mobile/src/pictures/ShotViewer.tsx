@@ -1,0 +1,61 @@
+import type { EvidencePicture } from '@turnabout/shared';
+import { Fragment, useState } from 'react';
+import { PrivateShot } from './PrivateShot';
+import { Spinner } from '@/components/atoms';
+import { Callout } from '@/components/molecules';
+import { ZoomGallery } from '@/components/organisms/evidence';
+import { icons } from '@/theme';
+
+type Props = {
+  pictures: readonly EvidencePicture[];
+  startAt?: number;
+  /** The picture that it opens on is there to be seen. */
+  onShown?: () => void;
+};
+
+export const ShotViewer = ({ pictures, startAt = 0, onShown }: Props) => {
+  const [isShown, setShown] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  const [retries, setRetries] = useState(0);
+
+  const show = () => {
+    setShown(true);
+    onShown?.();
+  };
+  const retry = () => {
+    setFailed(false);
+    setRetries(retries + 1);
+  };
+
+  const renderPicture = ({ url, thumbnailUrl }: EvidencePicture, index: number) => {
+    const onLoad = index === startAt ? show : undefined;
+    return (
+      <Fragment key={retries}>
+        <PrivateShot url={thumbnailUrl} alt="" onLoad={onLoad} />
+        <PrivateShot
+          url={url}
+          alt={`Screenshot ${index + 1} of ${pictures.length}`}
+          // Android would keep only as many pixels as fit the screen, and zooming would blur.
+          allowDownscaling={false}
+          onLoad={onLoad}
+          onFail={() => setFailed(true)}
+        />
+      </Fragment>
+    );
+  };
+
+  return (
+    <ZoomGallery pictures={pictures} startAt={startAt} renderPicture={renderPicture}>
+      {hasFailed ? (
+        <Callout
+          icon={icons.imageOff}
+          title="A screenshot didn’t load"
+          action={{ label: 'Retry', onPress: retry }}
+        >
+          Check your connection.
+        </Callout>
+      ) : null}
+      {hasFailed || isShown ? null : <Spinner label="Loading the screenshot" />}
+    </ZoomGallery>
+  );
+};

@@ -1,0 +1,65 @@
+import { type ProofToReview, type Review, reviewClosesAt } from '@turnabout/shared';
+import { type ReactNode, useState } from 'react';
+import { CompareSheet } from './CompareSheet';
+import { RejectSheet } from './RejectSheet';
+import { replyToNote } from './replyToNote';
+import { imageUrl } from '@/api';
+import { Badge, Column } from '@/components/atoms';
+import { ProofDetails, ProofTitle, VerdictButtons } from '@/components/organisms/review';
+import { BottomBar, PageHeader } from '@/components/templates';
+import { goBack } from '@/navigation';
+import { ShotViewer } from '@/pictures';
+import { timeAgo, timeLeft, useNow } from '@/time';
+
+type Props = {
+  proof: ProofToReview;
+  position: number;
+  total: number;
+  onDecide: (review: Review) => Promise<void>;
+  /** Floats over the screenshots. */
+  children: ReactNode;
+};
+
+export const ProofReview = ({ proof, position, total, onDecide, children }: Props) => {
+  const now = useNow();
+  const [isSeen, setSeen] = useState(false);
+  const [sheet, setSheet] = useState<'reject' | 'compare'>();
+  const closeSheet = () => setSheet(undefined);
+  const { submittedAt, app } = proof;
+
+  return (
+    <>
+      <PageHeader
+        title={<ProofTitle name={proof.tester.displayName} dayNumber={proof.dayNumber} />}
+        subtitle={`Sent ${timeAgo(submittedAt, now)} · approves itself in ${timeLeft(reviewClosesAt(submittedAt), now)}`}
+        aside={total > 1 ? <Badge label={`${position} of ${total}`} /> : null}
+        onClose={goBack}
+      />
+      <Column fill>
+        <ShotViewer pictures={proof.screenshots} onShown={() => setSeen(true)} />
+        {children}
+      </Column>
+      <BottomBar>
+        <ProofDetails
+          proof={proof}
+          iconUri={app.iconUrl ? imageUrl(app.iconUrl) : undefined}
+          onCompare={() => setSheet('compare')}
+          onReply={() => replyToNote(proof)}
+        />
+        <VerdictButtons
+          isSeen={isSeen}
+          isLast={position === total}
+          onReject={() => setSheet('reject')}
+          onApprove={() => onDecide({ decision: 'approve' })}
+        />
+      </BottomBar>
+      <RejectSheet
+        visible={sheet === 'reject'}
+        proof={proof}
+        onReject={(reason) => onDecide({ decision: 'reject', reason })}
+        onClose={closeSheet}
+      />
+      <CompareSheet visible={sheet === 'compare'} evidence={proof} onClose={closeSheet} />
+    </>
+  );
+};
