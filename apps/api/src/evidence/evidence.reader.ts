@@ -4,9 +4,9 @@ import { Clock } from '../clock/clock';
 import { Database } from '../db/database';
 import type { Db } from '../db/driver';
 import { evidence, partnerships } from '../db/schema';
-import { ApiError } from '../http/api.error';
 import { decodeCursor, timeAndId, toPage } from '../http/cursor';
 import { hasMember } from '../partnerships/conditions';
+import { noSuchPartnership } from '../partnerships/swaps';
 import { evidenceColumns, toEvidence } from './evidence.view';
 
 const PAGE_SIZE = 100;
@@ -20,7 +20,7 @@ export class EvidenceReader {
 
   async requireMember(userId: string, partnershipId: string): Promise<void> {
     const isMine = and(eq(partnerships.id, partnershipId), hasMember(userId));
-    if ((await this.database.db.$count(partnerships, isMine)) === 0) throw ApiError.notFound();
+    if ((await this.database.db.$count(partnerships, isMine)) === 0) throw noSuchPartnership();
   }
 
   async list(userId: string, partnershipId: string, cursor?: string) {
@@ -38,7 +38,8 @@ export class EvidenceReader {
   /** The caller checks who may see it. */
   async get(id: string, db?: Db) {
     const [found] = await this.select(eq(evidence.id, id), db);
-    if (!found) throw ApiError.notFound();
+    // The same answer that a stranger gets, so that neither tells what exists.
+    if (!found) throw noSuchPartnership();
     return found;
   }
 

@@ -1,11 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { dayNumberAt, newEvidenceSchema, TEST_DAYS } from '@turnabout/shared';
 import { onlyRow } from '../db/only-row';
-import { evidence, type partnerships } from '../db/schema';
+import { evidence } from '../db/schema';
 import { ApiError } from '../http/api.error';
 import { parseInput } from '../http/parse-input';
 import type { Upload } from '../images/image.intake';
 import { ImageLibrary } from '../images/image.library';
+import { notActive } from '../partnerships/partnerships.service';
+import type { PartnershipRow } from '../partnerships/swap';
 import { Swaps } from '../partnerships/swaps';
 import { EvidenceNews } from './evidence.news';
 import { EvidenceReader } from './evidence.reader';
@@ -33,9 +35,10 @@ export class SubmissionsService {
     const pictures = await upload.prepare('screenshot');
 
     return this.images.offer(testerId, pictures, (keep) =>
-      this.swaps.act(testerId, partnershipId, async (tx, { partnership, partnerId, now }) => {
+      this.swaps.act(testerId, partnershipId, async (tx, { partnership, mine, partnerId, now }) => {
         const overtaken = await this.reader.findSent(testerId, clientId, tx);
         if (overtaken) return overtaken;
+        if (!mine) throw notActive(partnership.status);
 
         const dayNumber = openDay(partnership, beganAt, form.dayNumber);
         const day = { partnershipId, testerId, dayNumber };
@@ -53,7 +56,7 @@ export class SubmissionsService {
           .insert(evidence)
           .values({
             ...day,
-            appId: testedAppOf(partnership, testerId),
+            appId: mine.testedAppId,
             clientId,
             attempt: (latest?.attempt ?? 0) + 1,
             imageRefs,
@@ -71,17 +74,10 @@ export class SubmissionsService {
   }
 }
 
-type PartnershipRow = typeof partnerships.$inferSelect;
-
-const testedAppOf = (partnership: PartnershipRow, testerId: string) =>
-  partnership.requesterId === testerId ? partnership.recipientAppId : partnership.requesterAppId;
-
 function openDay({ status, startDate }: PartnershipRow, at: Date, meant?: number): number {
-  const dayNumber = startDate === null ? null : Math.max(dayNumberAt(startDate, at), 1);
-  if (dayNumber === null || dayNumber > TEST_DAYS || status === 'ended') {
-    const state = dayNumber === null ? 'has not started' : 'is over';
-    throw ApiError.conflict('not_active', `This partnership ${state}, so it takes no evidence.`);
-  }
+  if (startDate === null || status === 'ended') throw notActive(status);
+  const dayNumber = Math.max(dayNumberAt(startDate, at), 1);
+  if (dayNumber > TEST_DAYS) throw notActive(status);
   if (meant !== undefined && meant !== dayNumber) {
     throw ApiError.conflict('day_changed', `The day has changed. It is day ${dayNumber} now.`);
   }

@@ -2,7 +2,6 @@ import { dayNumberAt, type Evidence, type Partnership } from '@turnabout/shared'
 import { router } from 'expo-router';
 import { dayActions } from './dayActions';
 import { ShotLinks } from './ShotLinks';
-import { imageUrl } from '@/api';
 import { AppIcon, IconButton } from '@/components/atoms';
 import { EmptyState, NameRow } from '@/components/molecules';
 import { AttemptCard } from '@/components/organisms/evidence';
@@ -59,7 +58,7 @@ export const DayRecord = ({ partnership, evidence, updatedAt, isMine, day }: Pro
       footer={latest ? dayActions({ latest, isMine, isOpen, now }) : null}
     >
       <NameRow
-        leading={<AppIcon name={app.name} uri={app.iconUrl && imageUrl(app.iconUrl)} size={44} />}
+        leading={<AppIcon name={app.name} uri={app.iconUrl} size={44} />}
         name={app.name}
         detail={`Tested by ${isMine ? 'you' : partner.displayName}`}
       />

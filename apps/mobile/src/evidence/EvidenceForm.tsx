@@ -16,7 +16,7 @@ import { UploadQuestions } from './UploadQuestions';
 import { useShots } from './useShots';
 import type { SubmitRun } from './useSubmitRun';
 import { useUpload } from './useUpload';
-import { imageUrl, useConnection } from '@/api';
+import { useConnection } from '@/api';
 import { Badge } from '@/components/atoms';
 import { Callout, ControlledField, OfflineBanner } from '@/components/molecules';
 import { ShotPicker, TestBrief } from '@/components/organisms/evidence';
@@ -76,7 +76,6 @@ export const EvidenceForm = ({ partnership, today, rejected, run }: Props) => {
       ) : null}
       <TestBrief
         app={app}
-        iconUri={app.iconUrl ? imageUrl(app.iconUrl) : undefined}
         ownerName={partner.displayName}
         isBlocked={showsObstacle}
         // Play's page for the app has an Open button, but only for those who have opted in.

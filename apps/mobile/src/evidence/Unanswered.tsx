@@ -1,11 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { hasStatus } from '@/api';
 import { DetailSkeleton, EmptyState, ErrorState } from '@/components/molecules';
 import { StackPage } from '@/components/templates';
 import { goBack } from '@/navigation';
 import { icons } from '@/theme';
 
-type Props = { title: string; query: UseQueryResult };
+type Props = { title: string; query: { error: Error | null; refetch: () => unknown } };
 
 const Body = ({ query: { error, refetch } }: Pick<Props, 'query'>) => {
   if (!error) return <DetailSkeleton />;

@@ -13,10 +13,10 @@ export const evidenceQuery = (id: string) =>
 
 /** Shows the server's answer at once, and then fetches whatever follows from it. */
 export const noteEvidence = (changed: Evidence): void => {
-  queryClient.setQueryData(evidenceQuery(changed.partnershipId).queryKey, (all) =>
-    all?.some(({ id }) => id === changed.id)
+  queryClient.setQueryData(evidenceQuery(changed.partnershipId).queryKey, (all = []) =>
+    all.some(({ id }) => id === changed.id)
       ? all.map((each) => (each.id === changed.id ? changed : each))
-      : all && [changed, ...all],
+      : [changed, ...all],
   );
   void refreshTopics('evidence', 'partnerships');
 };

@@ -5,7 +5,6 @@ import { Callout, NameRow } from '../../molecules';
 
 type Props = {
   app: Partnership['partnerApp'];
-  iconUri?: string;
   ownerName: string;
   /** The tester cannot install it. */
   isBlocked: boolean;
@@ -13,10 +12,10 @@ type Props = {
 };
 
 /** The app to test today, and what its owner would like tried. */
-export const TestBrief = ({ app, iconUri, ownerName, isBlocked, onOpen }: Props) => (
+export const TestBrief = ({ app, ownerName, isBlocked, onOpen }: Props) => (
   <Card>
     <NameRow
-      leading={<AppIcon name={app.name} uri={iconUri} size={44} />}
+      leading={<AppIcon name={app.name} uri={app.iconUrl} size={44} />}
       name={app.name}
       detail={ownerName}
       trailing={

@@ -1,15 +1,15 @@
+import { countOf } from '@turnabout/shared';
 import { Button, ProgressBar, Row, Text } from '../../atoms';
 
 type Props = { count: number; fraction: number; onCancel: () => void };
 
 export const UploadProgress = ({ count, fraction, onCancel }: Props) => {
   const percent = Math.floor(fraction * 100);
-  const shots = count === 1 ? '1 screenshot' : `${count} screenshots`;
   return (
     <>
       <Row spread>
         <Text variant="small" tone="secondary">
-          {percent < 100 ? 'Uploading' : 'Saving'} {shots}
+          {percent < 100 ? 'Uploading' : 'Saving'} {countOf(count, 'screenshot')}
         </Text>
         <Text variant="small" tone="secondary">
           {percent}%

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { icons, makeStyles } from '@/theme';
 import { Button, Icon, Row, Text } from '../../atoms';
 
