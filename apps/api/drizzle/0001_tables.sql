@@ -118,6 +118,7 @@ CREATE TABLE "evidence" (
 	"day_number" integer NOT NULL,
 	"attempt" integer DEFAULT 1 NOT NULL,
 	"image_refs" uuid[] NOT NULL,
+	"reuses" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"note" text,
 	"shows_obstacle" boolean DEFAULT false NOT NULL,
 	"state" "evidence_state" DEFAULT 'submitted' NOT NULL,

@@ -4,6 +4,7 @@ import { AppsModule } from './apps/apps.module';
 import { AuthModule } from './auth/auth.module';
 import { BoostsModule } from './boosts/boosts.module';
 import { DiscoverModule } from './discover/discover.module';
+import { EvidenceModule } from './evidence/evidence.module';
 import { HealthModule } from './health/health.module';
 import { MetaModule } from './meta/meta.module';
 import { NotificationsModule } from './notifications/notifications.module';
@@ -16,6 +17,7 @@ import { UsersModule } from './users/users.module';
   // A feature imports only those that come after it.
   imports: [
     BoostsModule,
+    EvidenceModule,
     AppDeletionModule,
     DiscoverModule,
     RequestsModule,

@@ -32,7 +32,10 @@ function verdictOn(proof: Proof, review: Review, reviewedAt: Date): Move {
     throw ApiError.conflict('already_approved', `This evidence ${how}, and that is final.`);
   }
   if (proof.rejectReason === review.reason) return null;
-  throw ApiError.conflict('already_rejected', 'You have already rejected this, for another reason.');
+  throw ApiError.conflict(
+    'already_rejected',
+    'You have already rejected this, for another reason.',
+  );
 }
 
 @Injectable()

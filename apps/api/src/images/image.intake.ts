@@ -5,7 +5,7 @@ import pLimit from 'p-limit';
 import { ApiError } from '../http/api.error';
 import type { ImageKind } from './image.files';
 import { type PreparedImage, prepareImage } from './prepare-image';
-import { type Form, readForm } from './read-form';
+import { type FileRule, type Form, nameOfFile, readForm } from './read-form';
 import { Spool } from './spool';
 
 export interface Upload {
@@ -17,7 +17,6 @@ export interface Upload {
 
 // Node has four threads for images and files together. One stays free for the files.
 const IMAGES_AT_ONCE = 3;
-const ORDINALS = ['first', 'second', 'third'];
 
 @Injectable()
 export class ImageIntake {
@@ -32,17 +31,18 @@ export class ImageIntake {
     const spool = new Spool();
     try {
       const { fields, files } = await readForm(request, rule, spool);
-      return await use({ fields, prepare: (kind) => this.prepare(files, kind, rule.field) });
+      return await use({ fields, prepare: (kind) => this.prepare(files, kind, rule) });
     } finally {
       await spool.close();
     }
   }
 
-  private async prepare(files: Form['files'], kind: ImageKind, field: string) {
+  private async prepare(files: Form['files'], kind: ImageKind, rule: FileRule) {
+    const { field } = rule;
     if (files.length === 0) throw ApiError.badField(field, 'Add at least one image.');
     const outcomes = await Promise.allSettled(
       files.map((read, index) => {
-        const name = files.length === 1 ? 'The file' : `The ${ORDINALS[index] ?? 'last'} file`;
+        const name = nameOfFile(rule, index);
         return this.inTurn(async () => prepareImage(await read(), kind, { field, name }));
       }),
     );

@@ -2,7 +2,7 @@ import { MAX_IMAGE_PIXELS } from '@turnabout/shared';
 import sharp from 'sharp';
 import { ApiError } from '../http/api.error';
 
-/** Where a refusal points, and what it calls the file: "The second image". */
+/** Where a refusal points, and what it calls the file: "The second file". */
 export interface Subject {
   field: string;
   name: string;

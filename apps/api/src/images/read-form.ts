@@ -4,7 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../http/api.error';
 import type { Spool } from './spool';
 
-type FileRule = NonNullable<Endpoint['files']>;
+export type FileRule = NonNullable<Endpoint['files']>;
 
 export interface Form {
   fields: Record<string, unknown>;
@@ -12,6 +12,12 @@ export interface Form {
 }
 
 const LIMITS = { fileSize: MAX_IMAGE_BYTES, fieldSize: 16 * 1024, fields: 10, parts: 20 };
+
+const ORDINALS = ['first', 'second', 'third'];
+
+/** How a refusal refers to one of the form's files. */
+export const nameOfFile = ({ max }: FileRule, index: number): string =>
+  max === 1 ? 'The file' : `The ${ORDINALS[index] ?? 'last'} file`;
 
 /** Refuses at the first part that is past a limit, without waiting for the rest. */
 export async function readForm(
@@ -24,7 +30,9 @@ export async function readForm(
     for await (const part of request.isMultipart() ? request.parts({ limits: LIMITS }) : []) {
       if (part.type === 'file') {
         requireRoom(rule, part, form.files.length);
-        form.files.push(await spool.add(withinSizeLimit(part)));
+        form.files.push(
+          await spool.add(withinSizeLimit(part, nameOfFile(rule, form.files.length))),
+        );
       } else {
         if (part.valueTruncated) throw ApiError.badField(part.fieldname, 'This is far too long.');
         form.fields[part.fieldname] = part.value;
@@ -47,8 +55,8 @@ function requireRoom({ field, max }: FileRule, part: MultipartFile, taken: numbe
   }
 }
 
-function withinSizeLimit({ file, fieldname }: MultipartFile): AsyncIterable<Buffer> {
-  const message = `An image is too large. The limit is ${MAX_IMAGE_BYTES / 1024 ** 2} MB each.`;
+function withinSizeLimit({ file, fieldname }: MultipartFile, name: string): AsyncIterable<Buffer> {
+  const message = `${name} is too large. The limit is ${MAX_IMAGE_BYTES / 1024 ** 2} MB each.`;
   const refuse = () => file.destroy(ApiError.tooLarge(message, { [fieldname]: message }));
   return file.once('limit', refuse);
 }

@@ -3,6 +3,7 @@ import { AccountPending } from '@/auth/AccountPending';
 import { useDestination } from '@/auth/destination';
 import { usePendingCode } from '@/auth/pendingCode';
 import { useEntry } from '@/auth/useEntry';
+import { useInterruptedSubmit } from '@/evidence/useInterruptedSubmit';
 import { MeContext } from '@/profile';
 import { RecordSheet } from '@/record';
 
@@ -13,6 +14,7 @@ export default function SignedInLayout() {
   const entry = useEntry();
   const awaitsCode = usePendingCode() !== null;
   useDestination(entry.stage);
+  useInterruptedSubmit(entry.stage === 'inside');
 
   switch (entry.stage) {
     case 'signedOut':

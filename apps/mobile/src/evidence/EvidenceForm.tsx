@@ -53,7 +53,9 @@ export const EvidenceForm = ({ partnership, today, rejected, run }: Props) => {
       subtitle={`The day ${endsAt(todayEndsAt(now), now)}`}
       aside={run.place ? <Badge label={run.place} /> : null}
       onClose={goBack}
-      banner={isOffline ? <OfflineBanner title="Offline." detail="Sending needs a connection." /> : null}
+      banner={
+        isOffline ? <OfflineBanner title="Offline." detail="Sending needs a connection." /> : null
+      }
       footer={
         <SendBar
           upload={upload}

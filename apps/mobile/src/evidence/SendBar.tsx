@@ -12,7 +12,13 @@ type Props = {
   onSkip?: () => void;
 };
 
-export const SendBar = ({ upload: { state, cancel }, shotCount, isLast, onSend, onSkip }: Props) => {
+export const SendBar = ({
+  upload: { state, cancel },
+  shotCount,
+  isLast,
+  onSend,
+  onSkip,
+}: Props) => {
   if (state.step === 'sending') {
     return <UploadProgress count={shotCount} fraction={state.fraction} onCancel={cancel} />;
   }

@@ -10,8 +10,6 @@ type Wanted = {
   limit: number;
   /** A larger picture is shrunk until its shorter side has this many pixels. */
   shortSide: number;
-  /** Offers the system's crop, for one picture. */
-  square?: boolean;
 };
 
 export type Picked = {
@@ -45,9 +43,8 @@ export const askForGallery = (): Promise<boolean> =>
 export const pickPictures = (wanted: Wanted): Promise<Picked> =>
   launchImageLibraryAsync({
     mediaTypes: ['images'],
-    ...(wanted.square
-      ? { allowsEditing: true, aspect: [1, 1] }
-      : { allowsMultipleSelection: wanted.limit > 1, selectionLimit: wanted.limit }),
+    allowsMultipleSelection: wanted.limit > 1,
+    selectionLimit: wanted.limit,
   }).then(
     ({ assets }) => fitAll(assets ?? [], wanted),
     () => ({

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { CompareSheet } from './CompareSheet';
 import { RejectSheet } from './RejectSheet';
 import { replyToNote } from './replyToNote';
-import { imageUrl } from '@/api';
 import { Badge, Column } from '@/components/atoms';
 import { ProofDetails, ProofTitle, VerdictButtons } from '@/components/organisms/review';
 import { BottomBar, PageHeader } from '@/components/templates';
@@ -25,7 +24,7 @@ export const ProofReview = ({ proof, position, total, onDecide, children }: Prop
   const [isSeen, setSeen] = useState(false);
   const [sheet, setSheet] = useState<'reject' | 'compare'>();
   const closeSheet = () => setSheet(undefined);
-  const { submittedAt, app } = proof;
+  const { submittedAt } = proof;
 
   return (
     <>
@@ -42,7 +41,6 @@ export const ProofReview = ({ proof, position, total, onDecide, children }: Prop
       <BottomBar>
         <ProofDetails
           proof={proof}
-          iconUri={app.iconUrl ? imageUrl(app.iconUrl) : undefined}
           onCompare={() => setSheet('compare')}
           onReply={() => replyToNote(proof)}
         />

@@ -135,7 +135,9 @@ export const evidenceEndpoints = {
     path: '/evidence/:id/screenshots/:imageId',
     summary: 'Read a screenshot from one of my partnerships',
     params: idParams.extend({ imageId: idSchema }),
-    query: z.object({ size: queryParam(z.enum(['full', 'thumbnail'], 'Choose full or thumbnail.')) }),
+    query: z.object({
+      size: queryParam(z.enum(['full', 'thumbnail'], 'Choose full or thumbnail.')),
+    }),
     produces: 'image/*',
   }),
 };

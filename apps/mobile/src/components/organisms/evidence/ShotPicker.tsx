@@ -1,7 +1,16 @@
 import { MAX_SCREENSHOTS } from '@turnabout/shared';
 import { StyleSheet, View } from 'react-native';
 import { AlwaysDark, icons, makeStyles } from '@/theme';
-import { Badge, Icon, IconButton, Picture, Spinner, Text, Touchable, useSinglePress } from '../../atoms';
+import {
+  Badge,
+  Icon,
+  IconButton,
+  Picture,
+  Spinner,
+  Text,
+  Touchable,
+  useSinglePress,
+} from '../../atoms';
 import { Note, Section } from '../../molecules';
 import { ShotSlots, useSlotStyles } from './ShotSlots';
 

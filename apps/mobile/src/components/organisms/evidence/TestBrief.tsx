@@ -30,12 +30,16 @@ export const TestBrief = ({ app, ownerName, isBlocked, onOpen }: Props) => (
       }
     />
     {isBlocked ? (
-<Callout tone="accent" icon={icons.wrench} title="Show what stops you">A screenshot of the error or the closed page is fair evidence for today.</Callout>
-) : (<Callout>
-      <Text weight="semibold" tone="primary">
-        What to try:{' '}
-      </Text>
-      {app.instructions ?? 'Use it for a few minutes, and take a screenshot of what you did.'}
-</Callout>)}
-</Card>
+      <Callout tone="accent" icon={icons.wrench} title="Show what stops you">
+        A screenshot of the error or the closed page is fair evidence for today.
+      </Callout>
+    ) : (
+      <Callout>
+        <Text weight="semibold" tone="primary">
+          What to try:{' '}
+        </Text>
+        {app.instructions ?? 'Use it for a few minutes, and take a screenshot of what you did.'}
+      </Callout>
+    )}
+  </Card>
 );

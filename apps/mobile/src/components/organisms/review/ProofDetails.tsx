@@ -10,12 +10,11 @@ const SHARE_OF_SCREEN = 0.2;
 
 type Props = {
   proof: ProofToReview;
-  iconUri?: string;
   onCompare: () => void;
   onReply: () => void;
 };
 
-export const ProofDetails = ({ proof, iconUri, onCompare, onReply }: Props) => (
+export const ProofDetails = ({ proof, onCompare, onReply }: Props) => (
   <ScrollView
     tabIndex={0}
     persistentScrollbar
@@ -23,7 +22,7 @@ export const ProofDetails = ({ proof, iconUri, onCompare, onReply }: Props) => (
     contentContainerStyle={styles.details}
   >
     <Row>
-      <AppIcon name={proof.app.name} uri={iconUri} size={20} />
+      <AppIcon name={proof.app.name} uri={proof.app.iconUrl} size={20} />
       <Name variant="label" tone="secondary">
         {proof.app.name}
       </Name>
