@@ -76,7 +76,9 @@ CREATE TABLE "boost_purchases" (
 CREATE TABLE "conversations" (
 	"partnership_id" uuid PRIMARY KEY NOT NULL,
 	"last_seq" integer DEFAULT 0 NOT NULL,
-	"revision" integer DEFAULT 0 NOT NULL
+	"last_activity_at" timestamp (3) with time zone NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"is_sealed" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
@@ -86,6 +88,7 @@ CREATE TABLE "messages" (
 	"client_id" uuid NOT NULL,
 	"seq" integer NOT NULL,
 	"text" text NOT NULL,
+	"search_text" text NOT NULL,
 	"tag" "message_tag",
 	"quoted_message_id" uuid,
 	"quoted_evidence_id" uuid,
@@ -97,7 +100,9 @@ CREATE TABLE "read_markers" (
 	"user_id" uuid NOT NULL,
 	"last_read_seq" integer DEFAULT 0 NOT NULL,
 	"last_read_at" timestamp (3) with time zone,
-	CONSTRAINT "read_markers_user_id_partnership_id_pk" PRIMARY KEY("user_id","partnership_id")
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "read_markers_user_id_partnership_id_pk" PRIMARY KEY("user_id","partnership_id"),
+	CONSTRAINT "read_markers_unread_count" CHECK ("read_markers"."unread_count" >= 0)
 );
 --> statement-breakpoint
 CREATE TABLE "app_ranks" (

@@ -3,6 +3,7 @@ import { AppDeletionModule } from './app-deletion/app-deletion.module';
 import { AppsModule } from './apps/apps.module';
 import { AuthModule } from './auth/auth.module';
 import { BoostsModule } from './boosts/boosts.module';
+import { ChatModule } from './chat/chat.module';
 import { DiscoverModule } from './discover/discover.module';
 import { EvidenceModule } from './evidence/evidence.module';
 import { HealthModule } from './health/health.module';
@@ -21,6 +22,7 @@ import { UsersModule } from './users/users.module';
     AppDeletionModule,
     DiscoverModule,
     RequestsModule,
+    ChatModule,
     PartnershipsModule,
     AppsModule,
     NotificationsModule,

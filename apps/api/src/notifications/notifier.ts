@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { NOTIFICATION_TOGGLES, type NotificationType } from '@turnabout/shared';
-import { and, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
 import { notifications, users } from '../db/schema';
 import { Changes } from '../events/changes';
-import { defineEvent, Events } from '../events/events';
+import { defineEvent, publishing } from '../events/events';
 
 export interface Notice {
   /** Who is told. */
@@ -20,41 +20,42 @@ export interface Notice {
 
 export const notified = defineEvent('notified', z.object({ userId: z.string(), id: z.string() }));
 
+/**
+ * The statement behind `notify`, for a write that needs no transaction. It takes a JSON array of
+ * notices, each with its `toggle`. It makes none for a deleted user or a kind that is switched
+ * off. Messages in one conversation fold into a single notification until it has been seen.
+ */
+export const notifying = (notices: SQL, now: Date | Placeholder) => sql`
+  insert into ${notifications}
+    (user_id, type, actor_id, partnership_id, evidence_id, app_id, created_at)
+  select "userId", type, "actorId", "partnershipId", "evidenceId", "appId", ${now}
+  from json_to_recordset(${notices}) as notice("userId" uuid, type text,
+    toggle text, "actorId" uuid, "partnershipId" uuid, "evidenceId" uuid, "appId" uuid)
+  where (
+    select ${users.status} = 'active' and (${users.notifyPrefs} ->> toggle)::boolean
+    from ${users} where ${users.id} = "userId"
+  )
+  on conflict (user_id, partnership_id) where type = 'message' and seen_at is null
+  do update set count = ${notifications.count} + 1, created_at = excluded.created_at
+  returning ${publishing(notified, { userId: notifications.userId, id: notifications.id })}
+`;
+
 /** Writes notifications, in the transaction of the action that they tell of. */
 @Injectable()
 export class Notifier {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly events: Events,
     private readonly changes: Changes,
   ) {}
 
-  /**
-   * Makes none for a deleted user or a kind that is switched off. Messages in one conversation
-   * fold into a single notification until it has been seen.
-   */
   async notify(tx: Tx, ...notices: Notice[]): Promise<void> {
     if (notices.length === 0) return;
     const batch = notices.map((notice) => ({
       ...notice,
       toggle: NOTIFICATION_TOGGLES[notice.type],
     }));
-    const { rows } = await tx.execute<{ id: string; userId: string }>(sql`
-      insert into ${notifications}
-        (user_id, type, actor_id, partnership_id, evidence_id, app_id, created_at)
-      select "userId", type, "actorId", "partnershipId", "evidenceId", "appId", ${this.clock.now()}
-      from json_to_recordset(${JSON.stringify(batch)}::text::json) as notice("userId" uuid, type text,
-        toggle text, "actorId" uuid, "partnershipId" uuid, "evidenceId" uuid, "appId" uuid)
-      where (
-        select ${users.status} = 'active' and (${users.notifyPrefs} ->> toggle)::boolean
-        from ${users} where ${users.id} = "userId"
-      )
-      on conflict (user_id, partnership_id) where type = 'message' and seen_at is null
-      do update set count = ${notifications.count} + 1, created_at = excluded.created_at
-      returning id, user_id as "userId"
-    `);
-    for (const made of rows) this.events.publish(tx, notified, made);
+    await tx.execute(notifying(sql`${JSON.stringify(batch)}::text::json`, this.clock.now()));
   }
 
   markSeen(userId: string, ids: string[]): Promise<void> {

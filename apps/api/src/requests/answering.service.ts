@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { MAX_ACTIVE_PARTNERSHIPS, type NotificationType, utcDateOf } from '@turnabout/shared';
 import { and, eq, or } from 'drizzle-orm';
+import { Conversations } from '../chat/conversations';
 import type { Tx } from '../db/database';
 import { partnerships, sides, users } from '../db/schema';
 import { ApiError } from '../http/api.error';
@@ -19,6 +20,7 @@ export class AnsweringService {
     private readonly swaps: Swaps,
     private readonly settler: Settler,
     private readonly notifier: Notifier,
+    private readonly conversations: Conversations,
   ) {}
 
   accept(userId: string, id: string): Promise<void> {
@@ -32,6 +34,7 @@ export class AnsweringService {
         .set({ status: 'active', startDate: utcDateOf(now), acceptedAt: now, updatedAt: now })
         .where(eq(partnerships.id, id));
       await tx.insert(sides).values(sidesOf(partnership));
+      await this.conversations.open(tx, id, [userId, turn.partnerId]);
       await this.tellRequester(tx, turn, 'request_accepted');
     });
   }

@@ -1,5 +1,8 @@
 import { MESSAGE_TAGS } from '@turnabout/shared';
+import { sql } from 'drizzle-orm';
 import {
+  boolean,
+  check,
   integer,
   pgEnum,
   pgTable,
@@ -20,7 +23,10 @@ export const messageTag = pgEnum('message_tag', MESSAGE_TAGS);
 export const conversations = pgTable('conversations', {
   partnershipId: partnershipRef().primaryKey(),
   lastSeq: counter(),
+  lastActivityAt: instant().notNull(),
   revision: counter(),
+  /** A member has deleted their account. It is on this row so that a waiting send sees it. */
+  isSealed: boolean().notNull().default(false),
 });
 
 export const messages = pgTable(
@@ -32,6 +38,8 @@ export const messages = pgTable(
     clientId: uuid().notNull(),
     seq: integer().notNull(),
     text: text().notNull(),
+    /** The text through `foldForSearch`. */
+    searchText: text().notNull(),
     tag: messageTag(),
     quotedMessageId: uuid().references((): AnyPgColumn => messages.id),
     quotedEvidenceId: evidenceRef(),
@@ -50,6 +58,11 @@ export const readMarkers = pgTable(
     userId: userRef().notNull(),
     lastReadSeq: counter(),
     lastReadAt: instant(),
+    /** The partner's messages after `lastReadSeq`. */
+    unreadCount: counter(),
   },
-  (marker) => [primaryKey({ columns: [marker.userId, marker.partnershipId] })],
+  (marker) => [
+    primaryKey({ columns: [marker.userId, marker.partnershipId] }),
+    check('read_markers_unread_count', sql`${marker.unreadCount} >= 0`),
+  ],
 );

@@ -1,0 +1,107 @@
+import { Injectable } from '@nestjs/common';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { appLabelColumns } from '../apps/app.columns';
+import { Database } from '../db/database';
+import type { Db } from '../db/driver';
+import { apps, conversations, messages, readMarkers, sides, users } from '../db/schema';
+import { decodeCursor, timeAndId, toPage } from '../http/cursor';
+import { messageColumns } from './message.columns';
+import { noConversation, readOnlyReason } from './read-only';
+import { totalUnread } from './unread';
+
+const PAGE_SIZE = 50;
+
+const userId = sql.placeholder('userId');
+const myApps = alias(apps, 'my_apps');
+const partnerApps = alias(apps, 'partner_apps');
+const partnerMarkers = alias(readMarkers, 'partner_markers');
+const latestFirst = [desc(conversations.lastActivityAt), desc(conversations.partnershipId)];
+
+function selectMine(db: Db, which?: SQL) {
+  // The page is chosen first, so that a long past adds no rows to the joins.
+  const page = db
+    .select({ id: conversations.partnershipId })
+    .from(readMarkers)
+    .innerJoin(conversations, eq(conversations.partnershipId, readMarkers.partnershipId))
+    .where(and(eq(readMarkers.userId, userId), which))
+    .orderBy(...latestFirst)
+    .limit(PAGE_SIZE + 1)
+    .as('page');
+
+  return db
+    .select({
+      partnershipId: conversations.partnershipId,
+      partner: { id: users.id, displayName: users.displayName },
+      myApp: appLabelColumns(myApps),
+      partnerApp: appLabelColumns(partnerApps),
+      lastMessage: messageColumns,
+      lastActivityAt: conversations.lastActivityAt,
+      unreadCount: readMarkers.unreadCount,
+      readSeq: readMarkers.lastReadSeq,
+      seenSeq: partnerMarkers.lastReadSeq,
+      revision: conversations.revision,
+      readOnly: readOnlyReason,
+      totalUnread: totalUnread(userId),
+    })
+    .from(page)
+    .innerJoin(conversations, eq(conversations.partnershipId, page.id))
+    .innerJoin(sides, and(eq(sides.partnershipId, page.id), eq(sides.userId, userId)))
+    .innerJoin(
+      readMarkers,
+      and(eq(readMarkers.partnershipId, page.id), eq(readMarkers.userId, sides.userId)),
+    )
+    .innerJoin(
+      partnerMarkers,
+      and(eq(partnerMarkers.partnershipId, page.id), eq(partnerMarkers.userId, sides.partnerId)),
+    )
+    .innerJoin(users, eq(users.id, sides.partnerId))
+    .innerJoin(myApps, eq(myApps.id, sides.ownAppId))
+    .innerJoin(partnerApps, eq(partnerApps.id, sides.testedAppId))
+    .leftJoin(
+      messages,
+      and(eq(messages.partnershipId, page.id), eq(messages.seq, conversations.lastSeq)),
+    )
+    .orderBy(...latestFirst);
+}
+
+@Injectable()
+export class InboxService {
+  private readonly latest;
+  private readonly older;
+  private readonly byId;
+  private readonly total;
+
+  constructor({ db }: Database) {
+    const id = sql.placeholder('id');
+    const place = sql`(${conversations.lastActivityAt}, ${conversations.partnershipId})`;
+    const isOlder = sql`${place} < (${sql.placeholder('lastActivityAt')}, ${id})`;
+    this.latest = selectMine(db).prepare('latest_conversations');
+    this.older = selectMine(db, isOlder).prepare('older_conversations');
+    this.byId = selectMine(db, eq(conversations.partnershipId, id)).prepare('conversation_by_id');
+    this.total = db
+      .select({ totalUnread: totalUnread(userId) })
+      .from(users)
+      .where(eq(users.id, userId))
+      .prepare('total_unread');
+  }
+
+  async list(userId: string, cursor?: string) {
+    const after = decodeCursor(cursor, timeAndId);
+    const rows = await (after
+      ? this.older.execute({ userId, lastActivityAt: after[0], id: after[1] })
+      : this.latest.execute({ userId }));
+    // A later page is empty when its conversations have moved up since the page before.
+    const [counted] = after && rows.length === 0 ? await this.total.execute({ userId }) : rows;
+    return {
+      ...toPage(rows, PAGE_SIZE, (row) => [row.lastActivityAt, row.partnershipId]),
+      totalUnread: counted?.totalUnread ?? 0,
+    };
+  }
+
+  async one(userId: string, partnershipId: string) {
+    const [conversation] = await this.byId.execute({ userId, id: partnershipId });
+    if (!conversation) throw noConversation();
+    return conversation;
+  }
+}
