@@ -11,6 +11,11 @@ export const myAppsQuery = queryOptions({
 
 export const useMyApps = () => useQuery(myAppsQuery);
 
+export const useMyApp = (id: string) => {
+  const query = useMyApps();
+  return { query, app: query.data?.find((app) => app.id === id) };
+};
+
 const showAtOnce = async (change: (apps: OwnApp[]) => OwnApp[]) => {
   // A read that began before the change would otherwise land on top of it.
   await queryClient.cancelQueries(myAppsQuery);
@@ -26,6 +31,9 @@ const remember = async (app: OwnApp) => {
   );
   return app;
 };
+
+export const rememberBoost = (id: string, boostUntil: string) =>
+  showAtOnce((apps) => apps.map((app) => (app.id === id ? { ...app, boostUntil } : app)));
 
 export const createApp = (body: RequestOf<typeof endpoints.createApp>['body']) =>
   api.createApp({ body }).then(remember);

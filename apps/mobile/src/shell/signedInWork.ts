@@ -1,8 +1,9 @@
 import type { SignedInWork } from '@/auth/followSession';
+import { queuedReceipt } from '@/boost/queuedReceipt';
 import { queuedReview } from '@/review';
 
 /** Listed here so that they run from sign-in, whichever screens have been opened. */
 export const signedInWork: SignedInWork = {
-  outboxKinds: [queuedReview],
+  outboxKinds: [queuedReceipt, queuedReview],
   services: [],
 };

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { imageUrl } from '@/platform/serverAddress';
 import { useTheme } from '@/theme';
 import { Initials } from './Initials';
@@ -25,6 +25,13 @@ export const AppIcon = ({ name, uri, size = 52 }: Props) => {
         alt=""
         onError={() => setFailedUri(uri)}
         style={{ width: size, height: size, borderRadius, backgroundColor: colors.muted }}
+      />
+      {/* A white icon would otherwise melt into the page. */}
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          { borderRadius, borderWidth: 1, borderColor: colors.line },
+        ]}
       />
     </View>
   );

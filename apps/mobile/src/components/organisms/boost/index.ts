@@ -1,0 +1,3 @@
+export { BoostedAppSheet } from './BoostedAppSheet';
+export { BoostPitch } from './BoostPitch';
+export { BoostSummary } from './BoostSummary';

@@ -1,0 +1,48 @@
+import type { OwnApp } from '@turnabout/shared';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { Card, Column } from '@/components/atoms';
+import { Section } from '@/components/molecules';
+import { OwnAppCard, type ReceiptState } from '@/components/organisms/listing';
+import { useNow } from '@/time';
+import { ConsoleChecklist } from './ConsoleChecklist';
+import { dismissConsoleReminder, useConsoleReminder } from './consoleReminder';
+import { OwnAppMenu } from './OwnAppMenu';
+import { shareRecruitingPost } from './recruitingPost';
+import { setListed } from './setListed';
+
+type Props = { app: OwnApp; receipt: ReceiptState | undefined };
+
+export const MyApp = ({ app, receipt }: Props) => {
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const isReminding = useConsoleReminder(({ appId }) => appId === app.id);
+  const opens = (page: string) => () => router.navigate(`/apps/${app.id}/${page}`);
+  return (
+    <Column gap="md">
+      <OwnAppCard
+        app={app}
+        now={useNow()}
+        receipt={receipt}
+        onFindPartners={opens('testers')}
+        onEdit={opens('edit')}
+        onBoost={opens('boost')}
+        onShare={() => shareRecruitingPost(app)}
+        onList={() => setListed(app, true)}
+        onMore={() => setMenuOpen(true)}
+      />
+      {isReminding ? (
+        <Card tone="accent">
+          <Section title="Next, in the Play Console">
+            <ConsoleChecklist app={app} onDone={dismissConsoleReminder} />
+          </Section>
+        </Card>
+      ) : null}
+      <OwnAppMenu
+        app={app}
+        awaitsBoost={receipt === 'waiting'}
+        visible={isMenuOpen}
+        onClose={() => setMenuOpen(false)}
+      />
+    </Column>
+  );
+};

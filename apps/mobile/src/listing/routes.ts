@@ -1,0 +1,9 @@
+export const MY_APPS_ROUTE = '/my-apps';
+
+/** Add app. Saving leads back to `returnTo`, or else to My Apps. */
+export const addAppRoute = (returnTo?: string): string =>
+  returnTo ? `/apps/new?returnTo=${encodeURIComponent(returnTo)}` : '/apps/new';
+
+/** Anyone can write a link, so `returnTo` is followed only within the app. */
+export const routeWithinApp = (returnTo: unknown): string | undefined =>
+  typeof returnTo === 'string' && /^\/(?:\w|\?|$)/.test(returnTo) ? returnTo : undefined;
