@@ -217,9 +217,14 @@ CREATE TABLE "reports" (
 	"reporter_id" uuid NOT NULL,
 	"reported_id" uuid NOT NULL,
 	"partnership_id" uuid,
+	"evidence_id" uuid,
 	"app_id" uuid NOT NULL,
 	"reason" text NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"package_name" text NOT NULL,
+	"reporter_days" text[],
+	"reported_days" text[],
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"handled_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -299,6 +304,7 @@ ALTER TABLE "sides" ADD CONSTRAINT "sides_tested_app_id_apps_id_fk" FOREIGN KEY 
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_partnership_id_partnerships_id_fk" FOREIGN KEY ("partnership_id") REFERENCES "public"."partnerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_evidence_id_evidence_id_fk" FOREIGN KEY ("evidence_id") REFERENCES "public"."evidence"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_app_id_apps_id_fk" FOREIGN KEY ("app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -336,4 +342,6 @@ CREATE INDEX "partnerships_by_recipient" ON "partnerships" USING btree ("recipie
 CREATE INDEX "partnerships_to_settle" ON "partnerships" USING btree ("settle_at") WHERE "partnerships"."settle_at" is not null;--> statement-breakpoint
 CREATE INDEX "sides_by_user" ON "sides" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sides_by_tested_app" ON "sides" USING btree ("tested_app_id");--> statement-breakpoint
+CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id","created_at");--> statement-breakpoint
+CREATE INDEX "reports_by_reported" ON "reports" USING btree ("reported_id");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");

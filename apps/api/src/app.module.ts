@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AccountModule } from './account/account.module';
 import { AppDeletionModule } from './app-deletion/app-deletion.module';
 import { AppsModule } from './apps/apps.module';
 import { AuthModule } from './auth/auth.module';
@@ -10,6 +11,7 @@ import { HealthModule } from './health/health.module';
 import { MetaModule } from './meta/meta.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { PartnershipsModule } from './partnerships/partnerships.module';
+import { ReportsModule } from './reports/reports.module';
 import { RequestsModule } from './requests/requests.module';
 import { SocketModule } from './socket/socket.module';
 import { UsersModule } from './users/users.module';
@@ -17,6 +19,8 @@ import { UsersModule } from './users/users.module';
 @Module({
   // A feature imports only those that come after it.
   imports: [
+    AccountModule,
+    ReportsModule,
     BoostsModule,
     EvidenceModule,
     AppDeletionModule,

@@ -1,3 +1,4 @@
+import { accountEndpoints } from './contracts/account';
 import { appEndpoints } from './contracts/apps';
 import { authEndpoints } from './contracts/auth';
 import { boostEndpoints } from './contracts/boosts';
@@ -7,6 +8,7 @@ import { evidenceEndpoints } from './contracts/evidence';
 import { notificationEndpoints } from './contracts/notifications';
 import { partnershipEndpoints } from './contracts/partnerships';
 import { requestEndpoints } from './contracts/requests';
+import { safetyEndpoints } from './contracts/safety';
 import { serviceEndpoints } from './contracts/service';
 import { userEndpoints } from './contracts/users';
 
@@ -15,6 +17,7 @@ export const endpoints = {
   ...serviceEndpoints,
   ...authEndpoints,
   ...userEndpoints,
+  ...accountEndpoints,
   ...appEndpoints,
   ...boostEndpoints,
   ...discoverEndpoints,
@@ -23,4 +26,5 @@ export const endpoints = {
   ...evidenceEndpoints,
   ...chatEndpoints,
   ...notificationEndpoints,
+  ...safetyEndpoints,
 };

@@ -1,4 +1,5 @@
 export * from './categories';
+export * from './contracts/account';
 export * from './contracts/apps';
 export * from './contracts/auth';
 export * from './contracts/boosts';
@@ -9,6 +10,7 @@ export * from './contracts/getting-in';
 export * from './contracts/notifications';
 export * from './contracts/partnerships';
 export * from './contracts/requests';
+export * from './contracts/safety';
 export * from './contracts/service';
 export * from './contracts/socket';
 export * from './contracts/users';

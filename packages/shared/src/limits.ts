@@ -15,6 +15,7 @@ export const MAX_LENGTH = {
   evidenceNote: 500,
   rejectReason: 200,
   message: 2000,
+  reportReason: 1000,
   pushToken: 4096,
 } as const;
 

@@ -1,8 +1,10 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { CodeStep } from '@/auth/CodeStep';
 import { usePendingCode } from '@/auth/pendingCode';
 
 export default function CodeScreen() {
   const pending = usePendingCode();
-  return pending ? <CodeStep {...pending} /> : <Redirect href="/sign-in" />;
+  if (!pending) return <Redirect href="/sign-in" />;
+  const addressForm = pending.address.phone ? '/sign-in?by=phone' : '/sign-in';
+  return <CodeStep {...pending} onFixAddress={() => router.dismissTo(addressForm)} />;
 }

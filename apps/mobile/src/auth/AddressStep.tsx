@@ -1,5 +1,4 @@
 import { SIGN_IN_CODE_DIGITS } from '@turnabout/shared';
-import { router } from 'expo-router';
 import { Button } from '@/components/atoms';
 import { ControlledField } from '@/components/molecules';
 import { FormError, StepIntro } from '@/components/organisms/auth';
@@ -30,14 +29,14 @@ const CHANNELS = {
   },
 } as const;
 
-type Props = { channel: Channel };
+type Props = { channel: Channel; onSent: () => void; onBack: () => void };
 
-export const AddressStep = ({ channel }: Props) => {
-  const { control, error, submit, isSending } = useAddressForm(channel, () => router.push('/code'));
+export const AddressStep = ({ channel, onSent, onBack }: Props) => {
+  const { control, error, submit, isSending } = useAddressForm(channel, onSent);
   const { intro, field } = CHANNELS[channel];
   return (
     <FormPage
-      onBack={() => router.dismissTo('/welcome')}
+      onBack={onBack}
       footer={
         <>
           <FormError message={error} />

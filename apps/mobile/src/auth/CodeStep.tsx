@@ -1,5 +1,4 @@
 import { MINUTE_MS, SIGN_IN_CODE_LIFETIME_MS } from '@turnabout/shared';
-import { router } from 'expo-router';
 import { Button, Row, Text } from '@/components/atoms';
 import { Callout, Field } from '@/components/molecules';
 import { CodeInput, StepIntro } from '@/components/organisms/auth';
@@ -15,23 +14,22 @@ const BY_EMAIL = {
   title: 'Check your email',
   help: 'It can take a minute. Look in spam too.',
   change: 'Change email address',
-  form: '/sign-in',
 };
 
 const BY_PHONE = {
   title: 'Check your messages',
   help: 'It can take a minute. Make sure that your phone has a signal.',
   change: 'Change phone number',
-  form: '/sign-in?by=phone',
 };
 
-export const CodeStep = ({ address, sentAt }: PendingCode) => {
+type Props = PendingCode & { onFixAddress: () => void };
+
+export const CodeStep = ({ address, sentAt, onFixAddress }: Props) => {
   const { code, error, isChecking, edit, submit, paste, resend } = useCodeForm(address);
-  const { title, help, change, form } = address.phone ? BY_PHONE : BY_EMAIL;
-  const fixAddress = () => router.dismissTo(form);
+  const { title, help, change } = address.phone ? BY_PHONE : BY_EMAIL;
   return (
     <FormPage
-      onBack={fixAddress}
+      onBack={onFixAddress}
       footer={<Button label="Sign in" busy={isChecking} onPress={submit} />}
     >
       <StepIntro icon={icons.keyRound} title={title}>
@@ -63,7 +61,7 @@ export const CodeStep = ({ address, sentAt }: PendingCode) => {
       <Callout icon={icons.inbox} title="No code yet?">
         {help}
       </Callout>
-      <Button label={change} variant="text" onPress={fixAddress} />
+      <Button label={change} variant="text" onPress={onFixAddress} />
     </FormPage>
   );
 };

@@ -27,6 +27,11 @@ export default function SettingsScreen() {
       <NotificationSettings />
       <RowGroup title="Account">
         <MenuRow
+          icon={icons.ban}
+          label="Blocked developers"
+          onPress={() => router.navigate('/settings/blocked')}
+        />
+        <MenuRow
           icon={icons.circleQuestionMark}
           label="How closed testing works"
           onPress={() => router.navigate('/settings/closed-testing')}
@@ -37,6 +42,14 @@ export default function SettingsScreen() {
           onPress={() => router.navigate('/legal/terms')}
         />
         <MenuRow icon={icons.logOut} label="Sign out" onPress={() => setSigningOut(true)} />
+      </RowGroup>
+      <RowGroup>
+        <MenuRow
+          icon={icons.trash}
+          label="Delete my account"
+          danger
+          onPress={() => router.navigate('/delete-account')}
+        />
       </RowGroup>
       <Text variant="caption" tone="tertiary" align="center">
         Turnabout {Constants.expoConfig?.version}

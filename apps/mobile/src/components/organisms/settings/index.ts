@@ -1,2 +1,3 @@
 export { AccountCard } from './AccountCard';
+export { DeletionFacts } from './DeletionFacts';
 export { MyRecord } from './MyRecord';

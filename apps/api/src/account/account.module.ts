@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { AppsModule } from '../apps/apps.module';
+import { AuthModule } from '../auth/auth.module';
+import { ImagesModule } from '../images/images.module';
+import { PartnershipsModule } from '../partnerships/partnerships.module';
+import { BlocksController } from './blocks.controller';
+import { BlocksService } from './blocks.service';
+import { DeletionController } from './deletion.controller';
+import { DeletionService } from './deletion.service';
+
+@Module({
+  imports: [PartnershipsModule, AppsModule, AuthModule, ImagesModule],
+  controllers: [BlocksController, DeletionController],
+  providers: [BlocksService, DeletionService],
+})
+export class AccountModule {}

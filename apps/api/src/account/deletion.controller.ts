@@ -1,0 +1,15 @@
+import { Controller } from '@nestjs/common';
+import { endpoints } from '@turnabout/shared';
+import { Caller, type SignedIn } from '../http/caller.decorator';
+import { Route } from '../http/route.decorator';
+import { DeletionService } from './deletion.service';
+
+@Controller()
+export class DeletionController {
+  constructor(private readonly deletion: DeletionService) {}
+
+  @Route(endpoints.deleteMe)
+  deleteMe(@Caller() { userId }: SignedIn) {
+    return this.deletion.deleteAccount(userId);
+  }
+}

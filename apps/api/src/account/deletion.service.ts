@@ -1,0 +1,64 @@
+import { Injectable } from '@nestjs/common';
+import { CHANGE_TOPICS } from '@turnabout/shared';
+import { and, eq, isNull } from 'drizzle-orm';
+import { AppEraser } from '../apps/app.eraser';
+import { SignInsService } from '../auth/sign-ins.service';
+import { Clock } from '../clock/clock';
+import { Database, type Tx } from '../db/database';
+import { apps, images } from '../db/schema';
+import { Changes } from '../events/changes';
+import { ImageLibrary } from '../images/image.library';
+import { hasMember } from '../partnerships/conditions';
+import { isAmong, lockPartnerships, lockUsers, membersOf } from '../partnerships/swap';
+import { Swaps } from '../partnerships/swaps';
+import { emptyUser, eraseSwapContent, removeOwnRows } from './erasure.statements';
+
+@Injectable()
+export class DeletionService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly changes: Changes,
+    private readonly signIns: SignInsService,
+    private readonly swaps: Swaps,
+    private readonly appEraser: AppEraser,
+    private readonly library: ImageLibrary,
+  ) {}
+
+  deleteAccount(userId: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      const everyoneInvolved = await lockEverythingOf(tx, userId);
+
+      await emptyUser(tx, userId, this.clock.now());
+      await this.signIns.end(tx, { userId });
+      await this.swaps.closeForUser(tx, userId);
+      await this.appEraser.eraseAllOf(tx, userId);
+      await eraseSwapContent(tx, userId);
+      await removeOwnRows(tx, userId);
+      await this.discardImages(tx, userId);
+
+      this.changes.tell(tx, everyoneInvolved, [...CHANGE_TOPICS]);
+    });
+  }
+
+  /** An upload that is under way is left alone: it will be refused, and clears up its own files. */
+  private async discardImages(tx: Tx, userId: string): Promise<void> {
+    const kept = await tx
+      .select({ id: images.id })
+      .from(images)
+      .where(and(eq(images.ownerId, userId), isNull(images.discardAt)));
+    const ids = kept.map(({ id }) => id);
+    await this.library.discard(tx, isAmong(images.id, ids));
+  }
+}
+
+/**
+ * Every action takes one of these locks, in this order. So one that is under way either finishes
+ * first and is erased with the rest, or waits and then finds the account gone.
+ */
+async function lockEverythingOf(tx: Tx, userId: string): Promise<string[]> {
+  await tx.select({ id: apps.id }).from(apps).where(eq(apps.ownerId, userId)).for('no key update');
+  const members = (await lockPartnerships(tx, hasMember(userId))).flatMap(membersOf);
+  await lockUsers(tx, [userId, ...members]);
+  return members;
+}

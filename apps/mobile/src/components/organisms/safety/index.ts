@@ -1,0 +1,1 @@
+export { BlockedRow } from './BlockedRow';

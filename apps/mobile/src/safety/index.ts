@@ -1,0 +1,3 @@
+export { blockedQuery } from './queries';
+export { UnblockSheet } from './UnblockSheet';
+export { useSafety } from './useSafety';
