@@ -54,6 +54,7 @@ import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
@@ -150,6 +151,7 @@ export const icons = {
   lightbulb: Lightbulb,
   link: Link,
   listChecks: ListChecks,
+  listFilter: ListFilter,
   lock: Lock,
   logOut: LogOut,
   mail: Mail,

@@ -1,31 +1,81 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { api } from '@/api';
-import { Card, Name } from '@/components/atoms';
-import { EmptyState } from '@/components/molecules';
+import type { Listing } from '@turnabout/shared';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { Note, Section } from '@/components/molecules';
+import { SortButton } from '@/components/organisms/discover';
 import { ListBody } from '@/components/templates';
+import { DiscoverFilters } from '@/discover/DiscoverFilters';
+import { DiscoverRow } from '@/discover/DiscoverRow';
+import { Invitation } from '@/discover/Invitation';
+import { NoListings } from '@/discover/NoListings';
+import { onceEach } from '@/discover/onceEach';
+import { discoverQuery, type Filters } from '@/discover/queries';
 import { TabScreen } from '@/navigation';
-import { byCursor, usePagedListState } from '@/offline';
-import { icons } from '@/theme';
+import { usePagedListState } from '@/offline';
+import { tieWith } from '@/requests/ties';
+import { useRequestSheet } from '@/requests/useRequestSheet';
+import { useTies } from '@/requests/useTies';
 
 export default function DiscoverScreen() {
-  const query = useInfiniteQuery({
-    queryKey: ['listings', 'discover'],
-    queryFn: ({ pageParam: cursor, signal }) => api.discoverApps({ query: { cursor }, signal }),
-    ...byCursor,
-  });
+  const [filters, setFilters] = useState<Filters>({ q: '', sort: 'newest' });
+  const [timesCleared, setTimesCleared] = useState(0);
+  const listRef = useRef<FlashListRef<Listing>>(null);
+  const query = useInfiniteQuery(discoverQuery(filters));
   const list = usePagedListState(query);
+  const items = useMemo(() => list.items && onceEach(list.items), [list.items]);
+  const ties = useTies();
+  const { ask, sheet } = useRequestSheet();
+
+  const change = useCallback((changes: Partial<Filters>) => {
+    setFilters((current) => ({ ...current, ...changes }));
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, []);
+  const clear = () => {
+    change({ q: '', category: undefined });
+    setTimesCleared(timesCleared + 1);
+  };
+  const isFiltered = filters.q !== '' || filters.category !== undefined;
+
   return (
-    <TabScreen title="Discover" updatedAt={query.dataUpdatedAt}>
+    <TabScreen
+      title="Discover"
+      updatedAt={query.dataUpdatedAt}
+      toolbar={<DiscoverFilters key={timesCleared} category={filters.category} onChange={change} />}
+    >
       <ListBody
         {...list}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => (
-          <Card>
-            <Name variant="strong">{item.name}</Name>
-          </Card>
-        )}
-        empty={<EmptyState icon={icons.compass} title="No apps are listed yet" />}
+        ref={listRef}
+        items={items}
+        keyExtractor={({ id }) => id}
+        getItemType={({ boosted }) => (boosted ? 'boosted' : 'plain')}
+        renderItem={({ item }) => {
+          const { standing, waiting } = tieWith(ties, item.id) ?? {};
+          return (
+            <DiscoverRow
+              listing={item}
+              standing={standing}
+              isWaiting={waiting !== undefined}
+              onAsk={ask}
+            />
+          );
+        }}
+        header={
+          items?.length === 0 ? null : (
+            <Section
+              title={filters.q ? 'Results' : 'Looking for testers'}
+              aside={<SortButton sort={filters.sort} onChange={(sort) => change({ sort })} />}
+            >
+              {query.data?.pages[0]?.isClose ? (
+                <Note>No exact match. These names are spelled almost the same.</Note>
+              ) : null}
+            </Section>
+          )
+        }
+        empty={<NoListings isFiltered={isFiltered} onClear={clear} />}
+        footer={items?.length && !isFiltered && !query.hasNextPage ? <Invitation /> : null}
       />
+      {sheet}
     </TabScreen>
   );
 }

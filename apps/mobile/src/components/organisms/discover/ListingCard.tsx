@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { icons } from '@/theme';
 import { AppIcon, Badge, Card, Row, Text } from '../../atoms';
 import { NameRow } from '../../molecules';
-import { OwnerRecord } from './OwnerRecord';
+import { OwnerRecord } from '../requests';
 
 type Props = {
   listing: Pick<Listing, 'name' | 'iconUrl' | 'description' | 'boosted' | 'owner'>;

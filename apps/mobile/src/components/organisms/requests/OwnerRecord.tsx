@@ -2,12 +2,12 @@ import type { Developer } from '@turnabout/shared';
 import { Text } from '../../atoms';
 import { ReliabilityBadge } from '../../molecules';
 
-type Props = { owner: Omit<Developer, 'id' | 'displayName'> };
+type Props = { owner: Developer; onExplain?: () => void };
 
 /** The line under a developer's name, wherever they are offered as a partner. */
-export const OwnerRecord = ({ owner }: Props) => (
+export const OwnerRecord = ({ owner, onExplain }: Props) => (
   <>
-    <ReliabilityBadge record={owner} />
+    <ReliabilityBadge record={owner} onPress={onExplain} />
     <Text variant="caption" tone="tertiary">
       {`${owner.completedCount} completed`}
     </Text>

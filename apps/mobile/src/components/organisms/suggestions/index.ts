@@ -1,0 +1,3 @@
+export { ResultRow } from './ResultRow';
+export { SuggestionRow } from './SuggestionRow';
+export { TesterTally } from './TesterTally';

@@ -1,0 +1,46 @@
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  queryOptions,
+  type InfiniteData,
+} from '@tanstack/react-query';
+import {
+  MINUTE_MS,
+  type Category,
+  type DiscoverSort,
+  type Listing,
+  type Page,
+} from '@turnabout/shared';
+import { api } from '@/api';
+import { byCursor, itemsOf, queryClient } from '@/offline';
+
+export type Filters = { q: string; category?: Category; sort: DiscoverSort };
+
+/** Each search has its own key, so a slow old answer can never replace a newer one. */
+export const discoverQuery = (filters: Filters) =>
+  infiniteQueryOptions({
+    queryKey: ['listings', 'discover', filters],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.discoverApps({ query: { ...filters, cursor }, signal }),
+    ...byCursor,
+    ...(filters.q !== '' && {
+      meta: { persist: false },
+      gcTime: MINUTE_MS,
+      placeholderData: keepPreviousData,
+    }),
+  });
+
+/** The card that was tapped. It holds most of App detail, which so opens at once, and offline. */
+export const findCard = (id: string): Listing | undefined =>
+  ['discover', 'suggestions']
+    .flatMap((list) =>
+      queryClient.getQueriesData<InfiniteData<Page<Listing>>>({ queryKey: ['listings', list] }),
+    )
+    .flatMap(([, pages]) => (pages ? itemsOf(pages) : []))
+    .find((listing) => listing.id === id);
+
+export const listingQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['listings', 'one', id],
+    queryFn: ({ signal }) => api.getApp({ params: { id }, signal }),
+  });

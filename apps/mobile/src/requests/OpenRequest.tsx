@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { Button } from '@/components/atoms';
+import { ButtonRow, Note } from '@/components/molecules';
+import { RequestCard, ShortDayNote, WaitingMove } from '@/components/organisms/requests';
+import { outbox } from '@/offline';
+import { useMe } from '@/profile';
+import { explainRecord } from '@/record';
+import { icons } from '@/theme';
+import { fullnessOf } from './offers';
+import { answerRequest, cancelRequest } from './queuedMove';
+import type { Tie } from './ties';
+
+type Props = { request: Tie };
+
+const Choices = ({ request }: Props) => {
+  const { waiting, direction, partner, partnerApp } = request;
+  const fullness = fullnessOf(useMe().activeCount, partner.activeCount);
+
+  if (waiting) {
+    const undo = () =>
+      waiting.move === 'send' ? cancelRequest(request) : outbox.discard(waiting.entryId);
+    return <WaitingMove move={waiting.move} onUndo={undo} />;
+  }
+  if (direction === 'outgoing') {
+    return (
+      <Button
+        label="Cancel request"
+        aria-label={`Cancel request to ${partnerApp.name}`}
+        variant="outline"
+        onPress={() => cancelRequest(request)}
+      />
+    );
+  }
+  return (
+    <>
+      {fullness ? (
+        <Note icon={icons.hourglass} tone="warning">
+          {fullness}
+        </Note>
+      ) : (
+        <ShortDayNote />
+      )}
+      <ButtonRow>
+        <Button
+          label="Decline"
+          aria-label={`Decline ${partnerApp.name}`}
+          variant="outline"
+          onPress={() => answerRequest(request, 'decline')}
+        />
+        <Button
+          label="Accept"
+          aria-label={`Accept ${partnerApp.name}`}
+          disabled={fullness !== undefined}
+          onPress={() => answerRequest(request, 'accept')}
+        />
+      </ButtonRow>
+    </>
+  );
+};
+
+export const OpenRequest = ({ request }: Props) => (
+  <RequestCard
+    request={request}
+    onOpenApp={() => router.push(`/apps/${request.partnerApp.id}`)}
+    onExplainRecord={() => explainRecord(request.partner)}
+  >
+    <Choices request={request} />
+  </RequestCard>
+);

@@ -1,0 +1,57 @@
+import {
+  countOf,
+  MAX_ACTIVE_PARTNERSHIPS,
+  MAX_OUTGOING_REQUESTS,
+  TEST_DAYS,
+} from '@turnabout/shared';
+import { Button } from '@/components/atoms';
+import { ButtonCaption } from '@/components/organisms/requests';
+import { useMe } from '@/profile';
+import { icons } from '@/theme';
+
+type Props = {
+  tickedCount: number;
+  neededCount: number;
+  room: number;
+  onTickNeeded: () => void;
+  onSend: () => Promise<void>;
+};
+
+const costOf = (count: number, activeCount: number) => {
+  const free = MAX_ACTIVE_PARTNERSHIPS - activeCount;
+  if (count > free)
+    return `You have room for ${countOf(free, 'more swap')}. The rest would have to wait.`;
+  const apps = countOf(count, activeCount > 0 ? 'more app' : 'app');
+  return `${countOf(count, 'swap')}: ${apps} to open every day, for ${TEST_DAYS} days.`;
+};
+
+export const SendBar = ({ tickedCount, neededCount, room, onTickNeeded, onSend }: Props) => {
+  const { activeCount } = useMe();
+  const count = tickedCount || neededCount;
+  const isOverLimit = Math.max(count, 1) > room;
+  const usual = count > 0 ? costOf(count, activeCount) : 'Tick the people you would like to ask.';
+  return (
+    <>
+      {tickedCount === 0 && neededCount > 0 ? (
+        <Button
+          label={`Select the top ${neededCount}`}
+          icon={icons.listChecks}
+          variant="tonal"
+          onPress={onTickNeeded}
+        />
+      ) : (
+        <Button
+          label={tickedCount > 0 ? `Send ${countOf(tickedCount, 'request')}` : 'Send requests'}
+          icon={icons.send}
+          disabled={tickedCount === 0 || isOverLimit}
+          onPress={onSend}
+        />
+      )}
+      <ButtonCaption>
+        {isOverLimit
+          ? `At most ${MAX_OUTGOING_REQUESTS} requests can wait at once. You have room for ${room}.`
+          : usual}
+      </ButtonCaption>
+    </>
+  );
+};

@@ -1,0 +1,43 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { TESTERS_NEEDED, type OwnApp } from '@turnabout/shared';
+import { useCallback, useMemo, useState } from 'react';
+import { onceEach } from '@/discover/onceEach';
+import { usePagedListState } from '@/offline';
+import { peopleWho, roomToAsk, type Tie } from '@/requests/ties';
+import { suggestionsQuery } from './queries';
+
+/** The people to ask for one app, and which of them are ticked. */
+export const useSuggestions = (app: OwnApp, ties: Tie[]) => {
+  const query = useInfiniteQuery(suggestionsQuery(app.id));
+  const list = usePagedListState(query);
+  const [tickedPeople, setTickedPeople] = useState<string[]>([]);
+
+  const items = useMemo(() => {
+    const engaged = peopleWho(ties, app.id, 'partners', 'requested', 'incoming');
+    return list.items && onceEach(list.items).filter(({ ownerId }) => !engaged.has(ownerId));
+  }, [list.items, ties, app.id]);
+  const people = items ?? [];
+
+  const found = Math.max(app.testerCount, peopleWho(ties, app.id, 'partners').size);
+  const missing = TESTERS_NEEDED - found - peopleWho(ties, app.id, 'requested').size;
+  const room = roomToAsk(ties);
+  const needed = people.slice(0, Math.max(0, Math.min(missing, room)));
+
+  return {
+    list: { ...list, items },
+    updatedAt: query.dataUpdatedAt,
+    room,
+    ticked: people.filter(({ ownerId }) => tickedPeople.includes(ownerId)),
+    neededCount: needed.length,
+    runsShort: people.length > 0 && people.length < missing && !query.hasNextPage,
+    tickNeeded: () => setTickedPeople(needed.map(({ ownerId }) => ownerId)),
+    clear: () => setTickedPeople([]),
+    toggle: useCallback(
+      (ownerId: string) =>
+        setTickedPeople((ids) =>
+          ids.includes(ownerId) ? ids.filter((id) => id !== ownerId) : [...ids, ownerId],
+        ),
+      [],
+    ),
+  };
+};
