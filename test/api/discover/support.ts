@@ -1,6 +1,6 @@
 import { schema } from '@turnabout/api';
 import { BOOST_DAYS, DAY_MS } from '@turnabout/shared';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { rerankApps } from '../../../apps/api/src/directory/directory';
 import { listApp } from '../../support/swaps';
@@ -38,6 +38,21 @@ export async function boost(server, app, forMs = BOOST_DAYS * DAY_MS) {
     .update(schema.apps)
     .set({ boostedAt, boostUntil: new Date(boostedAt.getTime() + forMs) })
     .where(eq(schema.apps.id, app.id));
+}
+
+/** Pushes every app so far below the stretch that a search reads before it asks the index. */
+export async function buryApps(server) {
+  const { id } = await server.developer({ displayName: '==' });
+  await server.db.execute(sql`
+    with added as (
+      insert into apps (owner_id, name, package_name, test_link, category, created_at, search_text)
+      select ${id}, '=', 'filler.n' || n, 'https://example.com', 'tools', ${server.clock.now()}, '='
+      from generate_series(1, 1010) n
+      returning *
+    )
+    insert into app_ranks (id, owner_id, rank, category, listed, created_at)
+    select id, owner_id, 1, category, true, created_at from added`);
+  await server.clock.advance(1);
 }
 
 /** Gives someone a record, in place of the months that would earn it. */
