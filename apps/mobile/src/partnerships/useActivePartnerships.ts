@@ -3,7 +3,7 @@ import { DAY_MS, type Partnership } from '@turnabout/shared';
 import { useCallback } from 'react';
 import { useNow } from '@/time';
 import { openPartnershipsQuery } from './queries';
-import { toShow } from './toShow';
+import { atTime } from './atTime';
 import { byUrgency } from './urgency';
 
 /** The swaps that are running today, most urgent first. It turns over at midnight UTC. */
@@ -12,7 +12,7 @@ export const useActivePartnerships = () => {
   const select = useCallback(
     (swaps: Partnership[]) =>
       swaps
-        .map((swap) => toShow(swap, today))
+        .map((swap) => atTime(swap, today))
         .filter(({ status }) => status === 'active')
         .sort(byUrgency),
     [today],

@@ -3,7 +3,7 @@ import { DAY_MS } from '@turnabout/shared';
 import { useMemo } from 'react';
 import { useNow } from '@/time';
 import { findInLists, partnershipQuery } from './queries';
-import { toShow } from './toShow';
+import { atTime } from './atTime';
 
 /** One partnership as it stands today. It opens at once from My Tests' copy, offline too. */
 export const usePartnership = (id: string) => {
@@ -12,6 +12,6 @@ export const usePartnership = (id: string) => {
   const { swap: listed, updatedAt: listedAt = 0 } = findInLists(id);
   const [latest, updatedAt] =
     listed && listedAt > dataUpdatedAt ? [listed, listedAt] : [data, dataUpdatedAt];
-  const swap = useMemo(() => latest && toShow(latest, today), [latest, today]);
+  const swap = useMemo(() => latest && atTime(latest, today), [latest, today]);
   return { swap, updatedAt, error, refetch: () => refetch() };
 };

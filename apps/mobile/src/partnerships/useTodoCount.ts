@@ -1,14 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
-import { countDays, type Partnership } from '@turnabout/shared';
-import { openPartnershipsQuery } from './queries';
+import { useToday } from './useToday';
 
-const countTodo = (active: Partnership[]) =>
-  active.reduce(
-    (sum, { myDays, partnerDays }) =>
-      sum + countDays(myDays, 'today') + countDays(partnerDays, 'submitted'),
-    0,
-  );
-
-/** Apps still to test today, and proofs to review. */
-export const useTodoCount = (): number =>
-  useQuery({ ...openPartnershipsQuery('active'), select: countTodo }).data ?? 0;
+/** Apps still to test today, proofs to review and testers to add. */
+export const useTodoCount = (): number => {
+  const { toTest, toReview, toAdd } = useToday().counts;
+  return toTest + toReview + toAdd;
+};

@@ -1,0 +1,63 @@
+import {
+  awaitsAdding,
+  missedInARow,
+  nextStepOf,
+  openObstacle,
+  type Partnership,
+  type TesterStep,
+} from '@turnabout/shared';
+import { icons } from '@/theme';
+import { Column, Divider } from '../../atoms';
+import { Note } from '../../molecules';
+import { silenceOf } from './wording';
+
+const MY_NEXT_STEP: Partial<Record<TesterStep, string>> = {
+  join_group: 'Next: join the Google Group',
+  share_email: 'Next: share your Play email',
+  be_added: 'Waiting to be added to the test',
+  opt_in: 'Next: opt in to the test',
+};
+
+type Props = { swap: Partnership };
+
+/** Whatever about a running swap needs a look, beyond the day's evidence. */
+export const SwapFlags = ({ swap }: Props) => {
+  const missed = missedInARow(swap.partnerDays);
+  const myStep = openObstacle(swap.myProgress)
+    ? 'You said that you can’t install'
+    : MY_NEXT_STEP[nextStepOf(swap.myProgress, swap.partnerApp.admission)];
+  const flags = (
+    [
+      { icon: icons.listChecks, tone: 'accent', text: myStep },
+      {
+        icon: icons.userPlus,
+        tone: 'accent',
+        text: awaitsAdding(swap) && 'Your partner is waiting for you to add them',
+      },
+      {
+        icon: icons.triangleAlert,
+        tone: 'warning',
+        text: openObstacle(swap.partnerProgress) && 'Your partner can’t install your app',
+      },
+      {
+        icon: icons.hourglass,
+        tone: 'warning',
+        text: missed > 0 && `Gone quiet: ${silenceOf(missed)}`,
+      },
+    ] as const
+  ).filter(({ text }) => text);
+  if (flags.length === 0) return null;
+
+  return (
+    <>
+      <Divider />
+      <Column gap="xs">
+        {flags.map(({ text, ...look }) => (
+          <Note key={String(text)} {...look}>
+            {text}
+          </Note>
+        ))}
+      </Column>
+    </>
+  );
+};
