@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { AppsModule } from '../apps/apps.module';
 import { AuthModule } from '../auth/auth.module';
+import { ChatModule } from '../chat/chat.module';
 import { ImagesModule } from '../images/images.module';
 import { PartnershipsModule } from '../partnerships/partnerships.module';
 import { BlocksController } from './blocks.controller';
@@ -9,7 +10,7 @@ import { DeletionController } from './deletion.controller';
 import { DeletionService } from './deletion.service';
 
 @Module({
-  imports: [PartnershipsModule, AppsModule, AuthModule, ImagesModule],
+  imports: [ChatModule, PartnershipsModule, AppsModule, AuthModule, ImagesModule],
   controllers: [BlocksController, DeletionController],
   providers: [BlocksService, DeletionService],
 })

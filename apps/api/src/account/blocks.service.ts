@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, or, sql } from 'drizzle-orm';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
 import { blocks, sides, users } from '../db/schema';
@@ -67,6 +67,11 @@ export class BlocksService {
         .returning();
       if (lifted.length > 0) await this.tell(tx, blockerId, blockedId);
     });
+  }
+
+  /** For a deleted account: blocks by it and of it. */
+  async eraseAllOf(tx: Tx, userId: string): Promise<void> {
+    await tx.delete(blocks).where(or(eq(blocks.blockerId, userId), eq(blocks.blockedId, userId)));
   }
 
   /** The other person's app is woken only if they share a chat, which has now shut or opened. */

@@ -2,16 +2,22 @@ import { Injectable } from '@nestjs/common';
 import { CHANGE_TOPICS } from '@turnabout/shared';
 import { and, eq, isNull } from 'drizzle-orm';
 import { AppEraser } from '../apps/app.eraser';
+import { isOwnedBy } from '../apps/app.visibility';
 import { SignInsService } from '../auth/sign-ins.service';
+import { Conversations } from '../chat/conversations';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
 import { apps, images } from '../db/schema';
 import { Changes } from '../events/changes';
+import { eraseEvidenceOf } from '../evidence/evidence.eraser';
 import { ImageLibrary } from '../images/image.library';
+import { eraseNotificationsOf } from '../notifications/notification.eraser';
 import { hasMember } from '../partnerships/conditions';
+import { eraseSwapNotesOf } from '../partnerships/partnership.eraser';
 import { isAmong, lockPartnerships, lockUsers, membersOf } from '../partnerships/swap';
 import { Swaps } from '../partnerships/swaps';
-import { emptyUser, eraseSwapContent, removeOwnRows } from './erasure.statements';
+import { eraseUser } from '../users/user.eraser';
+import { BlocksService } from './blocks.service';
 
 @Injectable()
 export class DeletionService {
@@ -21,6 +27,8 @@ export class DeletionService {
     private readonly changes: Changes,
     private readonly signIns: SignInsService,
     private readonly swaps: Swaps,
+    private readonly conversations: Conversations,
+    private readonly blocks: BlocksService,
     private readonly appEraser: AppEraser,
     private readonly library: ImageLibrary,
   ) {}
@@ -29,12 +37,16 @@ export class DeletionService {
     return this.database.transaction(async (tx) => {
       const everyoneInvolved = await lockEverythingOf(tx, userId);
 
-      await emptyUser(tx, userId, this.clock.now());
-      await this.signIns.end(tx, { userId });
+      // Before the user's row changes, which a send that holds a conversation's lock may need.
+      await this.conversations.eraseMessagesOf(tx, userId);
       await this.swaps.closeForUser(tx, userId);
+      await this.signIns.end(tx, { userId });
       await this.appEraser.eraseAllOf(tx, userId);
-      await eraseSwapContent(tx, userId);
-      await removeOwnRows(tx, userId);
+      await this.blocks.eraseAllOf(tx, userId);
+      await eraseUser(tx, userId, this.clock.now());
+      await eraseSwapNotesOf(tx, userId);
+      await eraseEvidenceOf(tx, userId);
+      await eraseNotificationsOf(tx, userId);
       await this.discardImages(tx, userId);
 
       this.changes.tell(tx, everyoneInvolved, [...CHANGE_TOPICS]);
@@ -57,7 +69,7 @@ export class DeletionService {
  * first and is erased with the rest, or waits and then finds the account gone.
  */
 async function lockEverythingOf(tx: Tx, userId: string): Promise<string[]> {
-  await tx.select({ id: apps.id }).from(apps).where(eq(apps.ownerId, userId)).for('no key update');
+  await tx.select({ id: apps.id }).from(apps).where(isOwnedBy(userId)).for('no key update');
   const members = (await lockPartnerships(tx, hasMember(userId))).flatMap(membersOf);
   await lockUsers(tx, [userId, ...members]);
   return members;
