@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { joinChat } from '../../support/chat';
 import { serverForFile } from '../../support/server';
-import { activeSwap, listApp, pendingRequest } from '../../support/swaps';
+import { activeSwap, listApp, pendingRequest, toNextDay } from '../../support/swaps';
 
 const server = await serverForFile();
 
@@ -82,6 +83,22 @@ it('looks to the blocked person just as if their partner had left and deleted th
     await requester.delete(`/apps/${requesterApp.id}`);
   });
   expect(afterBlock).toEqual(afterLeaving);
+});
+
+it('makes the chat of a completed swap read-only for both, without naming the block', async () => {
+  const { id, requester, recipient } = await activeSwap(server);
+  await toNextDay(server, 14);
+  const [ada, bo] = [await joinChat(requester, id), await joinChat(recipient, id)];
+  await block(ada, bo);
+
+  await bo.socket.next('changed', ({ topics }) => topics.includes('chat'));
+  expect(await ada.failToSay('Hello')).toMatchObject({ code: 'read_only' });
+  const refusal = await bo.failToSay('Hello');
+  expect(refusal.code).toBe('read_only');
+  expect(JSON.stringify([refusal, await bo.conversation()])).not.toMatch(/block/i);
+
+  await unblock(ada, bo);
+  expect(await bo.say('Hello')).toMatchObject({ seq: 1 });
 });
 
 it('lists whom I blocked, the latest first, and a repeat changes nothing', async () => {
