@@ -23,6 +23,19 @@
         The server is not answering. This page catches up when it is back.
       </p>
 
+      <section id="samples" aria-labelledby="samples-title" hidden>
+        <h2 id="samples-title">Sample account</h2>
+        <p>
+          <span id="sample-name"></span> starts in the middle of nine swaps. Sign in with this
+          address to look round, or with any other to start afresh. The sample developers answer
+          within seconds.
+        </p>
+        <div class="reading">
+          <strong id="sample-email"></strong>
+          <button id="copy-sample" class="button" aria-describedby="sample-email">Copy</button>
+        </div>
+      </section>
+
       <section aria-labelledby="codes-title">
         <h2 id="codes-title">Sign-in codes</h2>
         <p>No mail or text message leaves this computer. The newest codes land here.</p>

@@ -1,5 +1,6 @@
-import { byId, call } from './call.js';
+import { byId, call, copiesOnClick } from './call.js';
 import './receipts.js';
+import './samples.js';
 
 const HOUR_MS = 3_600_000;
 const POLL_MS = 1_500;
@@ -12,11 +13,7 @@ function codeRow({ to, code }) {
 
   const copy = row.querySelector('button');
   copy.ariaLabel = `Copy the code for ${to}`;
-  copy.addEventListener('click', async () => {
-    await navigator.clipboard.writeText(code);
-    copy.textContent = 'Copied';
-  });
-  copy.addEventListener('blur', () => (copy.textContent = 'Copy'));
+  copiesOnClick(copy, code);
   return row;
 }
 

@@ -1,4 +1,4 @@
-import { readSettings, type Settings } from '@turnabout/api';
+import { readSettings, type Settings, StartupError } from '@turnabout/api';
 import { dataDirOf, secretIn } from './data-dir';
 
 /** One machine plays every user here, so limits per client would only get in the way. */
@@ -7,6 +7,10 @@ const NO_PRACTICAL_LIMIT = '10000000';
 /** The server's settings for development. The environment overrides them, bar the mode. */
 export function readDevSettings(environment: NodeJS.ProcessEnv): Settings {
   const env = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const { SAMPLE_WORLD = 'on' } = env;
+  if (!['on', 'off'].includes(SAMPLE_WORLD)) {
+    throw new StartupError(`SAMPLE_WORLD must be on or off, and it is "${SAMPLE_WORLD}".`);
+  }
   const dataDir = dataDirOf(env);
   const outboxAdapter = require.resolve('./outbox/outbox.adapter');
   return readSettings({
@@ -22,6 +26,7 @@ export function readDevSettings(environment: NodeJS.ProcessEnv): Settings {
     OPERATOR_CONTACT: 'operator@example.com',
     AUTH_SECRET: secretIn(dataDir),
     ...env,
+    SAMPLE_WORLD,
     APP_MODE: 'development',
     DATA_DIR: dataDir,
   });

@@ -1,15 +1,19 @@
-import { isIPv6 } from 'node:net';
 import { createApp, StartupError, type Settings } from '@turnabout/api';
 import pretty from 'pino-pretty';
 import { MovableClock } from './clock/movable.clock';
 import { readDevSettings } from './dev.settings';
+import { localUrlOf } from './local-url';
 import { Outbox } from './outbox/outbox';
 import { DevModule } from './routes/dev.module';
+import { SampleWorld } from './sample-world/sample-world';
 
 type App = Awaited<ReturnType<typeof createApp>>;
 
 /** Set in watch mode, where Metro serves the app from a port of its own. */
 const { METRO_ORIGIN } = process.env;
+
+const LOG_REFRESH_MS = 3000;
+let progressLoggedAt = -Infinity;
 
 function admitOrigin(app: App, origin: string): void {
   app.enableCors({ origin, methods: '*', exposedHeaders: '*' });
@@ -20,11 +24,26 @@ function admitOrigin(app: App, origin: string): void {
   });
 }
 
-async function announce(app: App, { HOST, WEB_DIR }: Settings): Promise<void> {
-  const host = ['0.0.0.0', '::'].includes(HOST) ? '127.0.0.1' : HOST;
-  const url = `http://${isIPv6(host) ? `[${host}]` : host}:${new URL(await app.getUrl()).port}`;
+function showProgress(state: string): void {
+  const line = `Making the sample world… ${state}`;
+  // The cursor goes back to the start, so that the next line is written over this one.
+  if (process.stdout.isTTY) process.stdout.write(`\x1b[K${line}\r`);
+  else if (performance.now() - progressLoggedAt > LOG_REFRESH_MS) {
+    progressLoggedAt = performance.now();
+    console.log(line);
+  }
+}
+
+async function announce(app: App, { WEB_DIR }: Settings): Promise<void> {
+  const guest = await app.get(SampleWorld).guestAccount();
+  const url = localUrlOf(app.getHttpAdapter().getInstance());
   const appUrl = METRO_ORIGIN ?? (WEB_DIR && url);
   console.log(appUrl ? `\nTurnabout is at ${appUrl}` : `\nThe Turnabout API is at ${url}`);
+  if (guest) {
+    console.log(
+      `Sign in with any address, or as ${guest.email}, a sample account with nine swaps.`,
+    );
+  }
   console.log(`Sign-in codes appear here, and at ${url}/dev\nCtrl-C stops it.\n`);
 }
 
@@ -47,8 +66,9 @@ async function serve(): Promise<void> {
   });
   try {
     if (METRO_ORIGIN) admitOrigin(app, METRO_ORIGIN);
+    app.get(SampleWorld).onProgress = showProgress;
     await app.listen(settings.PORT, settings.HOST);
-    await announce(app, settings);
+    await Promise.race([announce(app, settings), stopAsked]);
     await stopAsked;
   } finally {
     await app.close();

@@ -17,6 +17,7 @@ export { ApiError } from './http/api.error';
 export { Caller, type SignedIn } from './http/caller.decorator';
 export { parseInput } from './http/parse-input';
 export { Input, Public, Route } from './http/route.decorator';
+export { fileKey, IMAGE_SIZES } from './images/image.files';
 export { ImageStore, type StoredImage } from './images/image.store';
 export { Jobs } from './jobs/jobs';
 export { Log } from './logging/log';

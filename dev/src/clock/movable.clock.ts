@@ -10,6 +10,7 @@ const TRUST_MS = 4;
 /** Real time, plus the sum of every move made so far. */
 export class MovableClock extends Clock {
   private offsetMs = 0;
+  private lagMs = 0;
   private readAt = -Infinity;
 
   constructor(private readonly moves: Journal<number> = memoryJournal()) {
@@ -26,7 +27,17 @@ export class MovableClock extends Clock {
       this.readAt = performance.now();
       this.offsetMs = this.moves.entries().reduce((sum, move) => sum + move, 0);
     }
-    return new Date(Date.now() + this.offsetMs);
+    return new Date(Date.now() + this.offsetMs - this.lagMs);
+  }
+
+  /** Takes this instance alone into the past. That is not saved, so no crash can leave it there. */
+  rewindTo(time: number): void {
+    this.lagMs += this.now().getTime() - time;
+  }
+
+  /** Brings a rewound clock forward: never back, and never beyond the present. */
+  catchUpTo(time: number): void {
+    this.lagMs = Math.max(0, this.lagMs - Math.max(0, time - this.now().getTime()));
   }
 
   /** Moves this instance at once, and resolves when no other can still tell the old time. */

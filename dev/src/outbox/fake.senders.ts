@@ -4,7 +4,7 @@ import type { Outbox } from './outbox';
 export class FakeMailer extends Mailer {
   override readonly isFake = true;
 
-  constructor(private readonly outbox: Outbox) {
+  constructor(readonly outbox: Outbox) {
     super();
   }
 

@@ -22,6 +22,8 @@ function comparable(address: string): string {
 
 /** Everything that the fake mail and SMS adapters were asked to send. */
 export class Outbox {
+  private readonly collected = new Map<string, string[]>();
+
   constructor(
     private readonly deliveries: Journal<Delivery> = memoryJournal(),
     private readonly onDelivery?: (delivery: Delivery) => void,
@@ -33,9 +35,24 @@ export class Outbox {
   }
 
   add(message: Omit<Delivery, 'sentAt'>): void {
+    const codes = this.collected.get(message.to);
+    if (codes && message.code) {
+      codes.push(message.code);
+      return;
+    }
     const delivery = { ...message, sentAt: new Date().toISOString() };
     this.deliveries.append(delivery);
     this.onDelivery?.(delivery);
+  }
+
+  /** Takes the code that `ask` has sent, so that it is neither printed nor listed. */
+  async collectCode(to: string, ask: () => Promise<unknown>): Promise<string> {
+    const codes: string[] = [];
+    this.collected.set(to, codes);
+    await ask().finally(() => this.collected.delete(to));
+    const [code] = codes;
+    if (!code) throw new Error(`No sign-in code came for ${to}.`);
+    return code;
   }
 
   /** Newest first, for one address or for all. */

@@ -1,8 +1,10 @@
 import { Body, Controller, Get, Header, HttpCode, Post, Query, UseGuards } from '@nestjs/common';
-import { Jobs, parseInput, Public } from '@turnabout/api';
+import { parseInput, Public } from '@turnabout/api';
 import { z } from 'zod';
 import { MovableClock } from '../clock/movable.clock';
+import { TimeTravel } from '../clock/time-travel';
 import { Outbox } from '../outbox/outbox';
+import { SampleWorld } from '../sample-world/sample-world';
 import { LocalOnlyGuard } from './local-only.guard';
 
 const CODES_SHOWN = 100;
@@ -25,7 +27,8 @@ export class DevController {
   constructor(
     private readonly clock: MovableClock,
     private readonly outbox: Outbox,
-    private readonly jobs: Jobs,
+    private readonly travel: TimeTravel,
+    private readonly world: SampleWorld,
   ) {}
 
   @Get('outbox')
@@ -33,6 +36,12 @@ export class DevController {
   listCodes(@Query() query: unknown) {
     const codes = this.outbox.codes(parseInput(outboxQuery, query).to).slice(0, CODES_SHOWN);
     return { items: codes.map(({ to, code }) => ({ to, code })) };
+  }
+
+  @Get('sample-world')
+  @Header('Cache-Control', 'no-store')
+  async describeWorld() {
+    return { account: await this.world.guestAccount() };
   }
 
   @Get('clock')
@@ -44,8 +53,7 @@ export class DevController {
   @Post('clock')
   @HttpCode(200)
   async moveClock(@Body() body: unknown) {
-    await this.clock.advance(parseInput(clockMove(this.clock.now()), body).advanceMs);
-    await this.jobs.runDue();
+    await this.travel.advance(parseInput(clockMove(this.clock.now()), body).advanceMs);
     return this.readClock();
   }
 }

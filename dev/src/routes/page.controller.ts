@@ -4,7 +4,7 @@ import { Controller, Get, Header, Param, StreamableFile, UseGuards } from '@nest
 import { ApiError, Public } from '@turnabout/api';
 import { LocalOnlyGuard } from './local-only.guard';
 
-const SCRIPTS = ['page', 'call', 'receipts'];
+const SCRIPTS = ['page', 'call', 'receipts', 'samples'];
 const POLICY = "default-src 'self'; img-src data:; base-uri 'none'; frame-ancestors 'none'";
 
 const pageFile = (name: string, type: string) =>

@@ -22,6 +22,7 @@ interface Job {
 export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
   private readonly jobs: Job[] = [];
   private timer?: NodeJS.Timeout;
+  private holds = 0;
 
   constructor(
     @Inject(SETTINGS) private readonly settings: Settings,
@@ -37,6 +38,15 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
     for (const job of this.jobs) await this.start(job);
   }
 
+  /** No task starts by itself until this start-up work has succeeded. */
+  holdUntil(work: Promise<unknown>): void {
+    this.holds += 1;
+    work.then(
+      () => (this.holds -= 1),
+      () => undefined,
+    );
+  }
+
   onApplicationBootstrap(): void {
     if (this.settings.JOB_INTERVAL_MS === 0) return;
     this.timer = setInterval(() => this.startIdle(), this.settings.JOB_INTERVAL_MS);
@@ -50,6 +60,7 @@ export class Jobs implements OnApplicationBootstrap, OnModuleDestroy {
 
   /** Side by side, so that a long task holds up no other. */
   private startIdle(): void {
+    if (this.holds > 0) return;
     for (const job of this.jobs.filter(({ run }) => !run)) {
       this.start(job).catch((error: unknown) => {
         this.log.error('A job failed', error, { job: job.name });

@@ -8,7 +8,11 @@ export const FIGURE_HEIGHT = 210;
 type Draw = (colour: string, chance: Chance) => string[];
 
 const wave: Draw = (colour, chance) => {
-  const [phase, length, swell] = [chance.between(0, 60), chance.between(28, 44), chance.between(30, 52)];
+  const [phase, length, swell] = [
+    chance.between(0, 60),
+    chance.between(28, 44),
+    chance.between(30, 52),
+  ];
   const at = (x: number): Point => [x, 105 + swell * Math.sin(phase + x / length)];
   const crest = times(WIDTH / 4 + 1, (index) => at(index * 4));
   const now = at(chance.between(70, 290));
@@ -59,22 +63,47 @@ const map: Draw = (colour, chance) => {
   const stray = () => chance.between(-22, 22);
   const stops = trail(chance);
   return [
-    ...times(3, (index) => box([20 + index * 120, chance.between(10, 140)], [70, 56], '#cfe8cf', 14)),
-    ...times(6, (index) => line([[30 + index * 60 + stray(), 3], [30 + index * 60 + stray(), FIGURE_HEIGHT]], 'white', 6)),
-    ...times(3, (index) => line([[0, 45 + index * 60 + stray()], [WIDTH, 45 + index * 60 + stray()]], 'white', 6)),
+    ...times(3, (index) =>
+      box([20 + index * 120, chance.between(10, 140)], [70, 56], '#cfe8cf', 14),
+    ),
+    ...times(6, (index) =>
+      line(
+        [
+          [30 + index * 60 + stray(), 3],
+          [30 + index * 60 + stray(), FIGURE_HEIGHT],
+        ],
+        'white',
+        6,
+      ),
+    ),
+    ...times(3, (index) =>
+      line(
+        [
+          [0, 45 + index * 60 + stray()],
+          [WIDTH, 45 + index * 60 + stray()],
+        ],
+        'white',
+        6,
+      ),
+    ),
     line(stops, colour, 5),
     ...stops.flatMap((stop) => [dot(stop, 7, colour), dot(stop, 3.5, 'white')]),
   ];
 };
 
 const sky: Draw = (_colour, chance) => {
-  const anywhere = (): Point => [chance.between(4, WIDTH - 4), chance.between(4, FIGURE_HEIGHT - 4)];
+  const anywhere = (): Point => [
+    chance.between(4, WIDTH - 4),
+    chance.between(4, FIGURE_HEIGHT - 4),
+  ];
   const bright = trail(chance);
   return [
     box([0, 0], [WIDTH, FIGURE_HEIGHT], '#0b1026'),
     ...times(50, () => dot(anywhere(), chance.between(5, 13) / 10, '#c7d2fe')),
     line(bright, '#6f7bb8', 1),
-    ...bright.map((star) => dot(star, chance.between(3, 7), chance.pick(['white', '#fde68a', '#93c5fd']))),
+    ...bright.map((star) =>
+      dot(star, chance.between(3, 7), chance.pick(['white', '#fde68a', '#93c5fd'])),
+    ),
   ];
 };
 

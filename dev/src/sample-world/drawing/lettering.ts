@@ -1,4 +1,5 @@
-import { type Font, type Glyph, openSync } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create, type Font, type Glyph } from 'fontkit';
 
 interface Style {
   size: number;
@@ -10,7 +11,7 @@ interface Style {
 const SHIFTS = { start: 0, middle: 0.5, end: 1 };
 
 function openFont(file: string): Font {
-  const font = openSync(require.resolve(`@expo-google-fonts/inter/${file}`));
+  const font = create(readFileSync(require.resolve(`@expo-google-fonts/inter/${file}`)));
   if ('fonts' in font) throw new Error(`${file} holds more than one font.`);
   return font;
 }

@@ -1,4 +1,16 @@
-import { BatteryMedium, Camera, ChartColumn, EllipsisVertical, House, Mail, MessageCircle, Phone, Search, Settings, Wifi } from 'lucide-static';
+import {
+  BatteryMedium,
+  Camera,
+  ChartColumn,
+  EllipsisVertical,
+  House,
+  Mail,
+  MessageCircle,
+  Phone,
+  Search,
+  Settings,
+  Wifi,
+} from 'lucide-static';
 import type { Chance, Some } from '../chance';
 import { FIGURE_HEIGHT, FIGURES, WIDTH } from './figures';
 import { letter } from './lettering';
@@ -45,7 +57,11 @@ const header = (look: Look, chance: Chance) => [
   glyph(look.symbol, [20, 48], 22, 'white'),
   letter(nameOn(look), 52, 65, { size: 17, fill: 'white', isBold: true }),
   glyph(EllipsisVertical, [322, 49], 20, 'white'),
-  letter(fillIn(chance.pick(look.titles), chance), 20, 124, { size: 28, fill: 'white', isBold: true }),
+  letter(fillIn(chance.pick(look.titles), chance), 20, 124, {
+    size: 28,
+    fill: 'white',
+    isBold: true,
+  }),
   letter(fillIn(look.caption, chance), 20, 152, { size: 17, fill: 'white' }),
 ];
 
@@ -54,7 +70,12 @@ const rows = (look: Look, chance: Chance) =>
     lowered(index * 70, [
       box([16, 0], [WIDTH - 32, 60], 'white', 14),
       letter(label, 32, 36, { size: 16, fill: INK }),
-      letter(fillIn(value, chance), WIDTH - 32, 36, { size: 16, fill: look.colour, isBold: true, align: 'end' }),
+      letter(fillIn(value, chance), WIDTH - 32, 36, {
+        size: 16,
+        fill: look.colour,
+        isBold: true,
+        align: 'end',
+      }),
     ]),
   );
 

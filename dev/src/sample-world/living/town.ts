@@ -1,0 +1,95 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Log } from '@turnabout/api';
+import { utcDateOf } from '@turnabout/shared';
+import type { Stopover } from '../../clock/time-travel';
+import { GUEST, HANDLES } from '../cast/people';
+import type { Troupe } from '../client/actor';
+import type { Stage } from '../client/stage';
+import { doChores } from './chores';
+import { Errand } from './errand';
+import type { Facts } from './facts';
+import { Resident } from './resident';
+import { HOSTS, Welcoming } from './welcoming';
+
+const TICKS_PER_LOOK = 3;
+const RETRY_MS = 5000;
+const PLAYED = HANDLES.filter((handle) => handle !== GUEST);
+
+/** The samples, from the end of the history on. */
+export class Town {
+  private residents: Resident[];
+  private readonly lookOut: Errand;
+  private ticks = 0;
+  private today?: string;
+
+  private constructor(
+    private readonly stage: Stage,
+    private readonly log: Log,
+    private readonly facts: Facts,
+    troupe: Troupe,
+    welcoming: Welcoming,
+  ) {
+    const recover = async (error: unknown) => {
+      this.report(error);
+      await sleep(RETRY_MS, undefined, { signal: stage.signal }).catch(() => undefined);
+    };
+    const hosts = () =>
+      this.residents.map(({ actor }) => actor).filter(({ handle }) => HOSTS.includes(handle));
+    this.residents = PLAYED.map((handle) => new Resident(troupe(handle), facts, recover));
+    this.lookOut = new Errand(() => welcoming.greetNewcomers(hosts()), recover);
+  }
+
+  /** Resolves to nothing if this database has no finished world. */
+  static async of(stage: Stage, troupe: Troupe, log: Log): Promise<Town | undefined> {
+    const { ledger, clock } = stage;
+    const madeAt = await ledger.read('made-at');
+    if (!madeAt) return undefined;
+    const ids = await Promise.all(
+      [GUEST, ...PLAYED].map((handle) => ledger.read(`user:${handle}`)),
+    );
+    const playedIds = new Set(ids.slice(1));
+    const facts: Facts = { clock, isNew: (at) => at > madeAt, isPlayed: (id) => playedIds.has(id) };
+    const known = new Set(ids.filter((id) => id !== undefined));
+    return new Town(stage, log, facts, troupe, new Welcoming(ledger, known, Date.parse(madeAt)));
+  }
+
+  /** Starts whatever is wanted. Most ticks find nothing, and make no call. */
+  tick(): void {
+    this.residents = this.residents.filter(({ hasLeft }) => !hasLeft);
+    const today = utcDateOf(this.stage.clock.now());
+    if (this.today !== today) for (const { chores } of this.residents) chores.want();
+    if (this.ticks % TICKS_PER_LOOK === 0) this.lookOut.want();
+    this.today = today;
+    this.ticks += 1;
+    for (const errand of this.errands()) errand.startIfWanted();
+  }
+
+  /** One day's chores before the clock leaves it. Only those in a swap need the day after. */
+  stopover(residents?: Resident[]): Stopover {
+    return async () => {
+      const present = residents ?? this.residents;
+      const inSwap = await Promise.all(
+        present.map(({ actor }) =>
+          doChores(actor, this.facts).catch((error: unknown) => {
+            this.report(error);
+            return false;
+          }),
+        ),
+      );
+      const busy = present.filter((_, index) => inSwap[index]);
+      return busy.length > 0 ? this.stopover(busy) : undefined;
+    };
+  }
+
+  async finished(): Promise<void> {
+    await Promise.all(this.errands().map((errand) => errand.finished()));
+  }
+
+  private errands(): Errand[] {
+    return [this.lookOut, ...this.residents.flatMap(({ errands }) => errands)];
+  }
+
+  private report(error: unknown): void {
+    if (!this.stage.signal.aborted) this.log.error('A sample developer could not act', error);
+  }
+}

@@ -1,0 +1,138 @@
+import { once, setMaxListeners } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Inject, Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
+import { HttpAdapterHost } from '@nestjs/core';
+import {
+  ApiError,
+  HealthService,
+  Jobs,
+  Log,
+  Mailer,
+  ReceiptChecker,
+  SETTINGS,
+  type Settings,
+  StartupError,
+} from '@turnabout/api';
+import type { FastifyInstance } from 'fastify';
+import { FakeStore } from '../billing/fake.store';
+import { MovableClock } from '../clock/movable.clock';
+import { TimeTravel } from '../clock/time-travel';
+import { FakeMailer } from '../outbox/fake.senders';
+import { emailOf, GUEST, PEOPLE } from './cast/people';
+import { type Troupe, troupeOn } from './client/actor';
+import type { Stage } from './client/stage';
+import { isSampleAddress } from './client/transport';
+import { historyOf } from './history/history';
+import { HISTORY_DAYS, playScenes } from './history/scene';
+import { Lead } from './lead';
+import { Ledger } from './ledger';
+import { Town } from './living/town';
+
+const TICK_MS = 1000;
+
+/** With SAMPLE_WORLD on, makes the world in an empty database and then keeps it alive. */
+@Injectable()
+export class SampleWorld implements OnModuleInit, OnModuleDestroy {
+  /** Told what start-up is waiting for. */
+  onProgress?: (state: string) => void;
+  private readonly stopping = new AbortController();
+  private readonly lead: Lead;
+  private town?: Promise<Town | undefined>;
+  private living?: Promise<unknown>;
+
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    @Inject(ReceiptChecker) private readonly store: ReceiptChecker | null,
+    private readonly host: HttpAdapterHost,
+    private readonly clock: MovableClock,
+    private readonly travel: TimeTravel,
+    private readonly mailer: Mailer,
+    private readonly ledger: Ledger,
+    private readonly health: HealthService,
+    private readonly jobs: Jobs,
+    private readonly log: Log,
+  ) {
+    this.lead = new Lead(settings.DATABASE_URL);
+    setMaxListeners(0, this.stopping.signal);
+  }
+
+  /** The account to look round in, once the world is ready. Null where there is no world. */
+  async guestAccount() {
+    return (await this.town) ? { name: PEOPLE[GUEST].name, email: emailOf(GUEST) } : null;
+  }
+
+  onModuleInit(): void {
+    if (this.settings.environment.SAMPLE_WORLD !== 'on') return;
+    if (!(this.mailer instanceof FakeMailer)) {
+      throw new StartupError('The sample world needs the fake mail adapter. Set SAMPLE_WORLD=off.');
+    }
+    const { clock, ledger } = this;
+    const { signal } = this.stopping;
+    const fastify = this.host.httpAdapter.getInstance<FastifyInstance>();
+    const town = this.prepare({ fastify, clock, ledger, signal, outbox: this.mailer.outbox });
+    this.town = town;
+
+    // While any instance is in the past, a job or a visitor would act at the wrong time.
+    this.health.holdUntil(town);
+    this.jobs.holdUntil(town);
+    fastify.addHook('onRequest', async ({ ip, routeOptions }) => {
+      if (routeOptions.url === '/health' || isSampleAddress(ip)) return;
+      await town.catch(() => Promise.reject(ApiError.unavailable('The server did not start.')));
+    });
+    this.living = town.then(
+      (found) => found && this.live(found),
+      () => undefined,
+    );
+  }
+
+  async onModuleDestroy(): Promise<void> {
+    this.stopping.abort();
+    await this.living;
+    await this.lead.giveUp();
+  }
+
+  private async prepare(stage: Stage): Promise<Town | undefined> {
+    const { signal } = stage;
+    const troupe = troupeOn(stage);
+    await once(stage.fastify.server, 'listening', { signal });
+    await this.ledger.open();
+    for (;;) {
+      // In this order, no other instance can finish a world between the two answers.
+      const isLead = await this.lead.isMine();
+      if (!(await this.ledger.isVacant())) break;
+      if (isLead) {
+        await this.make(stage, troupe);
+      } else {
+        this.onProgress?.('in another instance');
+        await sleep(TICK_MS, undefined, { signal });
+      }
+    }
+    const town = await Town.of(stage, troupe, this.log);
+    this.travel.firstStopover = town?.stopover();
+    return town;
+  }
+
+  private async make(stage: Stage, troupe: Troupe): Promise<void> {
+    const { ledger, clock } = stage;
+    if (await ledger.read('begun-at')) await ledger.clear();
+    await ledger.write('begun-at', clock.now().toISOString());
+
+    const store = this.store instanceof FakeStore ? this.store : undefined;
+    await playScenes(stage, historyOf(troupe, ledger, store), async (daysPlayed) => {
+      this.onProgress?.(`day ${daysPlayed} of ${HISTORY_DAYS}`);
+      await this.jobs.runDue();
+    });
+    await ledger.write('made-at', clock.now().toISOString());
+  }
+
+  private async live(town: Town): Promise<void> {
+    const { signal } = this.stopping;
+    while (!signal.aborted) {
+      // While the database is away, its own errors say so.
+      const isLead = await this.lead.isMine().catch(() => false);
+      if (isLead && !this.travel.isUnderWay) town.tick();
+      await sleep(TICK_MS, undefined, { signal }).catch(() => undefined);
+    }
+    await town.finished();
+  }
+}
