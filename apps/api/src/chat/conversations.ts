@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DELETED_MESSAGE_TEXT, type MessageTag } from '@turnabout/shared';
+import { DELETED_MESSAGE_TEXT, mayTag, type MessageTag } from '@turnabout/shared';
 import { and, eq, sql } from 'drizzle-orm';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
@@ -30,7 +30,6 @@ export class Conversations {
     await tx.insert(readMarkers).values(memberIds.map((userId) => ({ partnershipId, userId })));
   }
 
-  /** The app's owner may go on sorting a partner's feedback after the chat has become read-only. */
   async tag(userId: string, messageId: string, tag: MessageTag | null) {
     await this.database.transaction(async (tx) => {
       const [found] = await tx
@@ -48,9 +47,7 @@ export class Conversations {
         .for('no key update', { of: conversations });
       if (!found) throw noMessage();
       const { partnershipId, senderId, partnerId, readOnly } = found;
-      if (readOnly === 'partner_deleted' || (readOnly && senderId === userId)) {
-        throw readOnlyError(readOnly);
-      }
+      if (readOnly && !mayTag(readOnly, senderId === userId)) throw readOnlyError(readOnly);
 
       const [changed] = await tx
         .update(messages)

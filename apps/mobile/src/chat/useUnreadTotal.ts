@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { inboxQuery } from './queries';
+import { chat } from './deviceChat';
 
 export const useUnreadTotal = (): number =>
-  useInfiniteQuery({ ...inboxQuery, select: ({ pages }) => pages[0]?.totalUnread }).data ?? 0;
+  useInfiniteQuery({ ...chat.queries.inbox, select: ({ pages }) => pages[0]?.totalUnread }).data ??
+  0;

@@ -1,10 +1,11 @@
 import type { SignedInWork } from '@/auth/followSession';
 import { queuedReceipt } from '@/boost/queuedReceipt';
+import { chat, queuedTag } from '@/chat/deviceChat';
 import { queuedMove } from '@/requests/queuedMove';
 import { queuedReview } from '@/review';
 
 /** Listed here so that they run from sign-in, whichever screens have been opened. */
 export const signedInWork: SignedInWork = {
-  outboxKinds: [queuedMove, queuedReceipt, queuedReview],
-  services: [],
+  outboxKinds: [chat.queuedMessage, queuedTag, queuedMove, queuedReceipt, queuedReview],
+  services: [(userId) => chat.start(userId)],
 };

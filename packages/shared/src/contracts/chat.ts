@@ -33,6 +33,10 @@ export const READ_ONLY_MESSAGES: Record<ReadOnlyReason, string> = {
   closed: 'This chat has been closed, and is now read-only.',
 };
 
+/** An app's owner may go on sorting a partner's feedback after the chat has become read-only. */
+export const mayTag = (readOnly: ReadOnlyReason | null, isOwnMessage: boolean): boolean =>
+  readOnly === null || (readOnly !== 'partner_deleted' && !isOwnMessage);
+
 const NOT_A_SEQ = 'This is not a message number.';
 
 /** A conversation's messages are numbered from 1, with no gaps. */

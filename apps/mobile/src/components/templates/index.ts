@@ -1,5 +1,6 @@
 /** Templates place a screen's parts, and own its safe areas, scrolling and keyboard handling. */
 export { BottomBar } from './BottomBar';
+export { ChatPage } from './ChatPage';
 export { FormPage } from './FormPage';
 export { ListBody } from './ListBody';
 export { Page } from './Page';

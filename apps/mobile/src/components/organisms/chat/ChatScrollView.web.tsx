@@ -1,0 +1,1 @@
+export { ScrollView as ChatScrollView } from 'react-native';
