@@ -30,5 +30,6 @@ export * from './rules/boost';
 export * from './rules/day-states';
 export * from './rules/days';
 export * from './rules/getting-in';
+export * from './rules/notification-wording';
 export * from './rules/reliability';
 export * from './rules/search';

@@ -3,21 +3,17 @@ import { endpoints, type InputOf } from '@turnabout/shared';
 import { Caller, type SignedIn } from '../http/caller.decorator';
 import { Input, Route } from '../http/route.decorator';
 import { NotificationsService } from './notifications.service';
-import { Notifier } from './notifier';
 
 @Controller()
 export class NotificationsController {
-  constructor(
-    private readonly notifications: NotificationsService,
-    private readonly notifier: Notifier,
-  ) {}
+  constructor(private readonly notifications: NotificationsService) {}
 
   @Route(endpoints.listNotifications)
   list(
     @Caller() { userId }: SignedIn,
     @Input() { query }: InputOf<typeof endpoints.listNotifications>,
   ) {
-    return this.notifications.list(userId, query.cursor);
+    return this.notifications.list(userId, query);
   }
 
   @Route(endpoints.markNotificationsSeen)
@@ -25,6 +21,6 @@ export class NotificationsController {
     @Caller() { userId }: SignedIn,
     @Input() { body }: InputOf<typeof endpoints.markNotificationsSeen>,
   ) {
-    return this.notifier.markSeen(userId, body.ids);
+    return this.notifications.markSeen(userId, body.ids);
   }
 }

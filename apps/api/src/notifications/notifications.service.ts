@@ -1,46 +1,58 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { DAY_MS, type endpoints, type InputOf, UNSEEN_PAGE_SIZE } from '@turnabout/shared';
+import { and, eq, isNull, lt, type SQL, sql } from 'drizzle-orm';
+import { Clock } from '../clock/clock';
 import { Database } from '../db/database';
 import type { Db } from '../db/driver';
-import { notifications, users } from '../db/schema';
+import { notifications } from '../db/schema';
 import { Events } from '../events/events';
 import { decodeCursor, timeAndId, toPage } from '../http/cursor';
 import { Sockets } from '../socket/sockets';
-import { notified } from './notifier';
+import { selectNotifications } from './notification.query';
+import { notified, Notifier } from './notifier';
 
 const PAGE_SIZE = 50;
+const KEPT_ONCE_SEEN_MS = 30 * DAY_MS;
 
-function selectMine(db: Db, which?: SQL) {
-  return db
-    .select({
-      ...getTableColumns(notifications),
-      actor: { id: users.id, displayName: users.displayName },
-    })
-    .from(notifications)
-    .leftJoin(users, eq(users.id, notifications.actorId))
-    .where(and(eq(notifications.userId, sql.placeholder('userId')), which))
-    .orderBy(desc(notifications.createdAt), desc(notifications.id))
-    .limit(PAGE_SIZE + 1);
+const { placeholder } = sql;
+const isMine = eq(notifications.userId, placeholder('userId'));
+const isOlder = sql`(${notifications.createdAt}, ${notifications.id})
+  < (${placeholder('createdAt')}, ${placeholder('id')})`;
+
+function prepareList(db: Db, name: string, size: number, which?: SQL) {
+  const page = (after?: SQL) => selectNotifications(db, isMine, which, after).limit(size + 1);
+  return {
+    size,
+    newest: page().prepare(`newest_${name}`),
+    older: page(isOlder).prepare(`older_${name}`),
+  };
 }
 
 /** Gets notifications to their user: as a list, and as a frame when one is made. */
 @Injectable()
 export class NotificationsService {
-  private readonly newest;
-  private readonly older;
+  private readonly lists;
   private readonly byId;
 
   constructor(
-    { db }: Database,
-    events: Events,
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly notifier: Notifier,
     private readonly sockets: Sockets,
+    events: Events,
   ) {
-    const id = sql.placeholder('id');
-    const place = sql`(${notifications.createdAt}, ${notifications.id})`;
-    const isOlder = sql`${place} < (${sql.placeholder('createdAt')}, ${id})`;
-    this.newest = selectMine(db).prepare('newest_notifications');
-    this.older = selectMine(db, isOlder).prepare('older_notifications');
-    this.byId = selectMine(db, eq(notifications.id, id)).prepare('notification_by_id');
+    const { db } = database;
+    this.lists = {
+      all: prepareList(db, 'notifications', PAGE_SIZE),
+      unseen: prepareList(
+        db,
+        'unseen_notifications',
+        UNSEEN_PAGE_SIZE,
+        isNull(notifications.seenAt),
+      ),
+    };
+    const isWanted = eq(notifications.id, placeholder('id'));
+    this.byId = selectNotifications(db, isMine, isWanted).prepare('notification_by_id');
 
     events.on(
       notified,
@@ -49,12 +61,23 @@ export class NotificationsService {
     );
   }
 
-  async list(userId: string, cursor?: string) {
-    const after = decodeCursor(cursor, timeAndId);
+  async list(userId: string, query: InputOf<typeof endpoints.listNotifications>['query']) {
+    const { size, newest, older } = this.lists[query.only ?? 'all'];
+    const after = decodeCursor(query.cursor, timeAndId);
     const rows = await (after
-      ? this.older.execute({ userId, createdAt: after[0], id: after[1] })
-      : this.newest.execute({ userId }));
-    return toPage(rows, PAGE_SIZE, ({ createdAt, id }) => [createdAt, id]);
+      ? older.execute({ userId, createdAt: after[0], id: after[1] })
+      : newest.execute({ userId }));
+    return toPage(rows, size, ({ createdAt, id }) => [createdAt, id]);
+  }
+
+  /** Also drops what this user saw long ago, which keeps the table small without a sweep. */
+  async markSeen(userId: string, ids: string[]): Promise<void> {
+    const longAgo = new Date(this.clock.now().getTime() - KEPT_ONCE_SEEN_MS);
+    const isOld = and(lt(notifications.createdAt, longAgo), lt(notifications.seenAt, longAgo));
+    await this.database.db
+      .delete(notifications)
+      .where(and(eq(notifications.userId, userId), isOld));
+    await this.notifier.markSeen(userId, ids);
   }
 
   private async sendFrame(userId: string, id: string): Promise<void> {

@@ -4,6 +4,7 @@ import { useDestination } from '@/auth/destination';
 import { usePendingCode } from '@/auth/pendingCode';
 import { useEntry } from '@/auth/useEntry';
 import { useInterruptedSubmit } from '@/evidence/useInterruptedSubmit';
+import { Notices } from '@/notifications';
 import { MeContext } from '@/profile';
 import { RecordSheet } from '@/record';
 
@@ -28,6 +29,7 @@ export default function SignedInLayout() {
         <MeContext value={entry.me}>
           <Stack screenOptions={{ headerShown: false }} />
           <RecordSheet />
+          <Notices />
         </MeContext>
       );
   }

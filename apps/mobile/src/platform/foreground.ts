@@ -7,3 +7,11 @@ export const onForeground = (listener: () => void): (() => void) => {
   });
   return () => subscription.remove();
 };
+
+export const isInForeground = (): boolean => AppState.currentState === 'active';
+
+/** Runs the task now if the app is in view, and again each time that it comes into view. */
+export const whileInForeground = (task: () => void): (() => void) => {
+  if (isInForeground()) task();
+  return onForeground(task);
+};

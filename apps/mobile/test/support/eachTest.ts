@@ -4,6 +4,7 @@ import { stored } from './androidStorage';
 import { network } from './network';
 import { strayStrings } from './render';
 import { keystore } from './secureStore';
+import { shade } from './systemNotifications';
 
 // Only a test that is going to fail waits this long, unless the machine is overloaded.
 configure({ asyncUtilTimeout: 30_000 });
@@ -23,6 +24,7 @@ afterEach(async () => {
   stored.clear();
   keystore.clear();
   network.reset();
+  shade.reset();
 
   const drawnOutsideText = [...strayStrings];
   strayStrings.clear();

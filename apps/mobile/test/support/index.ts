@@ -6,3 +6,4 @@ export { network } from './network';
 export { render } from './render';
 export { currentRoute, renderApp, restartApp } from './renderApp';
 export { keystore } from './secureStore';
+export { shade } from './systemNotifications';

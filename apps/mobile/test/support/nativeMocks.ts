@@ -12,6 +12,7 @@ jest.mock('@react-native-async-storage/async-storage', () => {
   return require('./androidStorage').androidStorage;
 });
 jest.mock('@react-native-community/netinfo', () => require('./network').netInfo);
+jest.mock('expo-notifications', () => require('./systemNotifications').expoNotifications);
 jest.mock('expo-secure-store', () => require('./secureStore').secureStore);
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

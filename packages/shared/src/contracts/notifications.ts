@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { countSchema, cursorQuery, idSchema, instantSchema, pageOf } from '../http/common';
+import {
+  countSchema,
+  cursorQuery,
+  idSchema,
+  instantSchema,
+  pageOf,
+  queryParam,
+} from '../http/common';
 import { endpoint } from '../http/endpoint';
 import { developerSchema, type NotifyPrefs } from './users';
 
@@ -31,24 +38,33 @@ export const notificationSchema = z.object({
   evidenceId: idSchema.nullable(),
   appId: idSchema.nullable(),
   actor: developerSchema.pick({ id: true, displayName: true }).nullable(),
+  myAppName: z.string().nullable(),
+  partnerAppName: z.string().nullable(),
+  dayNumber: z.int().nullable().describe('The day of the evidence that this is about.'),
+  excerpt: z.string().nullable().describe('A rejection’s reason, or the latest unseen message.'),
   count: countSchema.describe('How many events are folded into this one.'),
   createdAt: instantSchema,
   seenAt: instantSchema.nullable(),
 });
 export type AppNotification = z.output<typeof notificationSchema>;
 
+/** Enough for a count that reads "99+", and as many as one call can mark as seen. */
+export const UNSEEN_PAGE_SIZE = 100;
+
 export const notificationEndpoints = {
   listNotifications: endpoint({
     method: 'GET',
     path: '/notifications',
     summary: 'List my notifications, newest first',
-    query: cursorQuery,
+    query: cursorQuery.extend({
+      only: queryParam(z.literal('unseen', 'This can only be unseen.')),
+    }),
     reply: pageOf(notificationSchema),
   }),
   markNotificationsSeen: endpoint({
     method: 'POST',
     path: '/notifications/seen',
     summary: 'Mark notifications as seen',
-    body: z.object({ ids: z.array(idSchema).min(1).max(100) }),
+    body: z.object({ ids: z.array(idSchema).min(1).max(UNSEEN_PAGE_SIZE) }),
   }),
 };

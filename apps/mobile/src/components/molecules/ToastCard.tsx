@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { icons, makeStyles, useLargeText, type Glyph, type Tone } from '@/theme';
-import { Button, Icon, Text } from '../atoms';
+import { Button, Icon, Text, Touchable } from '../atoms';
 import { hideToast, type ToastContent } from './toast';
 
 const ICONS: Partial<Record<Tone, Glyph>> = {
@@ -10,15 +10,15 @@ const ICONS: Partial<Record<Tone, Glyph>> = {
   danger: icons.circleAlert,
 };
 
-export const ToastCard = ({ title, message, tone = 'neutral', action }: ToastContent) => {
+export const ToastCard = ({ title, message, tone = 'neutral', action, onPress }: ToastContent) => {
   const styles = useStyles();
   const icon = useLargeText() ? undefined : ICONS[tone];
-  return (
-    <View role="alert" style={[styles.card, !action && styles.untouchable]}>
+  const content = (
+    <>
       {icon ? <Icon icon={icon} tone={tone} /> : null}
       <View style={styles.words}>
         {title ? (
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
         ) : null}
@@ -26,16 +26,24 @@ export const ToastCard = ({ title, message, tone = 'neutral', action }: ToastCon
           {message}
         </Text>
       </View>
+    </>
+  );
+  const closeAnd = (act: () => unknown) => () => {
+    hideToast();
+    return act();
+  };
+  return (
+    <View role="alert" style={[styles.card, !action && !onPress && styles.untouchable]}>
+      {onPress ? (
+        <Touchable role="link" onPress={closeAnd(onPress)} style={styles.link}>
+          {content}
+          <Icon icon={icons.chevronRight} size={16} tone="tertiary" />
+        </Touchable>
+      ) : (
+        content
+      )}
       {action ? (
-        <Button
-          {...action}
-          variant="text"
-          size="pill"
-          onPress={() => {
-            hideToast();
-            return action.onPress();
-          }}
-        />
+        <Button {...action} variant="text" size="pill" onPress={closeAnd(action.onPress)} />
       ) : null}
     </View>
   );
@@ -54,6 +62,17 @@ const useStyles = makeStyles(({ colors, radius, shadows, sizes, space }) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.raised,
     boxShadow: shadows.high,
+  },
+  // It takes in the card's padding, so that all of the toast answers a tap.
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    marginHorizontal: -space.lg,
+    marginVertical: -space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
   },
   untouchable: { pointerEvents: 'none' },
   words: { flex: 1 },

@@ -36,5 +36,5 @@ export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';
 export { SwitchRow } from './SwitchRow';
 export { TabBar } from './TabBar';
-export { showToast, hideToast } from './toast';
+export { showToast, showToastInTurn, hideToast } from './toast';
 export { ToastHost } from './ToastHost';

@@ -9,6 +9,8 @@ export type ToastContent = {
   tone?: Tone;
   /** Such as Undo. Pressing it also closes the toast. */
   action?: Action;
+  /** Makes the whole toast lead somewhere. */
+  onPress?: () => void;
 };
 
 type ToastOptions = ToastContent & {
@@ -20,20 +22,34 @@ type ToastOptions = ToastContent & {
 const USUAL_DURATION_MS = 4000;
 
 let showing: { options: ToastOptions; until: number } | undefined;
+let waiting: ToastOptions | undefined;
 
 export const showToast = (options: ToastOptions) => {
   const { durationMs = USUAL_DURATION_MS, atTop = Keyboard.isVisible(), ...content } = options;
   showing = { options, until: performance.now() + durationMs };
-  AccessibilityInfo.announceForAccessibility(content.message);
+  AccessibilityInfo.announceForAccessibility(
+    [content.title, content.message].filter(Boolean).join('. '),
+  );
   Toast.show({
     type: 'notice',
     props: content,
     position: atTop ? 'top' : undefined,
     visibilityTime: durationMs,
     onHide: () => {
-      if (showing?.options === options) showing = undefined;
+      if (showing?.options !== options) return;
+      const next = waiting;
+      showing = waiting = undefined;
+      // The library is still putting this one away.
+      if (next) setTimeout(() => showToastInTurn(next));
     },
   });
+};
+
+/** For news, which must not push aside an Undo, or the answer to what the user just did. */
+export const showToastInTurn = (options: ToastOptions) => {
+  const isTaken = showing && !showing.options.onPress && showing.until > performance.now();
+  if (isTaken) waiting = options;
+  else showToast(options);
 };
 
 export const hideToast = () => Toast.hide();

@@ -28,10 +28,12 @@ type Props<Item> = Pick<FlashListProps<Item>, 'renderItem' | 'getItemType' | 'ex
   footer?: ReactNode;
   empty: ReactNode;
   skeleton?: ReactNode;
-  separator?: 'gap' | 'line';
+  separator?: keyof typeof SEPARATORS;
 };
 
 const Gap = () => <View style={styles.gap} />;
+
+const SEPARATORS = { gap: Gap, line: Divider, none: undefined };
 
 const NextPage = ({ paging }: { paging: Paging }) =>
   paging.isFetchNextPageError && !paging.isFetchingNextPage ? (
@@ -67,7 +69,7 @@ export const ListBody = <Item,>({
   return (
     <FlashList
       data={items}
-      ItemSeparatorComponent={separator === 'gap' ? Gap : Divider}
+      ItemSeparatorComponent={SEPARATORS[separator]}
       ListHeaderComponent={
         header ? (
           <Column gap="md" style={styles.header}>

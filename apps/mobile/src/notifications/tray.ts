@@ -1,0 +1,113 @@
+import * as Notifications from 'expo-notifications';
+import { router } from 'expo-router';
+import { z } from 'zod';
+import { isInForeground } from '@/platform/foreground';
+import { takeTurns } from '@/platform/takeTurns';
+import { serverNow } from '@/time';
+import { CHANNELS, type Channel, type Notice, type Permission, type Tray } from './notice';
+import { toastNotice } from './toastNotice';
+
+const CHANNEL_NAMES: Record<Channel, string> = {
+  requests: 'Requests',
+  evidence: 'Evidence',
+  chat: 'Chat',
+  reminders: 'Daily reminder',
+};
+
+const dataSchema = z.object({ channel: z.enum(CHANNELS), route: z.string() });
+const dataOf = ({ request }: Notifications.Notification) =>
+  dataSchema.safeParse(request.content.data).data;
+
+const inTurn = takeTurns();
+
+// Without a handler, Android shows nothing while the app is open.
+Notifications.setNotificationHandler({
+  handleNotification: () =>
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      // A silent one gets no banner.
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+});
+
+/** Android asks for permission only once a channel exists. Making one again changes nothing. */
+const makeChannels = () =>
+  Promise.all(
+    CHANNELS.map((channel) =>
+      Notifications.setNotificationChannelAsync(channel, {
+        name: CHANNEL_NAMES[channel],
+        importance: Notifications.AndroidImportance.HIGH,
+      }),
+    ),
+  );
+
+const toPermission = (status: Notifications.NotificationPermissionsStatus): Permission => {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'askable' : 'blocked';
+};
+
+const post = ({ id, title, body, channel, route }: Notice, date?: number) =>
+  Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: { channel, route } },
+    trigger:
+      date === undefined
+        ? { channelId: channel }
+        : { channelId: channel, type: Notifications.SchedulableTriggerInputTypes.DATE, date },
+  });
+
+const open = (response: Notifications.NotificationResponse | null) => {
+  const route = response && dataOf(response.notification)?.route;
+  if (!route) return;
+  Notifications.clearLastNotificationResponse();
+  router.navigate(route);
+};
+
+export const tray: Tray = {
+  worksWhenClosed: true,
+
+  permission: async () => toPermission(await Notifications.getPermissionsAsync()),
+
+  askPermission: async () => {
+    await makeChannels();
+    return toPermission(await Notifications.requestPermissionsAsync());
+  },
+
+  show: (notice) =>
+    inTurn(async () => {
+      if ((await tray.permission()) === 'granted') {
+        await makeChannels();
+        await post(notice);
+      } else if (isInForeground()) {
+        toastNotice(notice);
+      }
+    }),
+
+  schedule: (notices) =>
+    inTurn(async () => {
+      await makeChannels();
+      // An alarm goes by the phone's clock, which may be wrong.
+      for (const notice of notices) await post(notice, Date.now() + notice.at - serverNow());
+      for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+        const isWanted = notices.some(({ id }) => id === identifier);
+        if (!isWanted) await Notifications.cancelScheduledNotificationAsync(identifier);
+      }
+    }),
+
+  withdraw: (isStale) =>
+    inTurn(async () => {
+      for (const shown of await Notifications.getPresentedNotificationsAsync()) {
+        const id = shown.request.identifier;
+        const channel = dataOf(shown)?.channel;
+        if (channel && isStale({ id, channel })) await Notifications.dismissNotificationAsync(id);
+      }
+    }),
+
+  followTaps: () => {
+    open(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+};

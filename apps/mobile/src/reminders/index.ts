@@ -1,0 +1,2 @@
+export { NextDayReminder } from './NextDayReminder';
+export { offerNotifications } from './offerNotifications';

@@ -1,0 +1,103 @@
+import { DELETED_APP_NAME } from '../contracts/apps';
+import type { AppNotification, NotificationType } from '../contracts/notifications';
+import { DELETED_USER_NAME } from '../contracts/users';
+import { countOf } from '../count-of';
+import { TEST_DAYS } from '../limits';
+
+export type Wording = { title: string; body: string };
+
+type Facts = {
+  who: string;
+  myApp: string;
+  theirApp: string;
+  proof: string;
+  count: number;
+  excerpt?: string;
+};
+
+const WORDING: Record<NotificationType, (facts: Facts) => Wording> = {
+  request_received: ({ who, myApp, theirApp }) => ({
+    title: `${who} wants to swap tests`,
+    body: `They test ${myApp}, and you test ${theirApp}.`,
+  }),
+  request_accepted: ({ who, theirApp }) => ({
+    title: `${who} accepted your request`,
+    body: `Your ${TEST_DAYS} days of testing ${theirApp} have started.`,
+  }),
+  request_declined: ({ who, myApp }) => ({
+    title: `${who} declined your request`,
+    body: `You can offer ${myApp} to someone else.`,
+  }),
+  request_expired: ({ who, myApp }) => ({
+    title: `Your request to ${who} expired`,
+    body: `Ask again, or offer ${myApp} to someone else.`,
+  }),
+  partner_left: ({ who, myApp }) => ({
+    title: `${who} left your partnership`,
+    body: `They no longer test ${myApp}.`,
+  }),
+  partnership_completed: ({ who, myApp, theirApp }) => ({
+    title: `Your test with ${who} is complete`,
+    body: `${myApp} and ${theirApp} have had their ${TEST_DAYS} days.`,
+  }),
+  evidence_submitted: ({ who, myApp, proof }) => ({
+    title: `${who} sent ${proof}`,
+    body: `Review their screenshots of ${myApp}.`,
+  }),
+  evidence_approved: ({ who, theirApp, proof }) => ({
+    title: `${who} approved your ${proof}`,
+    body: `That day of testing ${theirApp} counts.`,
+  }),
+  evidence_rejected: ({ who, theirApp, proof, excerpt }) => ({
+    title: `${who} rejected your ${proof}`,
+    body: excerpt ? `${theirApp}: “${excerpt}”` : `It was for ${theirApp}.`,
+  }),
+  second_look_asked: ({ who, myApp, proof }) => ({
+    title: `${who} asked for another look`,
+    body: `You rejected their ${proof} for ${myApp}.`,
+  }),
+  nudge: ({ who, theirApp }) => ({
+    title: `${who} nudged you`,
+    body: `They’re waiting for your evidence for ${theirApp}.`,
+  }),
+  cannot_install: ({ who, myApp }) => ({
+    title: `${who} can’t install ${myApp}`,
+    body: 'See what is in the way, and how to fix it.',
+  }),
+  link_changed: ({ who, theirApp }) => ({
+    title: `${who} changed how to get ${theirApp}`,
+    body: 'Open the test link to check that you’re still in.',
+  }),
+  day_ending: () => ({
+    title: 'Evidence is still due',
+    body: 'Send it before the testing day ends, or the day counts as missed.',
+  }),
+  message: ({ who, myApp, theirApp, count, excerpt }) => ({
+    title: `${who} sent ${count === 1 ? 'a message' : countOf(count, 'message')}`,
+    body: excerpt ?? `About ${theirApp} and ${myApp}.`,
+  }),
+};
+
+const EXCERPT_LENGTH = 120;
+
+/** On one line, and without the marks that would turn our words around someone else's. */
+const plain = (text: string) =>
+  text.replace(/\s+/g, ' ').replace(/[\u202a-\u202e\u2066-\u2069]/g, '');
+
+const shortened = (text: string) => {
+  const letters = Array.from(text);
+  return letters.length > EXCERPT_LENGTH ? `${letters.slice(0, EXCERPT_LENGTH).join('')}…` : text;
+};
+
+/** What a notification says: on screen, in Activity and in mail. */
+export const wordingOf = (notification: AppNotification): Wording => {
+  const { type, actor, myAppName, partnerAppName, dayNumber, count, excerpt } = notification;
+  return WORDING[type]({
+    who: plain(actor?.displayName ?? DELETED_USER_NAME),
+    myApp: plain(myAppName ?? DELETED_APP_NAME),
+    theirApp: plain(partnerAppName ?? DELETED_APP_NAME),
+    proof: dayNumber === null ? 'evidence' : `day ${dayNumber} evidence`,
+    count,
+    excerpt: excerpt ? shortened(plain(excerpt)) : undefined,
+  });
+};
