@@ -1,7 +1,8 @@
-import { awaitsAdding, type Partnership } from '@turnabout/shared';
+import { awaitsAdding, PLAY_CONSOLE_LINK, type Partnership } from '@turnabout/shared';
 import { useEffect } from 'react';
-import { Text } from '@/components/atoms';
+import { InlineLink, Text } from '@/components/atoms';
 import { Sheet } from '@/components/molecules';
+import { openLink } from '@/handoff';
 import { TestersOfApp } from './TestersOfApp';
 
 type Props = { swaps: Partnership[]; onClose: () => void };
@@ -17,8 +18,9 @@ export const AddTestersSheet = ({ swaps, onClose }: Props) => {
   return (
     <Sheet visible title="Add testers" onClose={onClose}>
       <Text tone="secondary">
-        Paste these into your closed test’s email list in the Play Console, and save. Then mark them
-        as added, so that they know to opt in.
+        Paste these into your closed test’s email list in the{' '}
+        <InlineLink onPress={() => openLink(PLAY_CONSOLE_LINK)}>Play Console</InlineLink>, and save.
+        Then mark them as added, so that they know to opt in.
       </Text>
       {[...apps.values()].map((app) => (
         <TestersOfApp

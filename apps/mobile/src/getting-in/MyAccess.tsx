@@ -29,19 +29,19 @@ export const MyAccess = ({ swap }: Props) => {
           message={`${OBSTACLE_WORDING[obstacle.cause].cause}. You told your partner ${timeAgo(obstacle.reportedAt, now)}. The days go on meanwhile.`}
         >
           <Button
-            label="It works now"
+            label="It’s installed"
             size="pill"
             onPress={() => makeMove(api.confirmInstall, swap)}
           />
           {isDue(swap.myDays, swap.dayNumber) ? (
             <Button
-              label="Show what I see"
+              label="Send a screenshot"
               size="pill"
               variant="onTint"
               onPress={() => openObstacleShot(swap.id)}
             />
           ) : null}
-          <Button label="Change the cause" size="pill" variant="onTint" onPress={explain} />
+          <Button label="Other cause" size="pill" variant="onTint" onPress={explain} />
         </Prompt>
       ) : (
         <Row spread wrap gap="md">

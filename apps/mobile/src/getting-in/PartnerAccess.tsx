@@ -29,8 +29,8 @@ export const PartnerAccess = ({ swap }: Props) => {
         <Prompt
           tone="accent"
           icon={icons.userPlus}
-          title="Waiting to be added"
-          message={`Put ${playEmail} on your closed test’s email list in the Play Console, and save.`}
+          title="Add your partner to your test"
+          message={`Put this on your closed test’s email list in the Play Console:\n${playEmail}`}
         >
           {copyButton}
           <Button label="Mark as added" size="pill" onPress={() => markAdded([swap])} />

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { api } from '@/api';
 import { ConfirmSheet, ControlledField, Note } from '@/components/molecules';
 import { showPartnership } from '@/partnerships/queries';
-import { updateMe } from '@/profile';
+import { updateMe, useMe } from '@/profile';
 import { icons } from '@/theme';
 
 const schema = z.object({ playEmail: emailField });
@@ -13,7 +13,10 @@ const schema = z.object({ playEmail: emailField });
 type Props = { swap: Partnership; visible: boolean; onClose: () => void };
 
 export const PlayEmailSheet = ({ swap, visible, onClose }: Props) => {
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: { playEmail: '' } });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { playEmail: useMe().playEmail ?? '' },
+  });
   const saveAndShare = form.handleSubmit(async (changes) => {
     await updateMe(changes);
     const shared = await api.sharePlayEmail({ params: { id: swap.id } });

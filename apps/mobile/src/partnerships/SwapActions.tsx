@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { api } from '@/api';
 import { IconButton } from '@/components/atoms';
 import { MenuSheet, type MenuItem } from '@/components/molecules';
+import { useSafety } from '@/safety';
 import { icons } from '@/theme';
 import { LeaveSheet } from './LeaveSheet';
 import { makeMove } from './makeMove';
@@ -14,6 +15,7 @@ type Props = { swap: Partnership };
 export const SwapActions = ({ swap }: Props) => {
   const [sheet, setSheet] = useState<'menu' | 'leave'>();
   const close = () => setSheet(undefined);
+  const safety = useSafety({ person: swap.partner, about: { partnershipId: swap.id } });
   const chat = {
     label: 'Open chat',
     icon: icons.messageCircle,
@@ -29,6 +31,7 @@ export const SwapActions = ({ swap }: Props) => {
       onPress: () => makeMove(api.withdrawPlayEmail, swap, 'Your Play email is no longer shared.'),
     });
   }
+  items.push(...safety.menuItems);
   if (swap.status === 'active') {
     items.push({
       label: 'Leave partnership',
@@ -53,6 +56,7 @@ export const SwapActions = ({ swap }: Props) => {
         visible={sheet === 'leave' && swap.status === 'active'}
         onClose={close}
       />
+      {safety.sheets}
     </>
   );
 };

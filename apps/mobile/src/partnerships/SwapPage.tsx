@@ -1,4 +1,4 @@
-import { TEST_DAYS, todayEndsAt, type Partnership } from '@turnabout/shared';
+import { TEST_DAYS, type Partnership } from '@turnabout/shared';
 import { Avatar } from '@/components/atoms';
 import { DayLegend, NameRow, PlayNotice, ReliabilityBadge } from '@/components/molecules';
 import { datesOf, SwapOutcome } from '@/components/organisms/partnerships';
@@ -6,7 +6,7 @@ import { StackPage } from '@/components/templates';
 import { goBack } from '@/navigation';
 import { ConnectionBanner, refreshTopics } from '@/offline';
 import { explainRecord } from '@/record';
-import { endsAt, useNow } from '@/time';
+import { serverNow } from '@/time';
 import { MySide } from './MySide';
 import { PartnerSide } from './PartnerSide';
 import { findReplacement } from './routes';
@@ -14,18 +14,17 @@ import { SwapActions } from './SwapActions';
 
 type Props = { swap: Partnership; updatedAt: number };
 
-const headingOf = ({ status, dayNumber }: Partnership, now: Date) => {
-  if (status !== 'active') return { title: status === 'completed' ? 'Completed' : 'Ended' };
-  const day = `Day ${dayNumber ?? 1}`;
-  return { title: `${day} of ${TEST_DAYS}`, subtitle: `${day} ${endsAt(todayEndsAt(now), now)}` };
+const titleOf = ({ status, dayNumber }: Partnership): string => {
+  if (status === 'active') return `Day ${dayNumber ?? 1} of ${TEST_DAYS}`;
+  return status === 'completed' ? 'Completed' : 'Ended';
 };
 
 export const SwapPage = ({ swap, updatedAt }: Props) => {
-  const now = useNow();
   const { partner } = swap;
+
   return (
     <StackPage
-      {...headingOf(swap, now)}
+      title={titleOf(swap)}
       onBack={goBack}
       actions={<SwapActions swap={swap} />}
       banner={<ConnectionBanner updatedAt={updatedAt} />}
@@ -34,7 +33,7 @@ export const SwapPage = ({ swap, updatedAt }: Props) => {
       <NameRow
         leading={<Avatar name={partner.displayName} />}
         name={partner.displayName}
-        detail={datesOf(swap, now)}
+        detail={datesOf(swap, serverNow())}
         trailing={<ReliabilityBadge record={partner} onPress={() => explainRecord(partner)} />}
       />
       <SwapOutcome swap={swap} onFindReplacement={() => findReplacement(swap)} />

@@ -7,7 +7,7 @@ import { AppPair, NameRow } from '../../molecules';
 import { SwapFlags } from './SwapFlags';
 import { SwapStrips } from './SwapStrips';
 import { TodayBadge } from './TodayBadge';
-import { datesOf, endingOf } from './wording';
+import { datesOf, endingOf, isolated } from './wording';
 
 type Props = { swap: Partnership; onOpen: (id: string) => void };
 
@@ -29,7 +29,7 @@ export const SwapCard = memo(function SwapCard({ swap, onOpen }: Props) {
           />
         }
         name={partnerApp.name}
-        detail={`${partner.displayName} · for ${myApp.name}`}
+        detail={`${isolated(partner.displayName)} · for ${myApp.name}`}
       />
       <Column gap="sm">
         <Row spread wrap>

@@ -32,7 +32,7 @@ export const SwapFlags = ({ swap }: Props) => {
       {
         icon: icons.userPlus,
         tone: 'accent',
-        text: awaitsAdding(swap) && 'Your partner is waiting for you to add them',
+        text: awaitsAdding(swap) && 'Add your partner to your test',
       },
       {
         icon: icons.triangleAlert,

@@ -60,7 +60,7 @@ export const TodayCard = ({ counts, onTest, onReview, onAddTesters }: Props) => 
     <Card tone="accent" testID="today">
       <Row gap="md">
         <Column fill gap="xxs">
-          <Text role="heading" aria-level={2} variant="title">
+          <Text role="heading" aria-level={2} variant={largeText ? 'strong' : 'title'}>
             {countOf(left, 'thing')} today
           </Text>
           <Text variant="small" tone="secondary">

@@ -2,15 +2,21 @@ import { completesAt, countOf, type Instant, type Partnership } from '@turnabout
 import dayjs from 'dayjs';
 import { calendarDate } from '@/time';
 
-/** "3 to 16 January", by the phone's calendar. */
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+
+/** "3 to 16 January" or "26 Jan to 8 Feb", by the phone's calendar. */
 export const datesOf = ({ startDate, acceptedAt, closedAt }: Partnership, now: Instant): string => {
   if (!startDate || !acceptedAt) return '';
   const first = dayjs(acceptedAt);
   const last = dayjs(closedAt ?? completesAt(startDate)).subtract(1, 'ms');
-  const until = calendarDate(last.valueOf(), now);
   if (!first.isBefore(last, 'day')) return calendarDate(acceptedAt, now);
-  return `${first.isSame(last, 'month') ? first.date() : calendarDate(acceptedAt, now)} to ${until}`;
+  if (first.isSame(last, 'month')) return `${first.date()} to ${calendarDate(last.toDate(), now)}`;
+  return `${first.format('D MMM')} to ${last.format(last.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY')}`;
 };
+
+/** Keeps a right-to-left name from turning round the sentence that it opens. */
+export const isolated = (name: string): string =>
+  RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
 
 /** Who ended a swap early, and when. */
 export const endingOf = ({ endedBy, closeCause, partner, dayNumber }: Partnership): string => {
@@ -18,7 +24,7 @@ export const endingOf = ({ endedBy, closeCause, partner, dayNumber }: Partnershi
   if (endedBy !== partner.id) return `You left ${when}`;
   return closeCause === 'account_deleted'
     ? `Your partner deleted their account ${when}`
-    : `${partner.displayName} left ${when}`;
+    : `${isolated(partner.displayName)} left ${when}`;
 };
 
 export const silenceOf = (missedDays: number): string =>
