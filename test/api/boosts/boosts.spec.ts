@@ -4,7 +4,7 @@ import { DAY_MS } from '@turnabout/shared';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
 import { serverForFile, serverForTest } from '../../support/server';
-import { appFields } from '../apps/fields';
+import { listApp } from '../../support/swaps';
 
 const store = new FakeStore('a secret for these tests');
 const server = await serverForFile({
@@ -14,7 +14,7 @@ const server = await serverForFile({
 
 async function owner(on = server) {
   const developer = await on.developer();
-  const { id: appId } = (await developer.post('/apps', appFields())).body;
+  const { id: appId } = await listApp(developer);
   return {
     ...developer,
     appId,
@@ -28,6 +28,19 @@ async function owner(on = server) {
 }
 
 const daysBetween = (from, to) => (new Date(to).getTime() - new Date(from).getTime()) / DAY_MS;
+
+test('Boost', async () => {
+  const [ada, ben, viewer] = [await owner(), await owner(), await server.developer()];
+  const first = async () => (await viewer.get('/apps')).body.items[0];
+
+  await ada.claim(await ada.receipt('declined'));
+  expect(await ada.boostUntil()).toBeNull();
+  expect((await first()).id).toBe(ben.appId);
+
+  await ada.claim(await ada.receipt());
+  expect(daysBetween(server.clock.now(), await ada.boostUntil())).toBeCloseTo(7, 1);
+  expect(await first()).toMatchObject({ id: ada.appId, boosted: true });
+});
 
 describe('buying a Boost', () => {
   test('a paid receipt gives 7 days and is recorded', async () => {
@@ -78,6 +91,14 @@ describe('buying a Boost', () => {
     expect(daysBetween(server.clock.now(), await ada.boostUntil())).toBeCloseTo(21, 1);
   });
 
+  test('a credited receipt still answers after its app is deleted', async () => {
+    const ada = await owner();
+    const receipt = await ada.receipt();
+    const { body } = await ada.claim(receipt);
+    await ada.delete(`/apps/${ada.appId}`);
+    expect((await ada.claim(receipt)).body).toEqual(body);
+  });
+
   test('an app that was unlisted while its owner paid still gets its days', async () => {
     const ada = await owner();
     const receipt = await ada.receipt();
@@ -109,7 +130,7 @@ describe('what credits nothing', () => {
   test('a receipt for another buyer or another app, which stays good for its own', async () => {
     const [ada, ben] = await Promise.all([owner(), owner()]);
     const receipt = await ada.receipt();
-    const other = (await ada.post('/apps', appFields())).body;
+    const other = await listApp(ada);
 
     for (const reply of [
       await ben.claim(receipt),
