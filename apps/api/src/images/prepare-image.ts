@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { SCREENSHOT_SHORT_SIDE } from '@turnabout/shared';
+import { ICON_SIDE, SCREENSHOT_SHORT_SIDE } from '@turnabout/shared';
 import sharp, { type Sharp } from 'sharp';
 import type { ImageKind, ImageSize } from './image.files';
 import { damaged, inspectImage, type Subject } from './inspect-image';
@@ -12,7 +12,6 @@ export interface PreparedImage {
   files: { size: ImageSize; bytes: Buffer }[];
 }
 
-const ICON_SIDE = 256;
 const JPEG_LONGEST_SIDE = 65_500;
 const THUMBNAIL_BOX = { width: 240, height: 2400 };
 

@@ -7,6 +7,7 @@ import {
   storeLinkFor,
   todayEndsAt,
 } from '@turnabout/shared';
+import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { changeDraft, evidenceDraft } from './drafts';
 import { GalleryAccessSheet } from './GalleryAccessSheet';
@@ -82,6 +83,11 @@ export const EvidenceForm = ({ partnership, today, rejected, run }: Props) => {
         isBlocked={showsObstacle}
         // Play's page for the app has an Open button, but only for those who have opted in.
         onOpen={() => openLink(myProgress.optedInAt ? storeLinkFor(app.packageName) : app.testLink)}
+        onGetIn={
+          myProgress.optedInAt || showsObstacle
+            ? undefined
+            : () => router.push(`/partnerships/${id}`)
+        }
       />
       <ShotPicker
         shots={draft?.shots ?? []}

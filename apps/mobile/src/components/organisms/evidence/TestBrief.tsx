@@ -9,10 +9,12 @@ type Props = {
   /** The tester cannot install it. */
   isBlocked: boolean;
   onOpen: () => void;
+  /** Given while the tester has yet to opt in. */
+  onGetIn?: () => void;
 };
 
 /** The app to test today, and what its owner would like tried. */
-export const TestBrief = ({ app, ownerName, isBlocked, onOpen }: Props) => (
+export const TestBrief = ({ app, ownerName, isBlocked, onOpen, onGetIn }: Props) => (
   <Card>
     <NameRow
       leading={<AppIcon name={app.name} uri={app.iconUrl} size={44} />}
@@ -41,5 +43,13 @@ export const TestBrief = ({ app, ownerName, isBlocked, onOpen }: Props) => (
         {app.instructions ?? 'Use it for a few minutes, and take a screenshot of what you did.'}
       </Callout>
     )}
+    {onGetIn ? (
+      <Button
+        label="Not in the test yet? See the steps"
+        variant="text"
+        size="pill"
+        onPress={onGetIn}
+      />
+    ) : null}
   </Card>
 );
