@@ -2,13 +2,14 @@ import { dayNumberAt, type Evidence, type Partnership } from '@turnabout/shared'
 import { router } from 'expo-router';
 import { dayActions } from './dayActions';
 import { ShotLinks } from './ShotLinks';
-import { AppIcon, IconButton } from '@/components/atoms';
+import { AppIcon, Button, IconButton } from '@/components/atoms';
 import { EmptyState, NameRow } from '@/components/molecules';
 import { AttemptCard } from '@/components/organisms/evidence';
 import { StackPage } from '@/components/templates';
 import { goBack } from '@/navigation';
 import { ConnectionBanner, refreshTopics } from '@/offline';
 import { replyToNote } from '@/review';
+import { useSafety } from '@/safety';
 import { type Glyph, icons } from '@/theme';
 import { useNow } from '@/time';
 
@@ -34,6 +35,11 @@ export const DayRecord = ({ partnership, evidence, updatedAt, isMine, day }: Pro
   const attempts = side.filter(({ dayNumber }) => dayNumber === day);
   const [latest] = attempts;
   const isOpen = status === 'active' && startDate !== null && dayNumberAt(startDate, now) === day;
+  const safety = useSafety({
+    person: partner,
+    about: { partnershipId: partnership.id, evidenceId: latest?.id },
+  });
+  const canReport = isMine ? latest?.state === 'rejected' : latest !== undefined;
 
   return (
     <StackPage
@@ -73,6 +79,15 @@ export const DayRecord = ({ partnership, evidence, updatedAt, isMine, day }: Pro
           <ShotLinks evidence={attempt} />
         </AttemptCard>
       ))}
+      {canReport ? (
+        <Button
+          label={isMine ? 'Report this rejection' : 'Report this evidence'}
+          icon={icons.flag}
+          variant="text"
+          onPress={safety.report}
+        />
+      ) : null}
+      {safety.sheets}
       {latest ? null : (
         <EmptyState
           icon={icons.imageOff}

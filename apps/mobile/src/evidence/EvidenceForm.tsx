@@ -11,15 +11,14 @@ import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { changeDraft, evidenceDraft } from './drafts';
 import { GalleryAccessSheet } from './GalleryAccessSheet';
-import { noteEvidence } from './queries';
 import { SendBar } from './SendBar';
 import { UploadQuestions } from './UploadQuestions';
 import { useShots } from './useShots';
 import type { SubmitRun } from './useSubmitRun';
-import { useUpload } from './useUpload';
+import type { Upload } from './useUpload';
 import { useConnection } from '@/api';
 import { Badge } from '@/components/atoms';
-import { Callout, ControlledField, OfflineBanner } from '@/components/molecules';
+import { Callout, ControlledField, Note, OfflineBanner } from '@/components/molecules';
 import { ShotPicker, TestBrief } from '@/components/organisms/evidence';
 import { FormPage } from '@/components/templates';
 import { openLink } from '@/handoff';
@@ -30,16 +29,21 @@ import { endsAt, useNow } from '@/time';
 
 const noteSchema = newEvidenceSchema.pick({ note: true });
 
-type Props = { partnership: Partnership; today: number; rejected?: Evidence; run: SubmitRun };
+type Props = {
+  partnership: Partnership;
+  today: number;
+  rejected?: Evidence;
+  run: SubmitRun;
+  upload: Upload;
+};
 
-export const EvidenceForm = ({ partnership, today, rejected, run }: Props) => {
+export const EvidenceForm = ({ partnership, today, rejected, run, upload }: Props) => {
   const { id, partner, partnerApp: app, myProgress } = partnership;
   const { showsObstacle } = run;
   const now = useNow();
   const isOffline = useConnection() === 'offline';
   const draft = useDraft(evidenceDraft, id);
   const shots = useShots(id, today, run.href);
-  const upload = useUpload({ partnershipId: id, today, showsObstacle, onArrived: noteEvidence });
   const guard = useLeaveGuard(draft !== undefined, () => clearDraft(evidenceDraft, id));
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(noteSchema),
@@ -51,7 +55,6 @@ export const EvidenceForm = ({ partnership, today, rejected, run }: Props) => {
   return (
     <FormPage
       title={`Day ${today} evidence`}
-      subtitle={`The day ${endsAt(todayEndsAt(now), now)}`}
       aside={run.place ? <Badge label={run.place} /> : null}
       onClose={goBack}
       banner={
@@ -67,7 +70,7 @@ export const EvidenceForm = ({ partnership, today, rejected, run }: Props) => {
         />
       }
     >
-      {draft && draft.dayNumber !== today ? (
+      {draft && draft.dayNumber !== today && !isSending ? (
         <Callout tone="warning" icon={icons.clock} title={`Day ${draft.dayNumber} has ended`}>
           What you send now counts for day {today}.
         </Callout>
@@ -110,6 +113,9 @@ export const EvidenceForm = ({ partnership, today, rejected, run }: Props) => {
         readOnly={isSending}
         onChangeText={(note) => void changeDraft(id, today, () => ({ note }))}
       />
+      <Note icon={icons.clock}>
+        Day {today} {endsAt(todayEndsAt(now), now)}.
+      </Note>
       {draft ? <UploadQuestions upload={upload} draft={draft} today={today} /> : null}
       <GalleryAccessSheet
         visible={shots.isDenied}

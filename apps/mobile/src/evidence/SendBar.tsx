@@ -2,7 +2,7 @@ import type { Upload } from './useUpload';
 import { Button, Text } from '@/components/atoms';
 import { ButtonRow, Note } from '@/components/molecules';
 import { UploadProgress } from '@/components/organisms/evidence';
-import { icons } from '@/theme';
+import { icons, useLargeText } from '@/theme';
 
 type Props = {
   upload: Upload;
@@ -19,11 +19,13 @@ export const SendBar = ({
   onSend,
   onSkip,
 }: Props) => {
+  const isTextLarge = useLargeText();
   if (state.step === 'sending') {
     return <UploadProgress count={shotCount} fraction={state.fraction} onCancel={cancel} />;
   }
   const failure = state.step === 'failed' && shotCount > 0 ? state : undefined;
   const sendLabel = isLast ? 'Send evidence' : 'Send and next';
+  const label = failure?.canRetry ? 'Retry' : sendLabel;
   return (
     <>
       {failure ? (
@@ -33,13 +35,14 @@ export const SendBar = ({
       ) : null}
       {shotCount === 0 ? (
         <Text variant="caption" tone="tertiary" align="center">
-          Add a screenshot to send.
+          Add a screenshot first.
         </Text>
       ) : null}
       <ButtonRow favourLast>
         {onSkip ? <Button label="Skip" variant="outline" onPress={onSkip} /> : null}
         <Button
-          label={failure?.canRetry ? 'Retry' : sendLabel}
+          label={isTextLarge && onSkip ? 'Send' : label}
+          aria-label={label}
           icon={failure?.canRetry ? icons.refreshCw : icons.send}
           disabled={shotCount === 0}
           onPress={onSend}

@@ -16,14 +16,18 @@ export const ShotLinks = ({ evidence: { partnershipId, screenshots } }: Props) =
   }
   return (
     <ShotSlots>
-      {screenshots.map(({ id, thumbnailUrl }, index) => (
+      {screenshots.map(({ id, thumbnailUrl, width, height }, index) => (
         <Touchable
           key={id}
           aria-label={`Open screenshot ${index + 1}`}
           onPress={() => router.push(`/partnerships/${partnershipId}/screenshot?imageId=${id}`)}
           style={slot.picture}
         >
-          <PrivateShot url={thumbnailUrl} alt="" />
+          <PrivateShot
+            url={thumbnailUrl}
+            alt=""
+            contentFit={width > height ? 'contain' : 'cover'}
+          />
         </Touchable>
       ))}
     </ShotSlots>

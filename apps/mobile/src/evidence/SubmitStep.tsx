@@ -6,6 +6,7 @@ import { EvidenceForm } from './EvidenceForm';
 import { evidenceQuery } from './queries';
 import { useArrival } from './useArrival';
 import type { SubmitRun } from './useSubmitRun';
+import { useUpload } from './useUpload';
 import { Badge } from '@/components/atoms';
 import { EmptyState } from '@/components/molecules';
 import { StackPage } from '@/components/templates';
@@ -30,18 +31,30 @@ export const SubmitStep = ({ partnership, run }: Props) => {
   const state = latest?.state ?? myDays[today - 1]?.state;
   const isDue = isRunning && state !== 'submitted' && state !== 'approved';
 
+  const upload = useUpload({ partnershipId: id, today, showsObstacle: run.showsObstacle });
+  // An upload that began on the last day still counts, so midnight must not cut it off.
+  const isSending = upload.state.step === 'sending';
+
   const hasArrived = useArrival(id, partnerApp.name, mine, () => {
     // What arrived may be yesterday's, or already rejected, and then today is still to do.
     if (!isDue) run.advance();
   });
   useEffect(() => {
     if (!isDue) void pickerVisit.end();
-    if (!isRunning) void clearDraft(evidenceDraft, id);
-  }, [id, isDue, isRunning]);
+    if (!isRunning && !isSending) void clearDraft(evidenceDraft, id);
+  }, [id, isDue, isRunning, isSending]);
 
   if (hasArrived) return <StackPage onClose={goBack}>{null}</StackPage>;
-  if (isDue) {
-    return <EvidenceForm partnership={partnership} today={today} rejected={latest} run={run} />;
+  if (isDue || isSending) {
+    return (
+      <EvidenceForm
+        partnership={partnership}
+        today={Math.min(today, TEST_DAYS)}
+        rejected={state === 'rejected' ? latest : undefined}
+        run={run}
+        upload={upload}
+      />
+    );
   }
 
   const action = { label: run.isLast ? 'Done' : 'Next app', onPress: run.advance };

@@ -1,6 +1,6 @@
-import type { Evidence } from '@turnabout/shared';
 import { useEffect, useRef, useState } from 'react';
 import { changeDraft, evidenceDraft } from './drafts';
+import { noteEvidence } from './queries';
 import { api, ApiError, isRefusal, messageOf } from '@/api';
 import { readDraft, refreshTopics } from '@/offline';
 
@@ -14,7 +14,6 @@ type Options = {
   partnershipId: string;
   today: number;
   showsObstacle: boolean;
-  onArrived: (evidence: Evidence) => void;
 };
 
 const stateAfter = (error: unknown): UploadState => {
@@ -26,7 +25,7 @@ const stateAfter = (error: unknown): UploadState => {
 };
 
 /** Sends a partnership's draft, now or not at all. The draft outlives every failure. */
-export const useUpload = ({ partnershipId, today, showsObstacle, onArrived }: Options) => {
+export const useUpload = ({ partnershipId, today, showsObstacle }: Options) => {
   const [state, setState] = useState<UploadState>({ step: 'editing' });
   const underWay = useRef<AbortController>(undefined);
   useEffect(() => () => underWay.current?.abort(), []);
@@ -53,7 +52,8 @@ export const useUpload = ({ partnershipId, today, showsObstacle, onArrived }: Op
         onUploadProgress: (fraction) =>
           setState((now) => (now.step === 'sending' ? { ...now, fraction } : now)),
       });
-      onArrived(evidence);
+      noteEvidence(evidence);
+      setState({ step: 'editing' });
     } catch (error) {
       if (isRefusal(error)) {
         void markReused(error);

@@ -3,7 +3,10 @@ import { StyleSheet } from 'react-native';
 import { usePrivateImage } from '@/api';
 import { Picture } from '@/components/atoms';
 
-type Props = Pick<ComponentProps<typeof Picture>, 'alt' | 'onLoad' | 'allowDownscaling'> & {
+type Props = Pick<
+  ComponentProps<typeof Picture>,
+  'alt' | 'onLoad' | 'allowDownscaling' | 'contentFit'
+> & {
   url: string;
   onFail?: () => void;
 };
@@ -12,7 +15,7 @@ type Props = Pick<ComponentProps<typeof Picture>, 'alt' | 'onLoad' | 'allowDowns
 export const PrivateShot = ({ url, onFail, ...picture }: Props) => (
   <Picture
     {...usePrivateImage(url, onFail)}
-    contentPosition="top"
+    contentPosition={picture.contentFit === 'contain' ? 'center' : 'top'}
     style={StyleSheet.absoluteFill}
     {...picture}
   />

@@ -8,6 +8,8 @@ import { ProofDetails, ProofTitle, VerdictButtons } from '@/components/organisms
 import { BottomBar, PageHeader } from '@/components/templates';
 import { goBack } from '@/navigation';
 import { ShotViewer } from '@/pictures';
+import { useSafety } from '@/safety';
+import { useLargeText } from '@/theme';
 import { timeAgo, timeLeft, useNow } from '@/time';
 
 type Props = {
@@ -24,14 +26,18 @@ export const ProofReview = ({ proof, position, total, onDecide, children }: Prop
   const [isSeen, setSeen] = useState(false);
   const [sheet, setSheet] = useState<'reject' | 'compare'>();
   const closeSheet = () => setSheet(undefined);
-  const { submittedAt } = proof;
+  const isTextLarge = useLargeText();
+  const { id: evidenceId, partnershipId, submittedAt, tester } = proof;
+  const safety = useSafety({ person: tester, about: { partnershipId, evidenceId } });
+  const left = timeLeft(reviewClosesAt(submittedAt), now);
+  const timing = `Sent ${timeAgo(submittedAt, now)} · approves itself in ${left}`;
 
   return (
     <>
       <PageHeader
-        title={<ProofTitle name={proof.tester.displayName} dayNumber={proof.dayNumber} />}
-        subtitle={`Sent ${timeAgo(submittedAt, now)} · approves itself in ${timeLeft(reviewClosesAt(submittedAt), now)}`}
-        aside={total > 1 ? <Badge label={`${position} of ${total}`} /> : null}
+        title={<ProofTitle name={tester.displayName} dayNumber={proof.dayNumber} />}
+        subtitle={isTextLarge ? undefined : timing}
+        aside={<Badge label={`${position} of ${total}`} />}
         onClose={goBack}
       />
       <Column fill>
@@ -41,6 +47,8 @@ export const ProofReview = ({ proof, position, total, onDecide, children }: Prop
       <BottomBar>
         <ProofDetails
           proof={proof}
+          timing={isTextLarge ? timing : undefined}
+          onReport={safety.report}
           onCompare={() => setSheet('compare')}
           onReply={() => replyToNote(proof)}
         />
@@ -58,6 +66,7 @@ export const ProofReview = ({ proof, position, total, onDecide, children }: Prop
         onClose={closeSheet}
       />
       <CompareSheet visible={sheet === 'compare'} evidence={proof} onClose={closeSheet} />
+      {safety.sheets}
     </>
   );
 };

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_LENGTH, type ProofToReview, rejectReasonField } from '@turnabout/shared';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { Chip, Row } from '@/components/atoms';
+import { Chip } from '@/components/atoms';
 import { Callout, ConfirmSheet, ControlledField } from '@/components/molecules';
-import { icons } from '@/theme';
+import { icons, space } from '@/theme';
 import { clockTime, useNow } from '@/time';
 
 const COMMON_REASONS = {
@@ -53,7 +53,7 @@ export const RejectSheet = ({ visible, proof, onReject, onClose }: Props) => {
           A screenshot of what stopped them is fair evidence for the day.
         </Callout>
       ) : null}
-      <Row wrap role="group" aria-label="Common reasons" style={styles.reasons}>
+      <View role="group" aria-label="Common reasons" style={styles.reasons}>
         {Object.entries(COMMON_REASONS).map(([label, reason]) => (
           <Chip
             key={label}
@@ -61,7 +61,7 @@ export const RejectSheet = ({ visible, proof, onReject, onClose }: Props) => {
             onPress={() => setValue('reason', reason, { shouldValidate: true })}
           />
         ))}
-      </Row>
+      </View>
       <ControlledField
         control={control}
         name="reason"
@@ -75,5 +75,10 @@ export const RejectSheet = ({ visible, proof, onReject, onClose }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  reasons: { rowGap: 0 },
+  reasons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    marginVertical: -space.xs,
+  },
 });

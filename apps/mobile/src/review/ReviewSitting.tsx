@@ -25,7 +25,7 @@ const Finished = ({ verdicts }: { verdicts: readonly { approved: boolean }[] }) 
     <EmptyState
       icon={icons.checkCheck}
       title="Nothing to review"
-      message="New evidence shows up here as soon as it is sent."
+      message="New evidence shows up here by itself."
       action={{ label: 'Done', onPress: goBack }}
     />
   ) : (

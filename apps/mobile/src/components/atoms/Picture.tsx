@@ -21,6 +21,8 @@ export const Picture = ({ uri, alt, authorization, contentFit = 'cover', ...rest
   }, [uri, authorization]);
   return (
     <Image
+      // On the web, expo-image ignores new headers for an address that it has already tried.
+      key={authorization}
       source={source}
       recyclingKey={uri}
       cachePolicy="memory-disk"

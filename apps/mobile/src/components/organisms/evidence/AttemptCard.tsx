@@ -2,11 +2,10 @@ import { type Evidence, evidenceStateAt, reviewClosesAt } from '@turnabout/share
 import type { ReactNode } from 'react';
 import { icons } from '@/theme';
 import { timeLeft, whenItWas } from '@/time';
-import { Badge, Card, Column, Row, Text } from '../../atoms';
+import { Badge, Button, Card, Column, Row, Text } from '../../atoms';
 import { Callout, Note } from '../../molecules';
 import { DAY_LOOKS } from '../../molecules/dayLooks';
 import { EvidenceFlags } from './EvidenceFlags';
-import { EvidenceNote } from './EvidenceNote';
 
 type Props = {
   evidence: Evidence;
@@ -31,26 +30,37 @@ export const AttemptCard = ({ evidence, title, now, onReply, children }: Props) 
   const look = DAY_LOOKS[evidenceStateAt(evidence, now)];
   return (
     <Card testID={`attempt-${evidence.attempt}`}>
-      <Row spread wrap align="flex-start">
-        <Column>
+      <Column>
+        <Row spread wrap>
           <Text role="heading" aria-level={2} variant="strong">
             {title}
           </Text>
-          <Text variant="small" tone="secondary">
-            Sent {whenItWas(evidence.submittedAt, now)}
-          </Text>
-        </Column>
-        <Badge {...look} />
-      </Row>
+          <Badge {...look} />
+        </Row>
+        <Text variant="small" tone="secondary">
+          Sent {whenItWas(evidence.submittedAt, now)}
+        </Text>
+      </Column>
       {children}
       <EvidenceFlags evidence={evidence} />
-      {evidence.note ? <EvidenceNote note={evidence.note} onReply={onReply} /> : null}
+      {evidence.note ? (
+        <Text align="auto" selectable>
+          {evidence.note}
+        </Text>
+      ) : null}
       {evidence.rejectReason ? (
         <Callout tone="warning" title="Why it was rejected">
           {evidence.rejectReason}
         </Callout>
       ) : null}
-      <Note icon={look.icon}>{verdictOf(evidence, now)}</Note>
+      <Row spread>
+        <Column fill>
+          <Note icon={look.icon}>{verdictOf(evidence, now)}</Note>
+        </Column>
+        {onReply && evidence.note ? (
+          <Button label="Reply" variant="text" size="pill" onPress={onReply} />
+        ) : null}
+      </Row>
       {evidence.secondLookAskedAt ? (
         <Note icon={icons.eye}>
           Another look was asked for {whenItWas(evidence.secondLookAskedAt, now)}.

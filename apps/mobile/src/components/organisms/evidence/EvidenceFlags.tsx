@@ -1,5 +1,4 @@
 import { type Evidence, reuseHint } from '@turnabout/shared';
-import { StyleSheet } from 'react-native';
 import { icons } from '@/theme';
 import { Badge, Button, Row } from '../../atoms';
 
@@ -19,12 +18,8 @@ export const EvidenceFlags = ({ evidence, onCompare }: Props) => {
         <Badge key={hint} label={hint} tone="warning" icon={icons.copy} />
       ))}
       {onCompare && hints.size > 0 ? (
-        <Button label="Compare" variant="text" size="pill" onPress={onCompare} style={styles.end} />
+        <Button label="Compare" variant="text" size="pill" onPress={onCompare} />
       ) : null}
     </Row>
   );
 };
-
-const styles = StyleSheet.create({
-  end: { marginLeft: 'auto' },
-});

@@ -28,6 +28,22 @@ export const ShotPicker = ({ shots, problems, locked, onAdd, onRemove, onUnreada
   const slot = useSlotStyles();
   const adding = useSinglePress(onAdd);
   const tone = locked ? 'tertiary' : 'accent';
+
+  const addTile = (
+    <Touchable
+      aria-label="Add screenshots"
+      aria-busy={adding.running}
+      disabled={locked}
+      onPress={adding.press}
+      style={[styles.add, locked && styles.locked]}
+    >
+      {adding.running ? <Spinner /> : <Icon icon={icons.imagePlus} size={26} tone={tone} />}
+      <Text variant="label" tone={tone} align="center" selectable={false}>
+        {shots.length > 0 ? 'Add' : 'Add screenshots'}
+      </Text>
+    </Touchable>
+  );
+
   return (
     <Section
       title="Screenshots"
@@ -37,7 +53,7 @@ export const ShotPicker = ({ shots, problems, locked, onAdd, onRemove, onUnreada
         </Text>
       }
     >
-      <ShotSlots>
+      <ShotSlots whenEmpty={addTile}>
         {shots.map(({ uri, reuse }, index) => (
           <View key={uri} style={slot.picture}>
             <Picture
@@ -65,20 +81,7 @@ export const ShotPicker = ({ shots, problems, locked, onAdd, onRemove, onUnreada
             )}
           </View>
         ))}
-        {shots.length < MAX_SCREENSHOTS ? (
-          <Touchable
-            aria-label="Add screenshots"
-            aria-busy={adding.running}
-            disabled={locked}
-            onPress={adding.press}
-            style={[styles.add, locked && styles.locked]}
-          >
-            {adding.running ? <Spinner /> : <Icon icon={icons.imagePlus} size={26} tone={tone} />}
-            <Text variant="label" tone={tone} selectable={false}>
-              Add
-            </Text>
-          </Touchable>
-        ) : null}
+        {shots.length > 0 ? addTile : null}
       </ShotSlots>
       {[...new Set(problems)].map((problem) => (
         <Note key={problem} role="alert" icon={icons.circleAlert} tone="danger">

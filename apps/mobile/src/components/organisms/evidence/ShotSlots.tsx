@@ -1,13 +1,17 @@
 import { MAX_SCREENSHOTS } from '@turnabout/shared';
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Row } from '../../atoms';
 
-type Props = { children: ReactNode };
+type Props = {
+  /** Takes the whole row while no place is filled. */
+  whenEmpty?: ReactNode;
+  children: ReactNode;
+};
 
 /** Phone-shaped places side by side. They keep their size however many are filled. */
-export const ShotSlots = ({ children }: Props) => {
+export const ShotSlots = ({ whenEmpty, children }: Props) => {
   const styles = useSlotStyles();
   const filled = Children.toArray(children);
   return (
@@ -17,6 +21,7 @@ export const ShotSlots = ({ children }: Props) => {
           {filled[place]}
         </View>
       ))}
+      {filled.length === 0 ? <View style={StyleSheet.absoluteFill}>{whenEmpty}</View> : null}
     </Row>
   );
 };

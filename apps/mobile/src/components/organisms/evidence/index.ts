@@ -1,6 +1,5 @@
 export { AttemptCard } from './AttemptCard';
 export { EvidenceFlags } from './EvidenceFlags';
-export { EvidenceNote } from './EvidenceNote';
 export { ShotPicker } from './ShotPicker';
 export { ShotSlots, useSlotStyles } from './ShotSlots';
 export { TestBrief } from './TestBrief';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { icons } from '@/theme';
+import { icons, useLargeText } from '@/theme';
 import { Button } from '../../atoms';
 import { ButtonRow } from '../../molecules';
 
@@ -23,6 +23,8 @@ export const VerdictButtons = ({ isSeen, isLast, onReject, onApprove }: Props) =
     return () => clearTimeout(timer);
   }, []);
 
+  const isTextLarge = useLargeText();
+  const label = isLast ? 'Approve' : 'Approve and next';
   const disabled = isSettled && !isSeen;
   return (
     <View style={isSettled ? null : styles.settling}>
@@ -35,7 +37,8 @@ export const VerdictButtons = ({ isSeen, isLast, onReject, onApprove }: Props) =
           onPress={onReject}
         />
         <Button
-          label={isLast ? 'Approve' : 'Approve and next'}
+          label={isTextLarge ? 'Approve' : label}
+          aria-label={label}
           icon={icons.check}
           disabled={disabled}
           onPress={() => (isSettled ? onApprove() : undefined)}
