@@ -6,6 +6,7 @@ const server = {
     ['health', 'meta'],
     'account',
     'readiness',
+    'digest',
     'reports',
     'boosts',
     'app-deletion',

@@ -147,6 +147,11 @@ CREATE TABLE "images" (
 	"discard_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "digest_pauses" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"until" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -157,7 +162,8 @@ CREATE TABLE "notifications" (
 	"app_id" uuid,
 	"count" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"seen_at" timestamp (3) with time zone
+	"seen_at" timestamp (3) with time zone,
+	"digested_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "day_warnings" (
@@ -285,6 +291,7 @@ ALTER TABLE "evidence" ADD CONSTRAINT "evidence_partnership_id_partnerships_id_f
 ALTER TABLE "evidence" ADD CONSTRAINT "evidence_tester_id_users_id_fk" FOREIGN KEY ("tester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evidence" ADD CONSTRAINT "evidence_app_id_apps_id_fk" FOREIGN KEY ("app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "images" ADD CONSTRAINT "images_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "digest_pauses" ADD CONSTRAINT "digest_pauses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_partnership_id_partnerships_id_fk" FOREIGN KEY ("partnership_id") REFERENCES "public"."partnerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -334,6 +341,8 @@ CREATE INDEX "evidence_awaiting_review" ON "evidence" USING btree ("app_id","sub
 CREATE INDEX "images_by_owner" ON "images" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "images_to_discard" ON "images" USING btree ("discard_at") WHERE "images"."discard_at" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_newest" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unseen" ON "notifications" USING btree ("user_id","created_at","id") WHERE "notifications"."seen_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_to_mail" ON "notifications" USING btree ("user_id","created_at") WHERE "notifications"."type" in ('request_received', 'request_accepted', 'evidence_rejected', 'nudge') and "notifications"."seen_at" is null and "notifications"."digested_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_one_run_of_messages" ON "notifications" USING btree ("user_id","partnership_id") WHERE "notifications"."type" = 'message' and "notifications"."seen_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "partnerships_one_open_per_pair" ON "partnerships" USING btree (least("requester_app_id", "recipient_app_id"),greatest("requester_app_id", "recipient_app_id")) WHERE "partnerships"."status" in ('pending', 'active');--> statement-breakpoint
 CREATE UNIQUE INDEX "partnerships_client_id" ON "partnerships" USING btree ("requester_id","client_id");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { AppsModule } from './apps/apps.module';
 import { AuthModule } from './auth/auth.module';
 import { BoostsModule } from './boosts/boosts.module';
 import { ChatModule } from './chat/chat.module';
+import { DigestModule } from './digest/digest.module';
 import { DiscoverModule } from './discover/discover.module';
 import { EvidenceModule } from './evidence/evidence.module';
 import { HealthModule } from './health/health.module';
@@ -20,6 +21,7 @@ import { UsersModule } from './users/users.module';
   // A feature imports only those that come after it.
   imports: [
     AccountModule,
+    DigestModule,
     ReportsModule,
     BoostsModule,
     EvidenceModule,

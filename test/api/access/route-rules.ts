@@ -5,7 +5,16 @@ import { appFields } from '../apps/fields';
 // Every operation in the OpenAPI document belongs to exactly one of these three.
 
 /** Needs no token. */
-export const PUBLIC = ['health', 'serviceInfo', 'requestCode', 'signIn', 'refresh', 'getIcon'];
+export const PUBLIC = [
+  'health',
+  'serviceInfo',
+  'requestCode',
+  'signIn',
+  'refresh',
+  'getIcon',
+  'askToStopMail',
+  'stopMail',
+];
 
 /** Open to anyone signed in, since it touches only what is their own or is listed for all. */
 export const FOR_ANY_DEVELOPER = {

@@ -20,6 +20,7 @@ const production = {
   DATABASE_URL: `postgres://${encodeURIComponent(folder)}/turnabout`,
   AUTH_SECRET: randomBytes(32).toString('hex'),
   MAIL_ADAPTER: join(folder, 'real.mjs'),
+  PUBLIC_URL: 'https://turnabout.example',
   OPERATOR_NAME: 'Operator',
   OPERATOR_CONTACT: 'operator@example.com',
   LOG_LEVEL: 'silent',
@@ -51,6 +52,7 @@ describe('settings', () => {
       'MAIL_ADAPTER',
       'OPERATOR_CONTACT',
       'OPERATOR_NAME',
+      'PUBLIC_URL',
     ]);
   });
 
@@ -60,6 +62,7 @@ describe('settings', () => {
       DATABASE_URL: 'mysql://root:hunter2@localhost/db',
       JOB_INTERVAL_MS: '0',
       PORT: 'eighty',
+      PUBLIC_URL: 'turnabout.example',
       TRUSTED_PROXIES: '10.0.0.0/8, everyone',
     };
     const read = () => readSettings({ ...production, ...bad });

@@ -8,6 +8,7 @@ import { Conversations } from '../chat/conversations';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
 import { apps, images } from '../db/schema';
+import { eraseDigestPauseOf } from '../digest/digest.eraser';
 import { Changes } from '../events/changes';
 import { eraseEvidenceOf } from '../evidence/evidence.eraser';
 import { ImageLibrary } from '../images/image.library';
@@ -47,6 +48,7 @@ export class DeletionService {
       await eraseSwapNotesOf(tx, userId);
       await eraseEvidenceOf(tx, userId);
       await eraseNotificationsOf(tx, userId);
+      await eraseDigestPauseOf(tx, userId);
       await this.discardImages(tx, userId);
 
       this.changes.tell(tx, everyoneInvolved, [...CHANGE_TOPICS]);

@@ -83,7 +83,10 @@ export class SignInsService {
   }
 
   signOut(which: WhichSignIns): Promise<void> {
-    return this.database.transaction((tx) => this.end(tx, which));
+    return this.database.transaction(async (tx) => {
+      await this.accounts.forgetPushToken(tx, which.userId);
+      await this.end(tx, which);
+    });
   }
 
   /** Stops the tokens, and closes the sockets on every instance. */

@@ -31,7 +31,7 @@ export class TokenService {
   }
 
   /** Keyed, so that a copy of the database is not enough to try every code or address. */
-  hash(kind: 'key' | 'address' | 'client' | 'code' | 'refresh', value: string): string {
+  hash(kind: 'key' | 'address' | 'client' | 'code' | 'refresh' | 'stop', value: string): string {
     return createHmac('sha256', this.settings.AUTH_SECRET)
       .update(`${kind}:${value}`)
       .digest('base64url');

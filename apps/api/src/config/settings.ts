@@ -28,6 +28,11 @@ const settingsSchema = z.object({
     .default('production'),
   HOST: text.default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(3000),
+  /** Where people reach this server. Links in mail start with it. */
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an address such as https://turnabout.example' })
+    .transform((address) => new URL(address).origin)
+    .optional(),
   /** Holds the images, unless an image adapter is set, and the embedded database. */
   DATA_DIR: path,
   DATABASE_URL: z
@@ -87,6 +92,7 @@ function productionProblems(environment: Environment): string[] {
   return [
     !environment.DATABASE_URL && 'DATABASE_URL is required in production',
     !environment.MAIL_ADAPTER && 'MAIL_ADAPTER is required in production',
+    !environment.PUBLIC_URL && 'PUBLIC_URL is required in production',
     Number(environment.JOB_INTERVAL_MS) === 0 && 'JOB_INTERVAL_MS must be above 0 in production',
   ].filter((problem) => problem !== false);
 }

@@ -4,6 +4,8 @@ export interface Mail {
   text: string;
   /** The code inside `text`, for an adapter that has a template of its own. */
   signInCode?: string;
+  /** The link inside `text` that stops such mail. It suits a one-click List-Unsubscribe header. */
+  stopLink?: string;
 }
 
 export abstract class Mailer {

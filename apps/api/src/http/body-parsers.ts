@@ -1,6 +1,16 @@
 import fastifyMultipart from '@fastify/multipart';
+import { RouteConfig } from '@nestjs/platform-fastify';
 import type { FastifyInstance } from 'fastify';
 import { ApiError } from './api.error';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    ignoresBody?: boolean;
+  }
+}
+
+/** Lets a route that reads no body be sent one that is not JSON. */
+export const IgnoresBody = () => RouteConfig({ ignoresBody: true });
 
 export const notJson = () => ApiError.badInput('Send the request body as application/json.');
 
@@ -25,8 +35,8 @@ export async function parseBodies(fastify: FastifyInstance): Promise<void> {
       });
     },
   );
-  fastify.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (_request, body, done) => {
-    done(body.length === 0 ? null : notJson());
+  fastify.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, (request, body, done) => {
+    done(body.length === 0 || request.routeOptions.config.ignoresBody ? null : notJson());
   });
   await fastify.register(fastifyMultipart);
 }

@@ -68,6 +68,13 @@ export class Notifier {
     return this.see(tx, userId, and(inConversation, eq(notifications.type, 'message')));
   }
 
+  async markDigested(userId: string, which: SQL): Promise<void> {
+    await this.database.db
+      .update(notifications)
+      .set({ digestedAt: this.clock.now() })
+      .where(and(eq(notifications.userId, userId), which));
+  }
+
   private async see(tx: Tx, userId: string, which?: SQL): Promise<void> {
     const seen = await tx
       .update(notifications)

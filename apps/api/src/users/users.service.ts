@@ -64,6 +64,19 @@ export class UsersService {
     });
   }
 
+  /** Unlike `update`, this works for a suspended account too. */
+  stopMail(userId: string): Promise<void> {
+    return this.database.transaction(async (tx) => {
+      await tx.update(users).set({ mailDigest: false }).where(eq(users.id, userId));
+      this.changes.tell(tx, [userId], ['me']);
+    });
+  }
+
+  /** A device that is still signed in saves its own again when the app next starts. */
+  async forgetPushToken(tx: Tx, userId: string): Promise<void> {
+    await tx.update(users).set({ pushToken: null }).where(eq(users.id, userId));
+  }
+
   /** Writes at most once a day. */
   async noteActivity(userId: string, lastActiveOn: string | null): Promise<void> {
     const today = utcDateOf(this.clock.now());

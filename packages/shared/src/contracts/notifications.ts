@@ -51,6 +51,13 @@ export type AppNotification = z.output<typeof notificationSchema>;
 /** Enough for a count that reads "99+", and as many as one call can mark as seen. */
 export const UNSEEN_PAGE_SIZE = 100;
 
+const stopLink = {
+  path: '/mail/stop',
+  access: 'public',
+  produces: 'text/html',
+  query: z.object({ key: queryParam(z.string('This link is not valid.')) }),
+} as const;
+
 export const notificationEndpoints = {
   listNotifications: endpoint({
     method: 'GET',
@@ -66,5 +73,15 @@ export const notificationEndpoints = {
     path: '/notifications/seen',
     summary: 'Mark notifications as seen',
     body: z.object({ ids: z.array(idSchema).min(1).max(UNSEEN_PAGE_SIZE) }),
+  }),
+  askToStopMail: endpoint({
+    ...stopLink,
+    method: 'GET',
+    summary: 'Show the page that a digest’s stop link opens. It changes nothing',
+  }),
+  stopMail: endpoint({
+    ...stopLink,
+    method: 'POST',
+    summary: 'Stop the digests of the user whose key this is',
   }),
 };

@@ -6,7 +6,11 @@ import { TEST_DAYS } from '../limits';
 
 export type Wording = { title: string; body: string };
 
-type Facts = {
+export type NotificationFacts = Omit<AppNotification, 'actor' | 'createdAt' | 'seenAt'> & {
+  actor: { displayName: string | null } | null;
+};
+
+type Words = {
   who: string;
   myApp: string;
   theirApp: string;
@@ -15,7 +19,7 @@ type Facts = {
   excerpt?: string;
 };
 
-const WORDING: Record<NotificationType, (facts: Facts) => Wording> = {
+const WORDING: Record<NotificationType, (words: Words) => Wording> = {
   request_received: ({ who, myApp, theirApp }) => ({
     title: `${who} wants to swap tests`,
     body: `They test ${myApp}, and you test ${theirApp}.`,
@@ -90,7 +94,7 @@ const shortened = (text: string) => {
 };
 
 /** What a notification says: on screen, in Activity and in mail. */
-export const wordingOf = (notification: AppNotification): Wording => {
+export const wordingOf = (notification: NotificationFacts): Wording => {
   const { type, actor, myAppName, partnerAppName, dayNumber, count, excerpt } = notification;
   return WORDING[type]({
     who: plain(actor?.displayName ?? DELETED_USER_NAME),

@@ -1,11 +1,15 @@
 import type { NotificationType } from '@turnabout/shared';
-import { sql } from 'drizzle-orm';
+import { type AnyColumn, sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { appRef } from './apps.schema';
 import { id, instant } from './columns';
 import { evidenceRef } from './evidence.schema';
 import { partnershipRef } from './partnerships.schema';
 import { userRef } from './users.schema';
+
+/** Of a kind that goes by mail if it is missed, and neither seen nor dealt with by a digest. */
+export const awaitsDigest = (row: Record<'type' | 'seenAt' | 'digestedAt', AnyColumn>) =>
+  sql`${row.type} in ('request_received', 'request_accepted', 'evidence_rejected', 'nudge') and ${row.seenAt} is null and ${row.digestedAt} is null`;
 
 /** A notification points at what happened and copies no text, so erasing the source erases it. */
 export const notifications = pgTable(
@@ -21,11 +25,25 @@ export const notifications = pgTable(
     count: integer().notNull().default(1),
     createdAt: instant().notNull(),
     seenAt: instant(),
+    /** When a digest carried it, or passed it over for good. */
+    digestedAt: instant(),
   },
   (notification) => [
     index('notifications_newest').on(notification.userId, notification.createdAt, notification.id),
+    index('notifications_unseen')
+      .on(notification.userId, notification.createdAt, notification.id)
+      .where(sql`${notification.seenAt} is null`),
+    index('notifications_to_mail')
+      .on(notification.userId, notification.createdAt)
+      .where(awaitsDigest(notification)),
     uniqueIndex('notifications_one_run_of_messages')
       .on(notification.userId, notification.partnershipId)
       .where(sql`${notification.type} = 'message' and ${notification.seenAt} is null`),
   ],
 );
+
+/** After a digest, its user gets no other until this time. */
+export const digestPauses = pgTable('digest_pauses', {
+  userId: userRef().primaryKey(),
+  until: instant().notNull(),
+});
