@@ -30,6 +30,9 @@ import { Town } from './living/town';
 
 const TICK_MS = 1000;
 
+/** Being stopped half-way is neither success nor a failure to report. */
+const NEVER = new Promise(() => undefined);
+
 /** With SAMPLE_WORLD on, makes the world in an empty database and then keeps it alive. */
 @Injectable()
 export class SampleWorld implements OnModuleInit, OnModuleDestroy {
@@ -73,7 +76,7 @@ export class SampleWorld implements OnModuleInit, OnModuleDestroy {
     this.town = town;
 
     // While any instance is in the past, a job or a visitor would act at the wrong time.
-    this.health.holdUntil(town);
+    this.health.holdUntil(town.catch(() => (signal.aborted ? NEVER : town)));
     this.jobs.holdUntil(town);
     fastify.addHook('onRequest', async ({ ip, routeOptions }) => {
       if (routeOptions.url === '/health' || isSampleAddress(ip)) return;

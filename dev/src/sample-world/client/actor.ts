@@ -42,8 +42,8 @@ export class Actor {
     await this.api.markTestersAdded({ body: { partnershipIds: [id] } });
   }
 
+  /** Confirming this also confirms opting in. */
   async install({ id }: Partnership): Promise<void> {
-    await this.api.optIn({ params: { id } });
     await this.api.confirmInstall({ params: { id } });
   }
 

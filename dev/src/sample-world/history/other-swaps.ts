@@ -1,11 +1,9 @@
 import type { SwapScript } from './swap-script';
 
-const EVERY_DAY = 'aaaaaaaaaaaaaa';
-
 const GUESTS_PAST: SwapScript[] = [
   {
-    asker: { app: 'seedcalendar', days: 'aaaaaaaa-aaaaa' },
-    asked: { app: 'cargoferry', days: 'aaaaaasaaaaaaa' },
+    asker: { app: 'seedcalendar', days: 'aassssss-ssssa' },
+    asked: { app: 'cargoferry', days: 'aassss-ssssssa' },
     startedDaysAgo: 29,
     talk: [
       {
@@ -20,8 +18,8 @@ const GUESTS_PAST: SwapScript[] = [
     ],
   },
   {
-    asker: { app: 'lantern', days: EVERY_DAY },
-    asked: { app: 'seedcalendar', days: EVERY_DAY },
+    asker: { app: 'lantern', days: 'aasssssssssssa' },
+    asked: { app: 'seedcalendar', days: 'aasssssssssssa' },
     startedDaysAgo: 28,
     talk: [
       {
@@ -43,58 +41,49 @@ const GUESTS_PAST: SwapScript[] = [
 
 const FINISHED: SwapScript[] = [
   {
-    asker: { app: 'anchorwatch', days: EVERY_DAY },
-    asked: { app: 'warung', days: 'aaaaa-aaaaaaaa' },
+    asker: { app: 'anchorwatch', days: 'aaasssssssssss' },
+    asked: { app: 'warung', days: 'aaass-ssssssss' },
     startedDaysAgo: 30,
   },
   {
-    asker: { app: 'cargoferry', days: 'aaa-aaaaaa-aaa' },
-    asked: { app: 'anchorwatch', days: 'aaaaaaaaaaa-aa' },
-    startedDaysAgo: 29,
+    asker: { app: 'stridenotes', days: 'aa-ssss-ssss-s' },
+    asked: { app: 'nightskylog', days: 'asssssssssssss' },
+    startedDaysAgo: 28,
   },
   {
-    asker: { app: 'stridenotes', days: 'aa-aaaa-aaaa-a' },
-    asked: { app: 'nightskylog', days: 'aaasaaasaaaaas' },
-    startedDaysAgo: 27,
-  },
-  {
-    asker: { app: 'tinyorbit', days: 'aa---aaa-ar-aa' },
-    asked: { app: 'trotro', days: 'aasssaaasaasaa' },
+    asker: { app: 'tinyorbit', days: 'aa---sss-sr--s' },
+    asked: { app: 'trotro', days: 'asssssssssssss' },
     startedDaysAgo: 18,
   },
 ];
 
 const UNDER_WAY: SwapScript[] = [
   {
-    asker: { app: 'chorewheel', days: 'aaaa-aa' },
-    asked: { app: 'dosediary', days: 'aaaaaaa' },
+    asker: { app: 'chorewheel', days: 'ass-ss' },
+    asked: { app: 'dosediary', days: 'asssss' },
+    startedDaysAgo: 5,
+  },
+  {
+    asker: { app: 'sitti', days: 'ass-sas' },
+    asked: { app: 'kanjicho', days: 'assssas' },
     startedDaysAgo: 6,
   },
   {
-    asker: { app: 'sitti', days: 'aaa-aaa' },
-    asked: { app: 'kanjicho', days: 'aaaaaaa' },
-    startedDaysAgo: 6,
-  },
-  {
-    asker: { app: 'crumb', days: 'aaaa' },
-    asked: { app: 'tideclock', days: 'aaaa' },
-    startedDaysAgo: 3,
-  },
-  {
-    asker: { app: 'goldenhour', days: 'aaa' },
-    asked: { app: 'tideclock', days: 'aaa' },
+    asker: { app: 'crumb', days: 'aaa' },
+    asked: { app: 'tideclock', days: 'ass' },
     startedDaysAgo: 2,
   },
   {
-    asker: { app: 'tideclock', days: 'aa' },
-    asked: { app: 'trotro', days: 'aa' },
+    asker: { app: 'goldenhour', days: 'aa' },
+    asked: { app: 'tideclock', days: 'as' },
     startedDaysAgo: 1,
   },
   {
-    asker: { app: 'hexfall', days: 'a' },
-    asked: { app: 'pocketledger', days: 'a' },
+    asker: { app: 'tideclock', days: 's' },
+    asked: { app: 'trotro', days: 's' },
     startedDaysAgo: 0,
   },
 ];
 
+/** Most of these proofs are left to approve themselves, which halves the time they take to play. */
 export const OTHER_SWAPS = [...GUESTS_PAST, ...FINISHED, ...UNDER_WAY];

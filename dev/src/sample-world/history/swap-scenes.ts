@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Partnership } from '@turnabout/shared';
 import { APPS } from '../cast/apps';
+import { GUEST } from '../cast/people';
 import type { Actor } from '../client/actor';
 import { earlier, type Props } from './props';
 import { at, type Scene } from './scene';
@@ -29,8 +30,10 @@ export function swapScenes(props: Props, script: SwapScript): Scene[] {
 
     const gettingIn = scene(1, 2, async () => {
       const swap = viewOf(part);
-      await tester.askToBeLetIn(swap);
-      if (swap.partnerApp.admission === 'email_list') await owner.addTester(swap);
+      if ([tester.handle, owner.handle].includes(GUEST)) {
+        await tester.askToBeLetIn(swap);
+        if (swap.partnerApp.admission === 'email_list') await owner.addTester(swap);
+      }
       await tester.install(swap);
     });
 
