@@ -4,6 +4,7 @@ import { useDestination } from '@/auth/destination';
 import { usePendingCode } from '@/auth/pendingCode';
 import { useEntry } from '@/auth/useEntry';
 import { useInterruptedSubmit } from '@/evidence/useInterruptedSubmit';
+import { stackProps } from '@/navigation/stackProps';
 import { Notices } from '@/notifications';
 import { MeContext } from '@/profile';
 import { RecordSheet } from '@/record';
@@ -27,7 +28,7 @@ export default function SignedInLayout() {
     case 'inside':
       return (
         <MeContext value={entry.me}>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack {...stackProps} />
           <RecordSheet />
           <Notices />
         </MeContext>
