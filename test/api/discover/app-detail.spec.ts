@@ -48,6 +48,19 @@ describe('App detail', () => {
     expect(await viewer.get(path)).toMatchObject({ status: 404 });
   });
 
+  it('Block duplicates', async () => {
+    const { id, requester, requesterApp, recipientApp } = await pendingRequest(server);
+    const { body: app } = await requester.get(`/apps/${recipientApp.id}`);
+    const again = await requester.post('/partnerships', {
+      requesterAppId: requesterApp.id,
+      recipientAppId: app.id,
+    });
+    expect(again).toMatchObject({ status: 409, body: { existingId: id } });
+    expect((await requester.get('/partnerships?status=pending')).body.items).toMatchObject([
+      { id },
+    ]);
+  });
+
   it('answers 404 for an unknown or malformed id', async () => {
     expect(await viewer.get(`/apps/${randomUUID()}`)).toMatchObject({ status: 404 });
     expect(await viewer.get('/apps/fernlog')).toMatchObject({ status: 404 });

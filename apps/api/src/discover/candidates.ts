@@ -1,13 +1,15 @@
 import { MAX_ACTIVE_PARTNERSHIPS } from '@turnabout/shared';
-import { and, type AnyColumn, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import { testerCount } from '../apps/app.counts';
 import { isFindableBy, isOwnedBy } from '../apps/app.visibility';
 import type { Db } from '../db/driver';
 import { apps, partnerships, users } from '../db/schema';
 import { hasMember, isOpenAt } from '../partnerships/conditions';
+import { selectCardsAt } from './cards-at';
+import { EXPECT_FEW, given } from './given';
 import { cardColumns } from './listing.columns';
 
-const askerId = sql.placeholder('askerId');
+const askerId = given('askerId', 'uuid');
 const now = sql.placeholder('now');
 
 /**
@@ -16,24 +18,19 @@ const now = sql.placeholder('now');
  */
 export const RING_LEGS = ['>=', '<'].flatMap((activity) =>
   ['>', '<'].map(
-    (side) => sql`${users.id} ${sql.raw(side)} (select ${askerId}::uuid) and
-      ${users.lastActiveOn} ${sql.raw(activity)} (select ${sql.placeholder('activeSince')}::date)`,
+    (side) => sql`${users.id} ${sql.raw(side)} ${askerId} and
+      ${users.lastActiveOn} ${sql.raw(activity)} ${given('activeSince', 'date')}`,
   ),
 );
 
-function selectRing(db: Db) {
-  const legs = RING_LEGS.map(
-    (isOnLeg, leg) => sql`(
-      select ${sql.raw(String(leg))} as leg, ${users.id} as person_id from ${users}
-      where ${isOnLeg} and ${users.id} > (select ${sql.placeholder(`after${leg}`)}::uuid)
-      order by ${users.id} limit (select null::int)
-    )`,
-  );
-  return db
-    .select({ leg: sql<number>`leg`.as('leg'), personId: sql<string>`person_id`.as('person_id') })
-    .from(sql`(${sql.join(legs, sql` union all `)}) as legs`)
-    .as('ring');
-}
+const legs = RING_LEGS.map(
+  (isOnLeg, leg) => sql`(
+    select ${sql.raw(String(leg))} as leg, ${users.id} as "personId" from ${users}
+    where ${isOnLeg} and ${users.id} > ${given(`after${leg}`, 'uuid')}
+    order by ${users.id} ${EXPECT_FEW}
+  )`,
+);
+const ring = sql<{ leg: number; personId: string }>`${sql.join(legs, sql` union all `)}`;
 
 /** One column of the asker's own partnerships: `ifAsked` where they asked, or else `ifAnswered`. */
 const mySide = (ifAsked: AnyColumn, ifAnswered: AnyColumn) =>
@@ -57,31 +54,22 @@ const decliners = ofMine(
 );
 
 /** People whom the asker could ask for this app, each with the app that a swap would help most. */
-export function selectCandidates(db: Db) {
-  const ring = selectRing(db);
-  const card = db
-    .select({
+export const selectCandidates = (db: Db, count: number) =>
+  selectCardsAt(db, {
+    places: ring,
+    columns: {
       ...cardColumns,
+      testerCount,
       lastActiveOn: users.lastActiveOn,
-      testerCount: testerCount.as('tester_count'),
-      hasDeclined: sql<boolean>`${users.id} = any(array${decliners})`.as('has_declined'),
-    })
-    .from(apps)
-    .innerJoin(users, eq(users.id, apps.ownerId))
-    .where(
-      and(
-        isOwnedBy(ring.personId),
-        isFindableBy(askerId),
-        sql`${users.activeCount} < ${MAX_ACTIVE_PARTNERSHIPS}`,
-        sql`${users.id} <> all(array${engaged})`,
-      ),
-    )
-    .orderBy((app) => [
-      sql`${apps.id} = any(array${ofMine(partnerApp, isOpenAt(now))})`,
-      app.testerCount,
-      desc(apps.createdAt),
-    ])
-    .limit(1)
-    .as('card');
-  return db.select().from(ring).crossJoinLateral(card);
-}
+      hasDeclined: sql<boolean>`${users.id} = any(array${decliners})`,
+    },
+    where: and(
+      isOwnedBy(sql`place."personId"`),
+      isFindableBy(askerId),
+      sql`${users.activeCount} < ${MAX_ACTIVE_PARTNERSHIPS}`.inlineParams(),
+      sql`${users.id} <> all(array${engaged})`,
+    ),
+    orderBy: sql`${apps.id} = any(array${ofMine(partnerApp, isOpenAt(now))}),
+      "testerCount", ${apps.createdAt} desc`,
+    count,
+  });

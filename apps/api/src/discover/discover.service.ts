@@ -1,13 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { DISCOVER_PAGE_SIZE, type endpoints, type InputOf, searchWords } from '@turnabout/shared';
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { isFindableBy } from '../apps/app.visibility';
 import { Clock } from '../clock/clock';
 import { Database } from '../db/database';
 import type { Db } from '../db/driver';
-import { apps, users } from '../db/schema';
+import { apps } from '../db/schema';
 import { cursorInstant, decodeCursor, toPage } from '../http/cursor';
+import { selectCardsAt } from './cards-at';
 import { cardColumns, toListing } from './listing.columns';
 import { isBoosted, placeSchema, placeValues, selectPlaces, type Shape } from './places';
 import { type Match, searchValues } from './search';
@@ -16,43 +17,18 @@ type Query = InputOf<typeof endpoints.discoverApps>['query'];
 
 const bookmarkSchema = z.object({ asOf: cursorInstant, isClose: z.boolean(), after: placeSchema });
 
-function selectPage(db: Db, shape: Shape) {
-  const place = db
-    .select({
-      boosted: sql<boolean>`boosted`.as('boosted'),
-      rank: sql<number>`rank`.as('rank'),
-      at: sql`at`.mapWith(apps.createdAt).as('at'),
-      appId: sql<string>`app_id`.as('app_id'),
-    })
-    .from(sql`(${selectPlaces(shape)}) as places`)
-    .as('place');
-  // The limit keeps this a lookup for each place in turn, and so keeps their order.
-  const card = db
-    .select(cardColumns)
-    .from(apps)
-    .innerJoin(users, eq(users.id, apps.ownerId))
-    .where(
-      and(
-        eq(apps.id, place.appId),
-        sql`(${isBoosted} is true) = ${place.boosted}`,
-        isFindableBy(sql.placeholder('viewerId')),
-      ),
-    )
-    .limit(1)
-    .as('card');
-  return db
-    .select()
-    .from(place)
-    .crossJoinLateral(card)
-    .limit(DISCOVER_PAGE_SIZE + 1);
-}
+const preparePage = (db: Db, shape: Shape, name: string) =>
+  selectCardsAt(db, {
+    places: selectPlaces(shape),
+    columns: cardColumns,
+    where: sql`${apps.id} = place."appId" and (${isBoosted} is true) = place.boosted
+      and ${isFindableBy(sql.placeholder('viewerId'))}`,
+    count: DISCOVER_PAGE_SIZE + 1,
+  }).prepare(name);
 
 @Injectable()
 export class DiscoverService {
-  private readonly statements = new Map<
-    string,
-    ReturnType<ReturnType<typeof selectPage>['prepare']>
-  >();
+  private readonly statements = new Map<string, ReturnType<typeof preparePage>>();
 
   constructor(
     private readonly database: Database,
@@ -70,7 +46,7 @@ export class DiscoverService {
         viewerId,
         asOf,
         category,
-        ...placeValues(shape, bookmark?.after),
+        ...placeValues(bookmark?.after),
         ...(match && searchValues(words, match)),
       });
     };
@@ -79,14 +55,17 @@ export class DiscoverService {
     const isClose = bookmark?.isClose ?? (words.length > 0 && exact.length === 0);
     const rows = isClose ? await read('close') : exact;
 
-    const page = toPage(rows, DISCOVER_PAGE_SIZE, ({ place }) => ({ asOf, isClose, after: place }));
+    const page = toPage(rows, DISCOVER_PAGE_SIZE, ({ place }) => ({
+      asOf,
+      isClose,
+      after: { ...place, at: new Date(place.at) },
+    }));
     return { ...page, isClose, items: page.items.map(({ card }) => toListing(card, asOf)) };
   }
 
   private statementFor(shape: Shape) {
     const name = ['discover', ...Object.values(shape)].join('_');
-    const statement =
-      this.statements.get(name) ?? selectPage(this.database.db, shape).prepare(name);
+    const statement = this.statements.get(name) ?? preparePage(this.database.db, shape, name);
     this.statements.set(name, statement);
     return statement;
   }

@@ -3,6 +3,7 @@ import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { appRanks, apps } from '../db/schema';
 import { cursorInstant } from '../http/cursor';
+import { EXPECT_FEW, given } from './given';
 import { hasSearchKeys, type Match, MATCHES } from './search';
 
 /** Where an app stands in Discover, which runs from the highest place to the lowest. */
@@ -12,21 +13,20 @@ export const placeSchema = z.object({
   at: cursorInstant,
   appId: idSchema,
 });
-export type Place = z.output<typeof placeSchema>;
+type Place = z.output<typeof placeSchema>;
 
 /** What decides a statement's text. Everything else is a placeholder. */
 export type Shape = { sort: DiscoverSort; inCategory: boolean; match?: Match };
 
-/** How far down the list a search reads before it turns to the index. */
-const SEARCH_REACH = 1000;
+/**
+ * How far down the list a search reads before it turns to the index. At 100,000 apps, that takes
+ * about as long as fetching all the matches of a word that is too scarce to fill a page by then.
+ */
+const SEARCH_REACH = sql`1000`;
 
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 const TOP = { boosted: true, rank: 2 ** 31 - 1, at: 'infinity', appId: LOWEST_ID };
 const BOTTOM = { at: '-infinity', appId: LOWEST_ID };
-
-/** As a subquery, a value is hidden from the planner, which then keeps one plan for all calls. */
-const given = (name: string, type: string) =>
-  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
 
 const asOf = given('asOf', 'timestamptz');
 
@@ -34,7 +34,7 @@ const asOf = given('asOf', 'timestamptz');
 export const isBoosted = sql`(${apps.boostedAt} <= ${asOf} and ${apps.boostUntil} > ${asOf})`;
 
 /** Fills the placeholders of `selectPlaces` for the places below `after`. */
-export function placeValues({ match }: Shape, after?: Place) {
+export function placeValues(after?: Place) {
   const from = after ?? TOP;
   const [boost, rest] = from.boosted ? [from, TOP] : [BOTTOM, from];
   return {
@@ -44,27 +44,28 @@ export function placeValues({ match }: Shape, after?: Place) {
     restRank: rest.rank,
     restAt: rest.at,
     restId: rest.appId,
-    reach: match ? SEARCH_REACH : null,
   };
 }
 
 /**
- * Rows of (boosted, rank, at, app_id), highest first. Each part of a `union all` is read in turn
+ * Places, highest first. Each part of a `union all` is read in turn
  * and only as far as needed, so a page costs the same however long the list is. A boosted app is
  * also given at its ordinary place, for the caller to drop.
  *
  * A common word fills its page from the head of the list. A word that does not is rare enough for
  * all its matches to be fetched from the index and sorted.
  */
-export function selectPlaces(shape: Shape): SQL {
-  if (!shape.match) return inOrder(shape, sql`true`);
+export function selectPlaces(shape: Shape): SQL<Place> {
+  const place = sql`boosted, rank, at, app_id as "appId"`;
+  if (!shape.match) return sql`select ${place} from (${inOrder(shape, sql`true`)}) as list`;
+
   const matches = MATCHES[shape.match];
   return sql`
-    with head as materialized (${inOrder(shape, matches)} limit ${given('reach', 'int')})
-    select boosted, rank, at, app_id from head where matches
+    with head as materialized (${inOrder(shape, matches)} limit ${SEARCH_REACH})
+    select ${place} from head where matches
     union all (
       select * from (${allMatches(shape, matches)}) as found
-      where (select count(*) from head) = ${given('reach', 'int')}
+      where (select count(*) from head) = ${SEARCH_REACH}
         and app_id not in (select app_id from head where matches)
         and (boosted, rank, at, app_id) < (${given('boosted', 'boolean')}, ${given('rank', 'int')},
           ${given('at', 'timestamptz')}, ${given('appId', 'uuid')})
@@ -101,10 +102,10 @@ function inOrder(shape: Shape, matches: SQL): SQL {
         < (${given('restRank', 'int')}, ${restFrom})
     order by ${appRanks.rank} desc, ${appRanks.createdAt} desc, ${appRanks.id} desc`;
 
-  const limit = sql`limit ${given('reach', 'int')}`;
-  return sql`(${boosted} ${limit}) union all (${{ newest, reliable }[shape.sort]} ${limit})`;
+  return sql`(${boosted} ${EXPECT_FEW}) union all (${{ newest, reliable }[shape.sort]} ${EXPECT_FEW})`;
 }
 
+/** `offset 0` keeps the planner on the search index, which a category would tempt it from. */
 function allMatches(shape: Shape, matches: SQL): SQL {
   const rank =
     shape.sort === 'reliable'
@@ -115,6 +116,8 @@ function allMatches(shape: Shape, matches: SQL): SQL {
       case when ${isBoosted} then 0 else ${rank} end as rank,
       case when ${isBoosted} then ${apps.boostedAt} else ${apps.createdAt} end as at,
       ${apps.id} as app_id
-    from ${apps}
-    where ${isListed(shape)} and ${hasSearchKeys} and ${matches}`;
+    from (
+      select * from ${apps} where ${apps.status} = 'listed' and ${hasSearchKeys} offset 0
+    ) as ${apps}
+    where ${isWanted(shape, apps.category)} and ${matches}`;
 }

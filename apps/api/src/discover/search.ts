@@ -1,5 +1,7 @@
 import { sql } from 'drizzle-orm';
+import { containing } from '../db/containing';
 import { apps, searchKeysOf } from '../db/schema';
+import { given } from './given';
 
 // These follow `search_keys` in the first migration, which makes the keys that are asked for here.
 const KEY_LENGTH = 6;
@@ -11,20 +13,24 @@ const TELLING_LENGTH = 3;
 
 const FORGIVABLE = /^(?=.*\p{L})[\p{L}\p{M}\p{N}]+$/u;
 
-const patterns = sql`${sql.placeholder('patterns')}::text[]`;
+const patterns = given('patterns', 'text[]');
+
+/** A typo leaves one half of its word whole. Asking that first spares most apps the slow patterns. */
+const mayBeClose = sql`(${apps.searchNames} like any (${given('halves', 'text[]')})
+  or ${apps.searchText} like all (${patterns}))`;
 
 /** How an app can answer a search: it holds every word, or a name is one typo from those it lacks. */
 export const MATCHES = {
   exact: sql`${apps.searchText} like all (${patterns})`,
-  close: sql`not exists (
-    select from unnest(${patterns}, ${sql.placeholder('spellings')}::text[]) as word (pattern, spelling)
+  close: sql`${mayBeClose} and not exists (
+    select from unnest(${patterns}, ${given('spellings', 'text[]')}) as word (pattern, spelling)
     where (${apps.searchText} like pattern or ${apps.searchNames} ~ spelling) is not true
   )`,
 };
 export type Match = keyof typeof MATCHES;
 
 /** True of every match and of little else. Unlike `MATCHES`, it is answered from an index. */
-export const hasSearchKeys = sql`${searchKeysOf(apps)} @@ ${sql.placeholder('keys')}::tsquery`;
+export const hasSearchKeys = sql`${searchKeysOf(apps)} @@ ${given('keys', 'tsquery')}`;
 
 /** Fills the placeholders above. */
 export function searchValues(words: string[], match: Match) {
@@ -32,7 +38,8 @@ export function searchValues(words: string[], match: Match) {
   const longest = Math.max(...words.map(lengthOf));
   const telling = words.filter((word) => lengthOf(word) >= Math.min(TELLING_LENGTH, longest));
   return {
-    patterns: words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`),
+    patterns: words.map(containing),
+    halves: words.flatMap(halvesOf).map(containing),
     spellings: words
       .map(spellingsOf)
       .map((spellings) =>
@@ -46,6 +53,13 @@ export function searchValues(words: string[], match: Match) {
 }
 
 const lengthOf = (word: string) => Array.from(word).length;
+
+/** The middle letter is in neither, since swapping it would spoil both. */
+function halvesOf(word: string): string[] {
+  const letters = Array.from(word);
+  const middle = Math.floor(letters.length / 2);
+  return [letters.slice(0, middle).join(''), letters.slice(middle + 1).join('')];
+}
 
 const quote = (key: string) => `'${key.replace(/[\\']/g, '$&$&')}'`;
 

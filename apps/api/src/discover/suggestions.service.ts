@@ -33,9 +33,7 @@ export class SuggestionsService {
       .from(apps)
       .where(and(eq(apps.id, sql.placeholder('appId')), isOwnedBy(sql.placeholder('askerId'))))
       .prepare('app_to_suggest_for');
-    this.candidates = selectCandidates(db)
-      .limit(PAGE_SIZE + 1)
-      .prepare('suggested_partners');
+    this.candidates = selectCandidates(db, PAGE_SIZE + 1).prepare('suggested_partners');
   }
 
   async list(askerId: string, appId: string, cursor?: string) {
@@ -56,7 +54,7 @@ export class SuggestionsService {
       ...Object.fromEntries(RING_LEGS.map((_, leg) => [`after${leg}`, startOf(leg)])),
     });
 
-    const page = toPage(rows, PAGE_SIZE, ({ ring }) => ring);
+    const page = toPage(rows, PAGE_SIZE, ({ place }) => place);
     const people = page.items.map(({ card }) => ({
       ...card,
       lastActive: lastActiveOf(card.lastActiveOn, now),

@@ -1,0 +1,46 @@
+import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
+import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type { Db } from '../db/driver';
+import { apps, users } from '../db/schema';
+
+type DateAsText<Value> = Value extends Date ? string : Value;
+type AsJson<Row> = { [Key in keyof Row]: DateAsText<Row[Key]> };
+
+interface Lookup<Place, Columns> {
+  /** Rows in the order wanted. `where` knows the current one as `place`. */
+  places: SQL<Place>;
+  /** Of `apps`, and of `users` as the owner. */
+  columns: Columns;
+  where: SQL | undefined;
+  /** Chooses among several apps that fit one place. */
+  orderBy?: SQL;
+  count: number;
+}
+
+/**
+ * Looks up an app for each place in turn, skipping those that have none, until it has `count`.
+ *
+ * The limits are written out. Drizzle would send them as parameters, and on large tables PostgreSQL
+ * then plans the statement afresh for every call. A row is JSON, which is much quicker to take in.
+ */
+export function selectCardsAt<Place, Columns extends Record<string, AnyColumn | SQL>>(
+  db: Db,
+  { places, columns, where, orderBy, count }: Lookup<Place, Columns>,
+) {
+  const fields = Object.entries(columns).map(
+    ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
+  );
+  return db.select({
+    place: sql<AsJson<Place>>`page.place`,
+    card: sql<AsJson<SelectResultFields<Columns>>>`page.card`,
+  }).from(sql`(
+    select to_json(place) as place, to_json(card) as card
+    from (${places}) as place cross join lateral (
+      select ${sql.join(fields, sql`, `)}
+      from ${apps} join ${users} on ${users.id} = ${apps.ownerId}
+      where ${where} ${orderBy && sql`order by ${orderBy}`}
+      limit 1
+    ) as card
+    limit ${sql.raw(String(count))}
+  ) as page`);
+}
