@@ -1,11 +1,11 @@
 import type { Listing } from '@turnabout/shared';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { Button, Row } from '@/components/atoms';
 import { ButtonCaption } from '@/components/organisms/requests';
 import { useMyApps } from '@/listing';
 import { icons, space } from '@/theme';
-import { StyleSheet } from 'react-native';
-import { offersFor } from './offers';
+import { NOT_LOOKING, offersFor } from './offers';
 import { answerRequest, cancelRequest } from './queuedMove';
 import { tieWith, type Tie } from './ties';
 import { useRequestSheet } from './useRequestSheet';
@@ -15,9 +15,7 @@ type Props = { listing: Listing };
 
 const captionOf = ({ status }: Listing, tie?: Tie): string => {
   if (!tie) {
-    return status === 'listed'
-      ? 'Free. Nothing starts until you both agree.'
-      : 'This app is not looking for partners now.';
+    return status === 'listed' ? 'Free. Nothing starts until you both agree.' : NOT_LOOKING;
   }
   const mine = tie.myApp.name;
   if (tie.standing === 'partners') return `You are already partners. They test ${mine}.`;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { MAX_LENGTH, MAX_OUTGOING_REQUESTS, type OwnApp } from '@turnabout/shared';
 import { useState } from 'react';
-import { useConnection } from '@/api';
+import { hasStatus, useConnection } from '@/api';
 import { AppIcon, Button } from '@/components/atoms';
 import {
   Callout,
@@ -14,8 +14,9 @@ import {
 import { ButtonCaption, DayOneNotice, PartnerSummary } from '@/components/organisms/requests';
 import { listingQuery } from '@/discover/queries';
 import { useMe } from '@/profile';
+import { NextDayReminder } from '@/reminders';
 import { icons } from '@/theme';
-import { chooseOffer, fullnessOf, offersFor, type Offer, type Wanted } from './offers';
+import { chooseOffer, fullnessOf, NOT_LOOKING, offersFor, type Offer, type Wanted } from './offers';
 import { answerRequest, sendRequest } from './queuedMove';
 import { roomToAsk } from './ties';
 import { useRequestNote } from './useRequestNote';
@@ -33,15 +34,16 @@ export const RequestSheet = ({ wanted, myApps, onClose }: Props) => {
   const { partner, partnerApp } = wanted;
   const ties = useTies();
   const isOffline = useConnection() === 'offline';
-  const owner = useQuery(listingQuery(partnerApp.id)).data?.owner;
-  const fullness = fullnessOf(useMe().activeCount, owner?.activeCount);
+  const { data: listing, error } = useQuery(listingQuery(partnerApp.id));
+  const isGone = hasStatus(error, 404) || listing?.status === 'unlisted';
+  const fullness = fullnessOf(useMe().activeCount, listing?.owner.activeCount);
   const note = useRequestNote(partnerApp.id);
   const [chosenId, setChosenId] = useState(wanted.myApp?.id);
 
   const offers = offersFor(wanted, myApps, ties);
   const offer = chooseOffer(offers, chosenId);
   const crossing = offer?.crossing;
-  const obstacle = obstacleTo(offer, roomToAsk(ties));
+  const obstacle = isGone ? NOT_LOOKING : obstacleTo(offer, roomToAsk(ties));
 
   const send = async (text?: string | null) => {
     if (!offer) return;
@@ -100,7 +102,7 @@ export const RequestSheet = ({ wanted, myApps, onClose }: Props) => {
       </RowGroup>
       {crossing?.note ? <Callout>{crossing.note}</Callout> : null}
       {crossing ? (
-        <DayOneNotice />
+        <DayOneNotice whenShort={<NextDayReminder />} />
       ) : (
         <ControlledField
           control={note.control}

@@ -5,6 +5,8 @@ import { peopleWho, type Tie } from './ties';
 /** Whose app I am about to ask for, and perhaps with which of mine. */
 export type Wanted = Omit<Pair, 'myApp'> & Partial<Pick<Pair, 'myApp'>>;
 
+export const NOT_LOOKING = 'This app is not looking for partners now.';
+
 const TAKEN = {
   requested: 'You have already asked with this app',
   partners: 'Already partners',

@@ -17,9 +17,12 @@ export const closedRequestsQuery = queryOptions({
 export const showRequest = async (request: Partnership): Promise<void> => {
   // A read that began before the answer would otherwise land on top of it.
   await queryClient.cancelQueries({ queryKey: ['partnerships', 'list'] });
-  queryClient.setQueryData(pendingQuery.queryKey, (known) => {
+  const isPending = request.status === 'pending';
+  const place = (belongs: boolean) => (known?: Partnership[]) => {
     const others = known?.filter(({ id }) => id !== request.id);
-    return others && request.status === 'pending' ? [request, ...others] : others;
-  });
+    return others && belongs ? [request, ...others] : others;
+  };
+  queryClient.setQueryData(pendingQuery.queryKey, place(isPending));
+  queryClient.setQueryData(closedRequestsQuery.queryKey, place(!isPending && !request.acceptedAt));
   showPartnership(request);
 };

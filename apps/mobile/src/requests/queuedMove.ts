@@ -5,6 +5,7 @@ import { api, isRefusal } from '@/api';
 import { showToast } from '@/components/molecules';
 import { fetchAllPages, outbox, refreshTopics, type OutboxKind } from '@/offline';
 import { entriesOfKind } from '@/offline/outboxEntry';
+import { offerNotifications } from '@/reminders';
 import { endsAt, serverNow } from '@/time';
 import { failureOf, moveSchema, pairKeyOf, type Move, type Pair } from './moves';
 import { showRequest } from './queries';
@@ -64,6 +65,7 @@ const queue = async (move: Move): Promise<string> => {
   for (const { id, payload, refusal } of entriesOfKind(outbox.entries.getState(), queuedMove)) {
     if (refusal && pairKeyOf(payload) === pairKeyOf(move)) await outbox.discard(id);
   }
+  if (move.type === 'send' || move.type === 'accept') offerNotifications();
   return outbox.add(queuedMove, move);
 };
 

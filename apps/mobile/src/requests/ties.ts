@@ -26,7 +26,7 @@ const standingOf = ({ status, direction }: Partnership): Standing => {
   return direction === 'incoming' ? 'incoming' : 'requested';
 };
 
-/** What the server last said, with the moves that wait in the outbox played over it. Newest first. */
+/** What the server last said, with the moves that wait in the outbox played over it. */
 export const drawTies = (open: Partnership[], entries: OutboxEntry<Move>[], now: Date): Tie[] => {
   const ties: Tie[] = open
     .filter(({ status, createdAt }) => status === 'active' || requestExpiresAt(createdAt) > now)
@@ -45,9 +45,13 @@ export const drawTies = (open: Partnership[], entries: OutboxEntry<Move>[], now:
       byPair.set(key, { ...known, standing: move.type === 'accept' ? 'partners' : null, waiting });
     }
   }
-  const timeOf = ({ createdAt }: Tie) => new Date(createdAt).getTime();
-  return [...byPair.values()].sort((one, other) => timeOf(other) - timeOf(one));
+  return [...byPair.values()];
 };
+
+type Dated = Pick<Tie, 'createdAt'>;
+
+export const newestFirst = (one: Dated, other: Dated): number =>
+  new Date(other.createdAt).getTime() - new Date(one.createdAt).getTime();
 
 const MOST_PRESSING: Standing[] = ['incoming', 'partners', 'requested'];
 

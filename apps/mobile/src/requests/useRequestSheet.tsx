@@ -47,6 +47,8 @@ const Asking = ({ wanted, onClose }: Props) => {
 
 /** `ask` opens the request sheet, which the screen places once as `sheet`. */
 export const useRequestSheet = () => {
+  // Fetched ahead, so that the sheet opens at once, and with no connection.
+  useMyApps();
   const [wanted, setWanted] = useState<Wanted>();
   const ask: (wanted: Wanted) => void = setWanted;
   return {

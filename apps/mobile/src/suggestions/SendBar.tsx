@@ -5,6 +5,7 @@ import {
   TEST_DAYS,
 } from '@turnabout/shared';
 import { Button } from '@/components/atoms';
+import { ButtonRow } from '@/components/molecules';
 import { ButtonCaption } from '@/components/organisms/requests';
 import { useMe } from '@/profile';
 import { icons } from '@/theme';
@@ -14,6 +15,7 @@ type Props = {
   neededCount: number;
   room: number;
   onTickNeeded: () => void;
+  onClear: () => void;
   onSend: () => Promise<void>;
 };
 
@@ -22,31 +24,38 @@ const costOf = (count: number, activeCount: number) => {
   if (count > free)
     return `You have room for ${countOf(free, 'more swap')}. The rest would have to wait.`;
   const apps = countOf(count, activeCount > 0 ? 'more app' : 'app');
-  return `${countOf(count, 'swap')}: ${apps} to open every day, for ${TEST_DAYS} days.`;
+  return `That is ${apps} to open every day, for ${TEST_DAYS} days.`;
 };
 
-export const SendBar = ({ tickedCount, neededCount, room, onTickNeeded, onSend }: Props) => {
+export const SendBar = ({
+  tickedCount,
+  neededCount,
+  room,
+  onTickNeeded,
+  onClear,
+  onSend,
+}: Props) => {
   const { activeCount } = useMe();
   const count = tickedCount || neededCount;
   const isOverLimit = Math.max(count, 1) > room;
   const usual = count > 0 ? costOf(count, activeCount) : 'Tick the people you would like to ask.';
   return (
     <>
-      {tickedCount === 0 && neededCount > 0 ? (
-        <Button
-          label={`Select the top ${neededCount}`}
-          icon={icons.listChecks}
-          variant="tonal"
-          onPress={onTickNeeded}
-        />
-      ) : (
+      <ButtonRow favourLast>
+        {count > 0 ? (
+          <Button
+            label={tickedCount > 0 ? 'Clear' : `Select ${neededCount}`}
+            variant={tickedCount > 0 ? 'outline' : 'primary'}
+            onPress={tickedCount > 0 ? onClear : onTickNeeded}
+          />
+        ) : null}
         <Button
           label={tickedCount > 0 ? `Send ${countOf(tickedCount, 'request')}` : 'Send requests'}
           icon={icons.send}
           disabled={tickedCount === 0 || isOverLimit}
           onPress={onSend}
         />
-      )}
+      </ButtonRow>
       <ButtonCaption>
         {isOverLimit
           ? `At most ${MAX_OUTGOING_REQUESTS} requests can wait at once. You have room for ${room}.`

@@ -59,6 +59,7 @@ export const SuggestionsPage = ({ app, header, actions }: Props) => {
             neededCount={suggestions.neededCount}
             room={suggestions.room}
             onTickNeeded={suggestions.tickNeeded}
+            onClear={suggestions.clear}
             onSend={send}
           />
         ) : null
@@ -93,14 +94,7 @@ export const SuggestionsPage = ({ app, header, actions }: Props) => {
                 Accept, and the swap starts today.
               </Callout>
             ) : null}
-            <Section
-              title="Suggested partners"
-              aside={
-                ticked.length > 0 ? (
-                  <Button label="Clear" variant="text" size="pill" onPress={suggestions.clear} />
-                ) : null
-              }
-            />
+            <Section title="Suggested partners" />
           </>
         }
         empty={

@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { hasStatus } from '@/api';
-import { Button, Column } from '@/components/atoms';
+import { Button, Column, IconButton } from '@/components/atoms';
 import { ListingIntro, OtherApps, OwnerSection, TestFacts } from '@/components/organisms/discover';
 import { StackPage } from '@/components/templates';
 import { AbsentApp } from '@/discover/AbsentApp';
 import { findCard, listingQuery } from '@/discover/queries';
+import { useSafetyMenu } from '@/discover/useSafetyMenu';
 import { goBack } from '@/navigation';
 import { ConnectionBanner } from '@/offline';
 import { useMe } from '@/profile';
@@ -18,13 +19,19 @@ export default function AppDetailScreen() {
   const { data: detail, error, refetch, dataUpdatedAt } = useQuery(listingQuery(id));
   const listing = detail ?? findCard(id);
   const isMine = listing?.ownerId === useMe().id;
+  const menu = useSafetyMenu();
 
   const isGone = hasStatus(error, 404);
   if (!listing || isGone) return <AbsentApp isGone={isGone} error={error} onRetry={refetch} />;
 
+  const openMenu = () =>
+    menu.open({ person: listing.owner, about: { appId: id }, onBlocked: goBack });
   return (
     <StackPage
       onBack={goBack}
+      actions={
+        isMine ? null : <IconButton icon={icons.ellipsisVertical} label="More" onPress={openMenu} />
+      }
       banner={<ConnectionBanner updatedAt={dataUpdatedAt} />}
       onRefresh={refetch}
       footer={
@@ -48,6 +55,7 @@ export default function AppDetailScreen() {
           onOpen={(otherId) => router.push(`/apps/${otherId}`)}
         />
       </Column>
+      {menu.sheets}
     </StackPage>
   );
 }

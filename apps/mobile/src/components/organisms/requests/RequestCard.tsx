@@ -10,7 +10,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { icons, space, useLargeText } from '@/theme';
 import { timeLeft, useNow } from '@/time';
-import { AppIcon, Card, Icon, Name, Row, Text, Touchable } from '../../atoms';
+import { AppIcon, Card, Icon, IconButton, Name, Row, Text, Touchable } from '../../atoms';
 import { Callout } from '../../molecules';
 import { PartnerSummary } from './PartnerSummary';
 
@@ -21,13 +21,22 @@ type Props = {
     partner: Developer;
     createdAt: Instant;
   };
+  isOpen: boolean;
   onOpenApp: () => void;
   onExplainRecord: () => void;
+  onMore?: () => void;
   /** What can be done about it. */
   children: ReactNode;
 };
 
-export const RequestCard = ({ request, onOpenApp, onExplainRecord, children }: Props) => {
+export const RequestCard = ({
+  request,
+  isOpen,
+  onOpenApp,
+  onExplainRecord,
+  onMore,
+  children,
+}: Props) => {
   const { direction, myApp, partnerApp, partner, note, createdAt } = request;
   const now = useNow();
   const expiry = requestExpiresAt(createdAt);
@@ -37,8 +46,20 @@ export const RequestCard = ({ request, onOpenApp, onExplainRecord, children }: P
         <PartnerSummary
           app={partnerApp}
           owner={partner}
-          trailing={<Icon icon={icons.chevronRight} size={16} tone="tertiary" />}
           onExplainRecord={onExplainRecord}
+          trailing={
+            onMore ? (
+              <IconButton
+                icon={icons.ellipsisVertical}
+                label={`More about ${partnerApp.name}`}
+                tone="secondary"
+                onPress={onMore}
+                style={styles.more}
+              />
+            ) : (
+              <Icon icon={icons.chevronRight} size={16} tone="tertiary" />
+            )
+          }
         />
       </Touchable>
       {note ? <Callout>{note}</Callout> : null}
@@ -50,12 +71,14 @@ export const RequestCard = ({ request, onOpenApp, onExplainRecord, children }: P
           </Text>
           <Name variant="label">{myApp.name}</Name>
         </Row>
-        <Text
-          variant="caption"
-          tone={expiry.getTime() - now.getTime() < DAY_MS ? 'warning' : 'tertiary'}
-        >
-          {`Expires in ${timeLeft(expiry, now)}`}
-        </Text>
+        {isOpen ? (
+          <Text
+            variant="caption"
+            tone={expiry.getTime() - now.getTime() < DAY_MS ? 'warning' : 'tertiary'}
+          >
+            {`Expires in ${timeLeft(expiry, now)}`}
+          </Text>
+        ) : null}
       </Row>
       {children}
     </Card>
@@ -63,6 +86,7 @@ export const RequestCard = ({ request, onOpenApp, onExplainRecord, children }: P
 };
 
 const styles = StyleSheet.create({
+  more: { marginRight: -space.sm, marginLeft: -space.sm },
   mine: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   whole: { flexShrink: 0, marginLeft: space.xxs },
 });

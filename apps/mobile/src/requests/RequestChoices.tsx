@@ -1,10 +1,8 @@
-import { router } from 'expo-router';
 import { Button } from '@/components/atoms';
 import { ButtonRow, Note } from '@/components/molecules';
-import { RequestCard, ShortDayNote, WaitingMove } from '@/components/organisms/requests';
+import { ShortDayNote, WaitingMove } from '@/components/organisms/requests';
 import { outbox } from '@/offline';
 import { useMe } from '@/profile';
-import { explainRecord } from '@/record';
 import { icons } from '@/theme';
 import { fullnessOf } from './offers';
 import { answerRequest, cancelRequest } from './queuedMove';
@@ -12,7 +10,8 @@ import type { Tie } from './ties';
 
 type Props = { request: Tie };
 
-const Choices = ({ request }: Props) => {
+/** What can be done about a request that is still open. */
+export const RequestChoices = ({ request }: Props) => {
   const { waiting, direction, partner, partnerApp } = request;
   const fullness = fullnessOf(useMe().activeCount, partner.activeCount);
 
@@ -57,13 +56,3 @@ const Choices = ({ request }: Props) => {
     </>
   );
 };
-
-export const OpenRequest = ({ request }: Props) => (
-  <RequestCard
-    request={request}
-    onOpenApp={() => router.push(`/apps/${request.partnerApp.id}`)}
-    onExplainRecord={() => explainRecord(request.partner)}
-  >
-    <Choices request={request} />
-  </RequestCard>
-);
