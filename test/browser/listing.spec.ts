@@ -26,6 +26,8 @@ test('Add first app', async ({ server, open }) => {
   await phone.keyboard.press('Escape');
   await button(phone, 'Save and list').click();
   await expect(phone.getByTestId('own-app')).toContainText(/Fernlog.*Listed/);
+  await button(phone, 'Add an app').click();
+  await expect(phone.getByLabel('App name')).toHaveValue('');
 
   const other = await open({ as: await server.developer() });
   await expect(other.getByText('Fernlog')).toBeVisible();

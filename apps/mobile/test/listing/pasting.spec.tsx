@@ -31,6 +31,17 @@ test('typed text is replaced only after a yes', async () => {
   expect(addresses()).toEqual([PACKAGE, OPT_IN, GROUP]);
 });
 
+test('another package’s link stays where it was pasted, under a warning', async () => {
+  await fill('Package name', 'org.mine.other');
+  await fill('Opt-in test link', OPT_IN);
+  await press('Keep mine');
+  await screen.findByText('This link is for another package.');
+  expect([valueOf('Package name'), valueOf('Opt-in test link')]).toEqual([
+    'org.mine.other',
+    OPT_IN,
+  ]);
+});
+
 test('pasting over a selection replaces it without a question', async () => {
   await fill('Package name', 'org.mine.other');
   await fill('Package name', `applicationId = "${PACKAGE}"`);

@@ -1,9 +1,11 @@
 import { MAX_LENGTH } from '@turnabout/shared';
 import { type ReactNode, useState } from 'react';
 import { Controller, useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { Column, Divider } from '@/components/atoms';
 import { Collapsible, ControlledField, Note, RowGroup, SwitchRow } from '@/components/molecules';
 import { AndroidVersionField } from '@/components/organisms/listing';
+import { space } from '@/theme';
 import { changedFields, type ListingForm, typedValuesOf } from './values';
 
 type Props = { form: ListingForm };
@@ -23,8 +25,9 @@ const Fold = ({ form, name, title, children }: FoldProps) => {
   );
   return (
     <Collapsible title={title} open={isOpen || name in errors} onToggle={setOpen}>
-      {children}
-      <Column />
+      <Column gap="lg" style={styles.fold}>
+        {children}
+      </Column>
     </Collapsible>
   );
 };
@@ -82,3 +85,7 @@ export const OptionalFields = ({ form, form: { control } }: Props) => (
     </Fold>
   </Column>
 );
+
+const styles = StyleSheet.create({
+  fold: { paddingBottom: space.lg },
+});

@@ -5,7 +5,7 @@ import {
   readListingText,
 } from '@turnabout/shared';
 
-export const PASTED_FIELDS = ['packageName', 'testLink', 'groupLink'] as const;
+const PASTED_FIELDS = ['packageName', 'testLink', 'groupLink'] as const;
 export type PastedField = (typeof PASTED_FIELDS)[number];
 
 export type Offer = { field: PastedField; typed: string; pasted: string };
@@ -50,14 +50,19 @@ export const readFieldChange = (field: PastedField, before: string, after: strin
 };
 
 /** Sorts what was found into what fills a blank, and what would replace something typed. */
-export const planPaste = (current: Record<PastedField, string>, found: ListingText) => {
+export const planPaste = (
+  current: Record<PastedField, string>,
+  found: ListingText,
+  pastedInto?: PastedField,
+) => {
   const offers = PASTED_FIELDS.flatMap((field): Offer[] => {
     const [typed, pasted] = [current[field].trim(), found[field]];
     return pasted && pasted !== typed ? [{ field, typed, pasted }] : [];
   });
   // Links that belong to another package wait for the answer about that package.
   const isOtherApp = offers.some(({ field, typed }) => field === 'packageName' && typed);
-  const needsAsking = ({ typed }: Offer) => isOtherApp || typed !== '';
+  const needsAsking = ({ field, typed }: Offer) =>
+    typed !== '' || (isOtherApp && field !== pastedInto);
   return {
     fills: offers.filter((offer) => !needsAsking(offer)),
     questions: offers.filter(needsAsking),

@@ -26,9 +26,14 @@ export const useListingForm = (app: OwnApp | undefined) => {
     const restored = changedFields(stored, getValues());
     if (restored.length > 0) void trigger(restored);
 
+    let lastSeen = JSON.stringify(getValues());
     return subscribe({
       formState: { values: true },
       callback: ({ values }) => {
+        // The form reports more than typing, and a late blur must not bring back a cleared draft.
+        if (JSON.stringify(values) === lastSeen) return;
+        lastSeen = JSON.stringify(values);
+
         const changed = changedFields(stored, values);
         void (changed.length > 0
           ? saveDraft(fieldsDraft, draftId, { clientId, changes: onlyFields(values, changed) })

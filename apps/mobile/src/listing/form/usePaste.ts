@@ -1,5 +1,4 @@
-import type { ListingText, ListingTextProblem } from '@turnabout/shared';
-import { readListingText } from '@turnabout/shared';
+import { type ListingText, type ListingTextProblem, readListingText } from '@turnabout/shared';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { type Offer, type PastedField, planPaste, readFieldChange } from './pasting';
@@ -16,9 +15,9 @@ export const usePaste = (form: ListingForm) => {
     for (const { field, pasted } of offers) fillField(form, field, pasted);
   };
 
-  const take = (found: ListingText) => {
+  const take = (found: ListingText, pastedInto?: PastedField) => {
     const values = form.getValues();
-    const { fills, questions } = planPaste(values, found);
+    const { fills, questions } = planPaste(values, found, pastedInto);
     if (found.groupLink === values.groupLink) form.setValue('admission', 'google_group');
     fill(fills);
     setReport({ filled: fills, questions, problem: found.problem });
@@ -37,7 +36,7 @@ export const usePaste = (form: ListingForm) => {
     changeField: (field: PastedField, text: string) => {
       const pasted = readFieldChange(field, form.getValues(field), text);
       form.setValue(field, pasted?.remaining ?? text);
-      if (pasted) take(pasted.found);
+      if (pasted) take(pasted.found, field);
       else if (report?.problem) setReport(undefined);
       void form.trigger(field);
     },
