@@ -84,6 +84,9 @@ describe('production', () => {
 
   it('refuses a fake adapter that is handed to it', async () => {
     await expect(start({}, { sms: { isFake: true } })).rejects.toThrow('SMS_ADAPTER is a fake');
+    await expect(start({}, { billing: { isFake: true } })).rejects.toThrow(
+      'BILLING_ADAPTER is a fake',
+    );
   });
 
   it('refuses the embedded database', async () => {
