@@ -1,9 +1,10 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 --> statement-breakpoint
--- The keys under which search finds an app: up to six letters from each position in its words and,
--- behind a space, each word of its names, whole and with each letter in turn replaced by a dot.
+-- The keys under which search finds an app: up to six letters from each position in its words;
+-- behind a space, each word of its names, whole and with each letter in turn replaced by a dot;
+-- and, behind two, its category.
 -- The cost keeps the planner from working them out for a row when the index holds them.
-CREATE FUNCTION search_keys(words text, names text) RETURNS tsvector
+CREATE FUNCTION search_keys(words text, names text, category text) RETURNS tsvector
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE COST 2000
 RETURN array_to_tsvector(ARRAY(
   SELECT substr(word, at, 6)
@@ -12,4 +13,6 @@ RETURN array_to_tsvector(ARRAY(
   SELECT ' ' || CASE at WHEN 0 THEN word ELSE overlay(word PLACING '.' FROM at) END
   FROM string_to_table(names, ' ') AS word, generate_series(0, length(word)) AS at
   WHERE length(word) BETWEEN 4 AND 30
+  UNION ALL
+  SELECT '  ' || category
 ));

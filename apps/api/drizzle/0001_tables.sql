@@ -321,7 +321,7 @@ CREATE INDEX "apps_newest" ON "apps" USING btree ("created_at","id") WHERE "apps
 CREATE INDEX "apps_newest_in_category" ON "apps" USING btree ("category","created_at","id") WHERE "apps"."status" = 'listed';--> statement-breakpoint
 CREATE INDEX "apps_boosted" ON "apps" USING btree ("boosted_at","id","boost_until") WHERE "apps"."status" = 'listed' and "apps"."boosted_at" is not null;--> statement-breakpoint
 CREATE INDEX "apps_boosted_in_category" ON "apps" USING btree ("category","boosted_at","id","boost_until") WHERE "apps"."status" = 'listed' and "apps"."boosted_at" is not null;--> statement-breakpoint
-CREATE INDEX "apps_search" ON "apps" USING gin (search_keys("search_text", "search_names")) WITH (fastupdate=false) WHERE "apps"."status" = 'listed';--> statement-breakpoint
+CREATE INDEX "apps_search" ON "apps" USING gin (search_keys("search_text", "search_names", "category")) WITH (fastupdate=false) WHERE "apps"."status" = 'listed';--> statement-breakpoint
 CREATE INDEX "apps_by_icon" ON "apps" USING btree ("icon_id") WHERE "apps"."icon_id" is not null;--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_sign_in" ON "refresh_tokens" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_by_expiry" ON "refresh_tokens" USING btree ("expires_at");--> statement-breakpoint

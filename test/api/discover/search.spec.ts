@@ -120,6 +120,7 @@ describe('search', () => {
     await listByNewcomer(server, { name: 'Quiz Two', category: 'games' });
     await listByNewcomer(server, { name: 'Quiz Three', category: 'education' });
     await boost(server, older);
+    await buryApps(server, 'games');
     expect(await find('quiz', { category: 'games' })).toEqual(['Quiz One', 'Quiz Two']);
   });
 

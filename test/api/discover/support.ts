@@ -41,12 +41,12 @@ export async function boost(server, app, forMs = BOOST_DAYS * DAY_MS) {
 }
 
 /** Pushes every app so far below the stretch that a search reads before it asks the index. */
-export async function buryApps(server) {
+export async function buryApps(server, category = 'tools') {
   const { id } = await server.developer({ displayName: '==' });
   await server.db.execute(sql`
     with added as (
       insert into apps (owner_id, name, package_name, test_link, category, created_at, search_text)
-      select ${id}, '=', 'filler.n' || n, 'https://example.com', 'tools', ${server.clock.now()}, '='
+      select ${id}, '=', 'filler.n' || n, 'https://example.com', ${category}, ${server.clock.now()}, '='
       from generate_series(1, 1010) n
       returning *
     )

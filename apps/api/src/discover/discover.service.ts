@@ -47,7 +47,7 @@ export class DiscoverService {
         asOf,
         category,
         ...placeValues(bookmark?.after),
-        ...(match && searchValues(words, match)),
+        ...(match && searchValues(words, match, category)),
       });
     };
 

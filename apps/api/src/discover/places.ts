@@ -22,7 +22,7 @@ export type Shape = { sort: DiscoverSort; inCategory: boolean; match?: Match };
  * How far down the list a search reads before it turns to the index. At 100,000 apps, that takes
  * about as long as fetching all the matches of a word that is too scarce to fill a page by then.
  */
-const SEARCH_REACH = sql`1000`;
+const SEARCH_REACH = { overall: sql`1000`, inCategory: sql`250` };
 
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
 const TOP = { boosted: true, rank: 2 ** 31 - 1, at: 'infinity', appId: LOWEST_ID };
@@ -60,12 +60,13 @@ export function selectPlaces(shape: Shape): SQL<Place> {
   if (!shape.match) return sql`select ${place} from (${inOrder(shape, sql`true`)}) as list`;
 
   const matches = MATCHES[shape.match];
+  const reach = shape.inCategory ? SEARCH_REACH.inCategory : SEARCH_REACH.overall;
   return sql`
-    with head as materialized (${inOrder(shape, matches)} limit ${SEARCH_REACH})
+    with head as materialized (${inOrder(shape, matches)} limit ${reach})
     select ${place} from head where matches
     union all (
       select * from (${allMatches(shape, matches)}) as found
-      where (select count(*) from head) = ${SEARCH_REACH}
+      where (select count(*) from head) = ${reach}
         and app_id not in (select app_id from head where matches)
         and (boosted, rank, at, app_id) < (${given('boosted', 'boolean')}, ${given('rank', 'int')},
           ${given('at', 'timestamptz')}, ${given('appId', 'uuid')})
@@ -105,7 +106,7 @@ function inOrder(shape: Shape, matches: SQL): SQL {
   return sql`(${boosted} ${EXPECT_FEW}) union all (${{ newest, reliable }[shape.sort]} ${EXPECT_FEW})`;
 }
 
-/** `offset 0` keeps the planner on the search index, which a category would tempt it from. */
+/** The category is among the keys. Asked of the column, it would draw the planner off the index. */
 function allMatches(shape: Shape, matches: SQL): SQL {
   const rank =
     shape.sort === 'reliable'
@@ -116,8 +117,6 @@ function allMatches(shape: Shape, matches: SQL): SQL {
       case when ${isBoosted} then 0 else ${rank} end as rank,
       case when ${isBoosted} then ${apps.boostedAt} else ${apps.createdAt} end as at,
       ${apps.id} as app_id
-    from (
-      select * from ${apps} where ${apps.status} = 'listed' and ${hasSearchKeys} offset 0
-    ) as ${apps}
-    where ${isWanted(shape, apps.category)} and ${matches}`;
+    from ${apps}
+    where ${apps.status} = 'listed' and ${hasSearchKeys} and ${matches}`;
 }

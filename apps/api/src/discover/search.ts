@@ -1,3 +1,4 @@
+import type { Category } from '@turnabout/shared';
 import { sql } from 'drizzle-orm';
 import { containing } from '../db/containing';
 import { apps, searchKeysOf } from '../db/schema';
@@ -33,10 +34,13 @@ export type Match = keyof typeof MATCHES;
 export const hasSearchKeys = sql`${searchKeysOf(apps)} @@ ${given('keys', 'tsquery')}`;
 
 /** Fills the placeholders above. */
-export function searchValues(words: string[], match: Match) {
+export function searchValues(words: string[], match: Match, category?: Category) {
   const spellingsOf = (word: string) => (match === 'close' ? oneTypoAway(word) : []);
   const longest = Math.max(...words.map(lengthOf));
   const telling = words.filter((word) => lengthOf(word) >= Math.min(TELLING_LENGTH, longest));
+  const wordKeys = telling
+    .map((word) => [keysWithin(word), ...spellingsOf(word).map((name) => quote(` ${name}`))])
+    .map((choices) => `(${choices.join(' | ')})`);
   return {
     patterns: words.map(containing),
     halves: words.flatMap(halvesOf).map(containing),
@@ -45,10 +49,7 @@ export function searchValues(words: string[], match: Match) {
       .map((spellings) =>
         spellings.length > 0 ? `(?:^| )(?:${spellings.join('|')})(?: |$)` : null,
       ),
-    keys: telling
-      .map((word) => [keysWithin(word), ...spellingsOf(word).map((name) => quote(` ${name}`))])
-      .map((choices) => `(${choices.join(' | ')})`)
-      .join(' & '),
+    keys: [...wordKeys, ...(category ? [quote(`  ${category}`)] : [])].join(' & '),
   };
 }
 

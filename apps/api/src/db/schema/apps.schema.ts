@@ -8,8 +8,8 @@ import { userRef } from './users.schema';
 export const appStatus = pgEnum('app_status', APP_STATUSES);
 export const admission = pgEnum('admission', ADMISSIONS);
 
-export const searchKeysOf = (app: Record<'searchText' | 'searchNames', AnyColumn>) =>
-  sql`search_keys(${app.searchText}, ${app.searchNames})`;
+export const searchKeysOf = (app: Record<'searchText' | 'searchNames' | 'category', AnyColumn>) =>
+  sql`search_keys(${app.searchText}, ${app.searchNames}, ${app.category})`;
 
 export const apps = pgTable(
   'apps',
