@@ -22,6 +22,7 @@ export const FOR_ANY_DEVELOPER = {
   getMe: null,
   updateMe: null,
   deleteMe: null,
+  listDeletedPartners: null,
   listMyApps: null,
   createApp: ({ app }) => ({ body: appFields({ packageName: app.packageName }) }),
   discoverApps: null,

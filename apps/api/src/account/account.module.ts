@@ -6,12 +6,13 @@ import { ImagesModule } from '../images/images.module';
 import { PartnershipsModule } from '../partnerships/partnerships.module';
 import { BlocksController } from './blocks.controller';
 import { BlocksService } from './blocks.service';
+import { DeletedPartners } from './deleted-partners';
 import { DeletionController } from './deletion.controller';
 import { DeletionService } from './deletion.service';
 
 @Module({
   imports: [ChatModule, PartnershipsModule, AppsModule, AuthModule, ImagesModule],
   controllers: [BlocksController, DeletionController],
-  providers: [BlocksService, DeletionService],
+  providers: [BlocksService, DeletedPartners, DeletionService],
 })
 export class AccountModule {}

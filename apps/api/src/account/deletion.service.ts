@@ -2,13 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { CHANGE_TOPICS } from '@turnabout/shared';
 import { and, eq, isNull } from 'drizzle-orm';
 import { AppEraser } from '../apps/app.eraser';
-import { isOwnedBy } from '../apps/app.visibility';
 import { SignInsService } from '../auth/sign-ins.service';
 import { Conversations } from '../chat/conversations';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
-import { apps, images } from '../db/schema';
 import { eraseDigestPauseOf } from '../digest/digest.eraser';
+import { images } from '../db/schema';
+import { lockAppsOf } from '../directory/lock-apps';
 import { Changes } from '../events/changes';
 import { eraseEvidenceOf } from '../evidence/evidence.eraser';
 import { ImageLibrary } from '../images/image.library';
@@ -71,7 +71,7 @@ export class DeletionService {
  * first and is erased with the rest, or waits and then finds the account gone.
  */
 async function lockEverythingOf(tx: Tx, userId: string): Promise<string[]> {
-  await tx.select({ id: apps.id }).from(apps).where(isOwnedBy(userId)).for('no key update');
+  await lockAppsOf(tx, userId);
   const members = (await lockPartnerships(tx, hasMember(userId))).flatMap(membersOf);
   await lockUsers(tx, [userId, ...members]);
   return members;

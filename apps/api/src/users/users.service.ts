@@ -7,6 +7,7 @@ import { Database, type Tx } from '../db/database';
 import { onlyRow } from '../db/only-row';
 import { apps, users } from '../db/schema';
 import { fileApps } from '../directory/directory';
+import { lockAppsOf } from '../directory/lock-apps';
 import { Changes } from '../events/changes';
 import { ApiError } from '../http/api.error';
 
@@ -45,6 +46,7 @@ export class UsersService {
 
   update(userId: string, edits: z.output<typeof userChangesSchema>) {
     return this.database.transaction(async (tx) => {
+      if (edits.displayName) await lockAppsOf(tx, userId);
       const user = await tx
         .update(users)
         .set({

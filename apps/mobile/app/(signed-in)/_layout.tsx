@@ -8,6 +8,7 @@ import { stackProps } from '@/navigation/stackProps';
 import { Notices } from '@/notifications';
 import { MeContext } from '@/profile';
 import { RecordSheet } from '@/record';
+import { useForgetDeletedPartners } from '@/safety';
 
 /** A screen that a link opens has the tabs beneath it, so Back stays in the app. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -17,6 +18,7 @@ export default function SignedInLayout() {
   const awaitsCode = usePendingCode() !== null;
   useDestination(entry.stage);
   useInterruptedSubmit(entry.stage === 'inside');
+  useForgetDeletedPartners(entry.stage === 'inside');
 
   switch (entry.stage) {
     case 'signedOut':

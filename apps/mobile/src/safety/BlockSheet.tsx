@@ -1,6 +1,5 @@
 import { countOf, excuseForLeaving } from '@turnabout/shared';
-import { Callout, ConfirmSheet, showToast } from '@/components/molecules';
-import { PointList } from '@/components/organisms/legal';
+import { Callout, ConfirmSheet, PointList, showToast } from '@/components/molecules';
 import { useActivePartnerships } from '@/partnerships/useActivePartnerships';
 import { icons } from '@/theme';
 import { useNow } from '@/time';

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { showToast, type MenuItem } from '@/components/molecules';
 import { icons } from '@/theme';
 import { BlockSheet } from './BlockSheet';
+import { deletedPartnersQuery } from './deletedPartners';
 import { blockedQuery } from './queries';
 import { ReportSheet } from './ReportSheet';
 import type { Person, SafetyTarget } from './target';
@@ -17,16 +18,22 @@ export const useSafety = (target: SafetyTarget | undefined): Safety => {
   // The sheets hold on to the target that they opened with, whatever the screen moves on to.
   const [open, setOpen] = useState<{ target: SafetyTarget; step: Step }>();
   const { data: blocked = [] } = useQuery(blockedQuery);
+  const { data: deleted = [] } = useQuery(deletedPartnersQuery);
 
   const isBlocked = ({ id }: Person) => blocked.some((person) => person.id === id);
+  const canBlock = (person: Person) =>
+    !isBlocked(person) && !deleted.some(({ partnerId }) => partnerId === person.id);
   const start = (step: Step) => () => setOpen(target && { target, step });
   const moveTo = (step: Step) => setOpen((current) => current && { ...current, step });
   const close = () => setOpen(undefined);
 
   const afterReport = (person: Person) => {
-    if (!isBlocked(person)) return moveTo('offerBlock');
-    close();
-    showToast({ message: 'Report sent. Thank you.', tone: 'good' });
+    if (canBlock(person)) {
+      moveTo('offerBlock');
+    } else {
+      close();
+      showToast({ message: 'Report sent. Thank you.', tone: 'good' });
+    }
   };
 
   const sheetOf = (shown: SafetyTarget, step: Step) => {
@@ -50,16 +57,21 @@ export const useSafety = (target: SafetyTarget | undefined): Safety => {
     }
   };
 
-  const itemsOf = ({ person, about }: SafetyTarget): MenuItem[] => [
-    {
-      label: 'appId' in about ? 'Report listing' : 'Report partner',
-      icon: icons.flag,
-      onPress: start('report'),
-    },
-    isBlocked(person)
-      ? { label: 'Unblock developer', icon: icons.userCheck, onPress: start('unblock') }
-      : { label: 'Block developer', icon: icons.ban, danger: true, onPress: start('block') },
-  ];
+  const itemsOf = ({ person, about }: SafetyTarget): MenuItem[] => {
+    const label = 'appId' in about ? 'Report listing' : 'Report partner';
+    const items: MenuItem[] = [{ label, icon: icons.flag, onPress: start('report') }];
+    if (canBlock(person)) {
+      items.push({
+        label: 'Block developer',
+        icon: icons.ban,
+        danger: true,
+        onPress: start('block'),
+      });
+    } else if (isBlocked(person)) {
+      items.push({ label: 'Unblock developer', icon: icons.userCheck, onPress: start('unblock') });
+    }
+    return items;
+  };
 
   return {
     menuItems: target ? itemsOf(target) : [],

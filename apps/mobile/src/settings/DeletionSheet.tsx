@@ -1,6 +1,7 @@
 import { countOf, toPlainToken, type User } from '@turnabout/shared';
 import { useState } from 'react';
-import { Callout, ConfirmSheet, FormField } from '@/components/molecules';
+import { Avatar, Card } from '@/components/atoms';
+import { Callout, ConfirmSheet, FormField, NameRow } from '@/components/molecules';
 import { icons } from '@/theme';
 import { deleteAccount } from './deleteAccount';
 
@@ -10,11 +11,12 @@ type Props = { account: User; onDeleted: () => void; onClose: () => void };
 
 export const DeletionSheet = ({ account, onDeleted, onClose }: Props) => {
   const [typed, setTyped] = useState('');
+  const name = account.displayName ?? account.authSubject;
   return (
     <ConfirmSheet
       visible
       title="Delete your account?"
-      message={`This erases the account of ${account.authSubject}. It can’t be undone.`}
+      message="This can’t be undone."
       cancelLabel="Keep it"
       confirmLabel="Delete forever"
       danger
@@ -22,6 +24,13 @@ export const DeletionSheet = ({ account, onDeleted, onClose }: Props) => {
       onConfirm={() => deleteAccount(account.id).then(onDeleted)}
       onClose={onClose}
     >
+      <Card>
+        <NameRow
+          leading={<Avatar name={name} />}
+          name={name}
+          detail={account.displayName ? account.authSubject : undefined}
+        />
+      </Card>
       {account.activeCount > 0 ? (
         <Callout
           tone="warning"

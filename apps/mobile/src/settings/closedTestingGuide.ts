@@ -1,5 +1,6 @@
 import { HOUR_MS, REVIEW_WINDOW_MS, TEST_DAYS, TESTERS_NEEDED } from '@turnabout/shared';
 import type { ArticleText } from '@/components/organisms/legal';
+import { StaggerChart } from '@/components/organisms/settings';
 import { icons } from '@/theme';
 
 export const PLAY_RULE_LINK =
@@ -7,7 +8,7 @@ export const PLAY_RULE_LINK =
 
 export const CLOSED_TESTING_GUIDE: ArticleText = {
   inShort: [
-    { icon: icons.users, text: `At least ${TESTERS_NEEDED} people opt in to your closed test.` },
+    { icon: icons.users, text: `At least ${TESTERS_NEEDED} people opt in to your test.` },
     { icon: icons.calendarCheck, text: `Each stays opted in for ${TEST_DAYS} days in a row.` },
     { icon: icons.send, text: 'Then you apply for production, and Google decides.' },
   ],
@@ -38,6 +39,7 @@ export const CLOSED_TESTING_GUIDE: ArticleText = {
     },
     {
       title: 'When you can apply',
+      Figure: StaggerChart,
       passages: [
         `Each tester’s days start when they opt in, and start again if they opt out. So the earliest day is ${TEST_DAYS} days after your ${TESTERS_NEEDED}th tester joins.`,
         'Your first swaps will finish before then. Ask those partners to stay opted in, do the same for them, and find a few spare testers.',

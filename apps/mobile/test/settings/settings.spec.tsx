@@ -53,7 +53,7 @@ describe('editing the profile', () => {
     await fill('Play email (optional)', 'noor@');
     await press('Save');
     expect(await screen.findByText('Use at least 2 characters.')).toBeOnTheScreen();
-    expect(screen.getByText(/Enter an email address|valid email|email address/)).toBeOnTheScreen();
+    expect(screen.getByText(/Enter an email address/)).toBeOnTheScreen();
     expect((await noor.api.getMe()).displayName).toBe('Noor Rahman');
   });
 

@@ -27,6 +27,7 @@ export { NameRow } from './NameRow';
 export { Note } from './Note';
 export { OfflineBanner } from './OfflineBanner';
 export { PlayNotice } from './PlayNotice';
+export { type Point, PointList } from './PointList';
 export { ReliabilityBadge } from './ReliabilityBadge';
 export { RowGroup } from './RowGroup';
 export { SearchBar } from './SearchBar';

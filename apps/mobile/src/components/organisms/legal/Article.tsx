@@ -1,14 +1,15 @@
+import type { ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
 import { Card, Column, Row, Text } from '../../atoms';
-import { PointList, type Point } from './PointList';
+import { PointList, type Point } from '../../molecules';
 
 /** A paragraph, or a list of bullets. */
 type Passage = string | readonly string[];
 
 export type ArticleText = {
   inShort: readonly Point[];
-  sections: readonly { title: string; passages: readonly Passage[] }[];
+  sections: readonly { title: string; passages: readonly Passage[]; Figure?: ComponentType }[];
 };
 
 type Props = { text: ArticleText };
@@ -32,7 +33,7 @@ export const Article = ({ text: { inShort, sections } }: Props) => (
     <Card tone="accent" style={styles.gist}>
       <PointList points={inShort} tone="accent" />
     </Card>
-    {sections.map(({ title, passages }) => (
+    {sections.map(({ title, passages, Figure }) => (
       <Column key={title} gap="sm">
         <Text role="heading" aria-level={2} variant="heading">
           {title}
@@ -46,6 +47,7 @@ export const Article = ({ text: { inShort, sections } }: Props) => (
             <Bullets key={passage[0]} lines={passage} />
           ),
         )}
+        {Figure ? <Figure /> : null}
       </Column>
     ))}
   </Column>

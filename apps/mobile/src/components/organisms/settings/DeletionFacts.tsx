@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { icons, space } from '@/theme';
 import { Card } from '../../atoms';
-import { Section } from '../../molecules';
-import { PointList } from '../legal';
+import { PointList, Section } from '../../molecules';
 
 const GOES = [
   { icon: icons.user, text: 'Your name, bio, sign-in address, Play email and notifications' },

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { typography, type Glyph, type InkTone } from '@/theme';
-import { Column, Icon, Row, Text } from '../../atoms';
+import { Column, Icon, Row, Text } from '../atoms';
 
 export type Point = { icon: Glyph; text: string };
 

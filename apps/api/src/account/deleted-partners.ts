@@ -1,0 +1,29 @@
+import { Injectable } from '@nestjs/common';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { Database } from '../db/database';
+import { partnerships, users } from '../db/schema';
+import { hasMember } from '../partnerships/conditions';
+
+/** Far more than can leave between two syncs of a device whose copies have not yet expired. */
+const LATEST = 200;
+
+@Injectable()
+export class DeletedPartners {
+  private readonly latest;
+
+  constructor({ db }: Database) {
+    const { requesterId, recipientId } = partnerships;
+    this.latest = db
+      .select({ partnerId: users.id, partnershipId: partnerships.id })
+      .from(partnerships)
+      .innerJoin(users, sql`${users.id} in (${requesterId}, ${recipientId})`)
+      .where(and(hasMember(sql.placeholder('userId')), eq(users.status, 'deleted')))
+      .orderBy(desc(users.deletedAt))
+      .limit(LATEST)
+      .prepare('deleted_partners');
+  }
+
+  async of(userId: string) {
+    return { items: await this.latest.execute({ userId }), nextCursor: null };
+  }
+}
