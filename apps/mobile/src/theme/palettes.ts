@@ -16,6 +16,7 @@ const light = {
   warningTint: '#fff3dc',
   danger: '#c42b2b',
   dangerTint: '#fdecec',
+  pictureEdge: 'rgba(16, 20, 27, 0.1)',
   scrim: 'rgba(14, 17, 22, 0.5)',
 };
 
@@ -39,6 +40,7 @@ const dark: Palette = {
   warningTint: '#382a10',
   danger: '#ff8b8b',
   dangerTint: '#3b1a1c',
+  pictureEdge: 'rgba(242, 244, 248, 0.1)',
   scrim: 'rgba(0, 0, 0, 0.66)',
 };
 

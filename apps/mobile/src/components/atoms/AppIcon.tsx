@@ -30,7 +30,7 @@ export const AppIcon = ({ name, uri, size = 52 }: Props) => {
       <View
         style={[
           StyleSheet.absoluteFill,
-          { borderRadius, borderWidth: 1, borderColor: colors.line },
+          { borderRadius, borderWidth: 1, borderColor: colors.pictureEdge },
         ]}
       />
     </View>
