@@ -4,7 +4,7 @@ import { useDestination } from '@/auth/destination';
 import { usePendingCode } from '@/auth/pendingCode';
 import { useEntry } from '@/auth/useEntry';
 import { useInterruptedSubmit } from '@/evidence/useInterruptedSubmit';
-import { stackProps } from '@/navigation/stackProps';
+import { stackProps } from '@/navigation/navigatorProps';
 import { Notices } from '@/notifications';
 import { MeContext } from '@/profile';
 import { RecordSheet } from '@/record';
