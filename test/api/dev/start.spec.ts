@@ -1,27 +1,10 @@
 import { DAY_MS } from '@turnabout/shared';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { launch } from '../../../scripts/lib/processes.mjs';
+import { describe, expect, it } from 'vitest';
 import { httpClient } from '../../support/http-client';
+import { runStart } from '../../support/start-command';
 import { temporaryFolder } from '../../support/temporary-folder';
 
-const DEFAULTS = { PORT: '0', HOST: '127.0.0.1', DATABASE_URL: '', SAMPLE_WORLD: 'off' };
-
-function startApi(settings) {
-  let output = '';
-  const command = launch(process.execPath, ['scripts/run.mjs', 'start', '--no-web'], {
-    env: { ...DEFAULTS, ...settings },
-    onOutput: (text) => (output += text),
-  });
-  onTestFinished(command.stop);
-  return {
-    ...command,
-    lastLine: () => output.trim().split('\n').at(-1),
-    async url() {
-      await expect.poll(() => output, { timeout: 120_000 }).toContain('Ctrl-C');
-      return /is at (\S+)/.exec(output)[1];
-    },
-  };
-}
+const startApi = (settings) => runStart(settings, '--no-web');
 
 // It always uses the embedded database, so the run on PostgreSQL would learn nothing more.
 describe.skipIf(process.env.TEST_DATABASE_URL)('the start command', { timeout: 300_000 }, () => {
