@@ -1,6 +1,6 @@
 // The module that APP_PUSH_ADAPTER names. It fakes nothing, so a release may use it too.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { MINUTE_MS, type AppNotification } from '@turnabout/shared';
+import { MINUTE_MS, type AppNotification, type Page } from '@turnabout/shared';
 import { randomUUID } from 'expo-crypto';
 import { api } from '@/api';
 import type { PushGateway } from '@/notifications/PushGateway';
@@ -19,6 +19,7 @@ export const pushGateway: PushGateway = {
 
   onNotification(handler) {
     const startedAt = Date.now();
+    let serverStart: number | undefined;
     const stopping = new AbortController();
     // A run of messages keeps one id, and counts up.
     const firedCounts = new Map<string, number>();
@@ -30,16 +31,19 @@ export const pushGateway: PushGateway = {
       handler(notification);
     };
 
+    const fireMissed = ({ items }: Page<AppNotification>) => {
+      // Fixed at the first answer: the server's time is known by then, and either clock may move.
+      const since = (serverStart ??= toServerTime(startedAt));
+      items
+        .filter(({ createdAt }) => Date.parse(createdAt) >= since)
+        .reverse()
+        .forEach(fireOnce);
+    };
+
     const poll = () => {
-      api.listNotifications({ query: { only: 'unseen' }, signal: stopping.signal }).then(
-        ({ items }) =>
-          items
-            .filter(({ createdAt }) => Date.parse(createdAt) >= toServerTime(startedAt))
-            .reverse()
-            .forEach(fireOnce),
-        // The next poll finds whatever this one missed.
-        () => undefined,
-      );
+      const unseen = api.listNotifications({ query: { only: 'unseen' }, signal: stopping.signal });
+      // The next poll finds whatever a failed one missed.
+      unseen.then(fireMissed, () => undefined);
     };
 
     const timer = setInterval(poll, MINUTE_MS);

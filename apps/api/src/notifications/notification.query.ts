@@ -13,10 +13,11 @@ const nameOfApp = (id: SQL) => sql<string | null>`(
 
 const excerpt = sql<string | null>`case
   when ${notifications.type} = 'evidence_rejected' then ${evidence.rejectReason}
-  when ${notifications.type} = 'message' and ${notifications.seenAt} is null then (
+  when ${notifications.type} = 'message' then (
     select ${messages.text} from ${messages}
     where ${messages.partnershipId} = ${notifications.partnershipId}
       and ${messages.senderId} = ${notifications.actorId}
+      and (${notifications.seenAt} is null or ${messages.sentAt} <= ${notifications.createdAt})
     order by ${messages.seq} desc limit 1
   )
 end`;

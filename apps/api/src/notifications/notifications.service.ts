@@ -20,7 +20,14 @@ const isOlder = sql`(${notifications.createdAt}, ${notifications.id})
   < (${placeholder('createdAt')}, ${placeholder('id')})`;
 
 function prepareList(db: Db, name: string, size: number, which?: SQL) {
-  const page = (after?: SQL) => selectNotifications(db, isMine, which, after).limit(size + 1);
+  // The limit is written out: as a parameter, it has PostgreSQL plan every call afresh.
+  const idsAfter = (after?: SQL) => sql`array(
+    select ${notifications.id} from ${notifications} where ${and(isMine, which, after)}
+    order by ${notifications.createdAt} desc, ${notifications.id} desc
+    limit ${sql.raw(String(size + 1))}
+  )`;
+  const page = (after?: SQL) =>
+    selectNotifications(db, sql`${notifications.id} = any(${idsAfter(after)})`);
   return {
     size,
     newest: page().prepare(`newest_${name}`),

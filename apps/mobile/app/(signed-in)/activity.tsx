@@ -5,11 +5,11 @@ import { EmptyState } from '@/components/molecules';
 import { ActivityRow } from '@/components/organisms/activity/ActivityRow';
 import { ListBody, StackPage } from '@/components/templates';
 import { goBack } from '@/navigation';
-import { routeOf, useActivity } from '@/notifications';
+import { openPlace, routeOf, useActivity } from '@/notifications';
 import { ConnectionBanner } from '@/offline';
 import { icons } from '@/theme';
 
-const open = (notification: AppNotification) => router.navigate(routeOf(notification));
+const open = (notification: AppNotification) => openPlace(routeOf(notification));
 
 export default function ActivityScreen() {
   const { list, updatedAt } = useActivity();

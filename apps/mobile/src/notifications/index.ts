@@ -1,5 +1,5 @@
-export { lastCallId, type TimedNotice } from './notice';
 export { Notices } from './Notices';
+export { openPlace } from './openPlace';
 export { askPermission } from './permission';
 export { PermissionCallout } from './PermissionCallout';
 export { routeOf } from './places';

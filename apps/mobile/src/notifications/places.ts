@@ -11,7 +11,7 @@ const placesOf = (notification: AppNotification): [opens: string, ...others: str
 
   switch (notification.type) {
     case 'request_received':
-      return ['/requests?tab=incoming'];
+      return ['/requests?tab=incoming', '/requests?tab='];
     case 'request_declined':
     case 'request_expired':
       return ['/requests?tab=outgoing'];
@@ -24,7 +24,7 @@ const placesOf = (notification: AppNotification): [opens: string, ...others: str
     case 'link_changed':
       return [swap];
     case 'evidence_submitted':
-      return [`/review?partnershipId=${id}`, swap];
+      return [`/review?partnershipId=${id}`, '/review?partnershipId=', swap];
     case 'evidence_approved':
       return [day, swap];
     case 'evidence_rejected':
@@ -39,13 +39,13 @@ const placesOf = (notification: AppNotification): [opens: string, ...others: str
 
 export const routeOf = (notification: AppNotification): string => placesOf(notification)[0];
 
-/** A screen with no query, such as the queue of all reviews, covers each narrower one. */
+/** The link may say more than the place does. An empty parameter is one that it must not have. */
 const covers = (link: string, place: string): boolean => {
   const [openPath, openQuery] = link.split('?');
   const [path, query] = place.split('?');
   const open = new URLSearchParams(openQuery);
   const wanted = [...new URLSearchParams(query)];
-  return path === openPath && wanted.every(([name, value]) => (open.get(name) ?? value) === value);
+  return path === openPath && wanted.every(([name, value]) => (open.get(name) ?? '') === value);
 };
 
 /** Whether the screen at this link already shows what the notification would say. */

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { showToastInTurn } from '@/components/molecules';
 import type { Notice } from './notice';
+import { openPlace } from './openPlace';
 
 const DURATION_MS = 6_000;
 
@@ -11,5 +11,5 @@ export const toastNotice = ({ title, body, route }: Notice): void =>
     tone: 'accent',
     atTop: true,
     durationMs: DURATION_MS,
-    onPress: () => router.navigate(route),
+    onPress: () => openPlace(route),
   });

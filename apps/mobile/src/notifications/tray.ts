@@ -1,10 +1,10 @@
 import * as Notifications from 'expo-notifications';
-import { router } from 'expo-router';
 import { z } from 'zod';
 import { isInForeground } from '@/platform/foreground';
 import { takeTurns } from '@/platform/takeTurns';
 import { serverNow } from '@/time';
 import { CHANNELS, type Channel, type Notice, type Permission, type Tray } from './notice';
+import { openPlace } from './openPlace';
 import { toastNotice } from './toastNotice';
 
 const CHANNEL_NAMES: Record<Channel, string> = {
@@ -62,7 +62,7 @@ const open = (response: Notifications.NotificationResponse | null) => {
   const route = response && dataOf(response.notification)?.route;
   if (!route) return;
   Notifications.clearLastNotificationResponse();
-  router.navigate(route);
+  openPlace(route);
 };
 
 export const tray: Tray = {

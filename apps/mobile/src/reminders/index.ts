@@ -1,2 +1,3 @@
 export { NextDayReminder } from './NextDayReminder';
 export { offerNotifications } from './offerNotifications';
+export { ReminderSettings } from './ReminderSettings';

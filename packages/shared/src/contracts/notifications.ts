@@ -41,7 +41,7 @@ export const notificationSchema = z.object({
   myAppName: z.string().nullable(),
   partnerAppName: z.string().nullable(),
   dayNumber: z.int().nullable().describe('The day of the evidence that this is about.'),
-  excerpt: z.string().nullable().describe('A rejection’s reason, or the latest unseen message.'),
+  excerpt: z.string().nullable().describe('A rejection’s reason, or the last message of a run.'),
   count: countSchema.describe('How many events are folded into this one.'),
   createdAt: instantSchema,
   seenAt: instantSchema.nullable(),

@@ -84,9 +84,15 @@ const WORDING: Record<NotificationType, (words: Words) => Wording> = {
 
 const EXCERPT_LENGTH = 120;
 
-/** On one line, and without the marks that would turn our words around someone else's. */
+/** On one line, and without the marks that could reverse the words after it. */
 const plain = (text: string) =>
   text.replace(/\s+/g, ' ').replace(/[\u202a-\u202e\u2066-\u2069]/g, '');
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Left-to-right marks keep a name in Arabic or Hebrew from reversing the sentence around it. */
+const name = (text: string) =>
+  RIGHT_TO_LEFT.test(text) ? `\u200e${plain(text)}\u200e` : plain(text);
 
 const shortened = (text: string) => {
   const letters = Array.from(text);
@@ -97,9 +103,9 @@ const shortened = (text: string) => {
 export const wordingOf = (notification: NotificationFacts): Wording => {
   const { type, actor, myAppName, partnerAppName, dayNumber, count, excerpt } = notification;
   return WORDING[type]({
-    who: plain(actor?.displayName ?? DELETED_USER_NAME),
-    myApp: plain(myAppName ?? DELETED_APP_NAME),
-    theirApp: plain(partnerAppName ?? DELETED_APP_NAME),
+    who: name(actor?.displayName ?? DELETED_USER_NAME),
+    myApp: name(myAppName ?? DELETED_APP_NAME),
+    theirApp: name(partnerAppName ?? DELETED_APP_NAME),
     proof: dayNumber === null ? 'evidence' : `day ${dayNumber} evidence`,
     count,
     excerpt: excerpt ? shortened(plain(excerpt)) : undefined,
