@@ -89,10 +89,14 @@ export class Settler implements OnModuleDestroy {
   }
 
   private async settleAllDue(): Promise<void> {
-    // Instances share the work by skipping each other's rows. The second pass waits for those.
-    for (const skipLocked of [true, false]) {
-      while (!this.isStopping && (await this.settleBatch(skipLocked))) await letOthersRun();
-    }
+    // Two runs, so that one counts while the other waits for the database. Like instances, they
+    // share the work by skipping locked rows; the last run waits for any that are left.
+    await Promise.all([this.drain(true), this.drain(true)]);
+    await this.drain(false);
+  }
+
+  private async drain(skipLocked: boolean): Promise<void> {
+    while (!this.isStopping && (await this.settleBatch(skipLocked))) await letOthersRun();
   }
 
   private settleBatch(skipLocked: boolean): Promise<boolean> {

@@ -1,11 +1,13 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
-import { REQUEST_LIFETIME_MS, REVIEW_WINDOW_MS, TEST_DAYS } from '../limits';
+import { DAY_MS, REQUEST_LIFETIME_MS, REVIEW_WINDOW_MS, TEST_DAYS } from '../limits';
 
 dayjs.extend(utc);
 
 /** A `Date`, ISO 8601 text or milliseconds since 1970. */
 export type Instant = Date | string | number;
+
+const after = (at: Instant, ms: number): Date => new Date(new Date(at).getTime() + ms);
 
 /** The UTC date of an instant, as `YYYY-MM-DD`. */
 export const utcDateOf = (at: Instant): string => dayjs.utc(at).format('YYYY-MM-DD');
@@ -15,19 +17,18 @@ export const dayNumberAt = (startDate: string, at: Instant): number =>
   dayjs.utc(at).diff(dayjs.utc(startDate), 'day') + 1;
 
 export const dayEndsAt = (startDate: string, dayNumber: number): Date =>
-  dayjs.utc(startDate).add(dayNumber, 'day').toDate();
+  after(startDate, dayNumber * DAY_MS);
 
 /** The next midnight UTC, when the day turns for every partnership. */
-export const todayEndsAt = (now: Instant): Date => dayEndsAt(utcDateOf(now), 1);
+export const todayEndsAt = (now: Instant): Date =>
+  after(now, DAY_MS - (new Date(now).getTime() % DAY_MS));
 
 export const completesAt = (startDate: string): Date => dayEndsAt(startDate, TEST_DAYS);
 
-export const requestExpiresAt = (createdAt: Instant): Date =>
-  dayjs.utc(createdAt).add(REQUEST_LIFETIME_MS, 'ms').toDate();
+export const requestExpiresAt = (createdAt: Instant): Date => after(createdAt, REQUEST_LIFETIME_MS);
 
 /** Evidence that is still unreviewed after this instant counts as approved. */
-export const reviewClosesAt = (submittedAt: Instant): Date =>
-  dayjs.utc(submittedAt).add(REVIEW_WINDOW_MS, 'ms').toDate();
+export const reviewClosesAt = (submittedAt: Instant): Date => after(submittedAt, REVIEW_WINDOW_MS);
 
 /** A tester gets at most one nudge a day from each partner. */
 export const wasNudgedToday = ({ nudgedAt }: { nudgedAt: Instant | null }, now: Instant): boolean =>
