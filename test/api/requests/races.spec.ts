@@ -128,3 +128,15 @@ it('the cap on outgoing requests holds in a race, and lifts as they expire with 
   const refused = pairs[replies.findIndex(({ status }) => status === 409)];
   expect((await ask(refused)).status).toBe(201);
 });
+
+it('a missed day is counted once when the job and twenty leaves settle it at the same time', async () => {
+  await server.advance(untilNextDay(server));
+  const busy = await ownerWithSwaps(MAX_ACTIVE_PARTNERSHIPS);
+  const ids = await idsIn(busy, 'active');
+  await server.clock.advance(untilNextDay(server));
+
+  const leave = (id) => busy.post(`/partnerships/${id}/leave`);
+  const leaving = ids.map(leave);
+  await Promise.all([...leaving, Promise.race(leaving).then(server.runJobs)]);
+  expect(await recordOf(busy)).toMatchObject({ dueDays: ids.length, activeCount: 0 });
+});
