@@ -31,6 +31,8 @@ export class LiveSocket {
   private attempt?: { line?: SocketLine; isOpen: boolean };
   private retryTimer?: ReturnType<typeof setTimeout>;
   private failures = 0;
+  /** The last token that the server refused, however fresh it looks from here. */
+  private spentToken?: string;
 
   constructor(private readonly surroundings: Surroundings) {}
 
@@ -91,20 +93,24 @@ export class LiveSocket {
     return listen(this.lossListeners, listener);
   }
 
-  private async connect(spentToken?: string): Promise<void> {
+  private async connect(): Promise<void> {
     this.hangUp();
     const attempt: typeof this.attempt = { isOpen: false };
     this.attempt = attempt;
     const { session, connect } = this.surroundings;
     try {
-      const token = await (spentToken ? session.replace(spentToken) : session.freshToken());
+      const held = await session.freshToken();
+      const token = held === this.spentToken ? await session.replace(held) : held;
       if (attempt !== this.attempt) return;
       attempt.line = new SocketLine(connect(token), {
         onFrame: (frame) => this.receive(frame),
-        onLost: (code) => this.retryLater(code === SOCKET_UNAUTHORIZED ? token : undefined),
+        onLost: (code) => {
+          if (code === SOCKET_UNAUTHORIZED) this.spentToken = token;
+          this.retryLater();
+        },
       });
     } catch {
-      if (attempt === this.attempt) this.retryLater(spentToken);
+      if (attempt === this.attempt) this.retryLater();
     }
   }
 
@@ -120,10 +126,10 @@ export class LiveSocket {
     this.frameListeners.forEach((listener) => listener(frame));
   }
 
-  private retryLater(spentToken?: string): void {
+  private retryLater(): void {
     this.hangUp();
     this.failures += 1;
-    this.retryTimer = setTimeout(() => void this.connect(spentToken), backoffMs(this.failures));
+    this.retryTimer = setTimeout(() => void this.connect(), backoffMs(this.failures));
   }
 
   private hangUp(): void {

@@ -94,10 +94,22 @@ it('gives up on a handshake that never ends', async () => {
 
 it('has a refused token replaced, even if the first refresh fails', async () => {
   const { lines, session } = await start();
+  session.freshToken.mockResolvedValue('token 0');
   session.replace.mockRejectedValueOnce(ApiError.offline());
 
   lines[0].emit('close', { code: 4401 });
   await pass(2000);
+
+  expect(lines[1].token).toBe('in place of token 0');
+});
+
+it('does not offer a refused token again when its backoff is cut short', async () => {
+  const { socket, lines, session } = await start();
+  session.freshToken.mockResolvedValue('token 0');
+
+  lines[0].emit('close', { code: 4401 });
+  socket.wake();
+  await pass();
 
   expect(lines[1].token).toBe('in place of token 0');
 });
