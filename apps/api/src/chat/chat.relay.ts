@@ -1,19 +1,28 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
 import { Database } from '../db/database';
-import { readMarkers } from '../db/schema';
 import { Events } from '../events/events';
-import { Sockets } from '../socket/sockets';
+import { inBatches } from '../events/in-batches';
+import { CLOSE } from '../socket/connection';
+import { type OutgoingFrame, Sockets } from '../socket/sockets';
 import { markerMoved, messageStored, messageTagged, typed } from './chat.events';
 import { HistoryService } from './history.service';
-import { totalUnread } from './unread';
+import { prepareUnreadTotals } from './unread';
 
-const messagesOf = (event: { partnershipId: string }) => `messages of ${event.partnershipId}`;
+interface Errand {
+  /** Who gets the frame, or the message. */
+  to: string[];
+  frame?: OutgoingFrame;
+  messageId?: string;
+  /** Whose unread count has changed. */
+  marker?: { userId: string; partnershipId: string };
+}
 
-/** One user's totals are read one at a time, so the last that they are sent is the latest. */
-const totalsOf = (userId: string) => `unread totals of ${userId}`;
+const usersOf = ({ to, marker }: Errand) => (marker ? [...to, marker.userId] : to);
 
-/** Turns what has happened in a chat, on any instance, into frames for this one's sockets. */
+/**
+ * Turns what has happened in a chat, on any instance, into frames for this one's sockets. Frames
+ * keep the order of the commits, and totals are read after them, so the last ones sent are right.
+ */
 @Injectable()
 export class ChatRelay {
   private readonly totals;
@@ -24,62 +33,61 @@ export class ChatRelay {
     private readonly sockets: Sockets,
     private readonly history: HistoryService,
   ) {
-    const userId = sql.placeholder('userId');
-    this.totals = db
-      .select({
-        readSeq: readMarkers.lastReadSeq,
-        unreadCount: readMarkers.unreadCount,
-        totalUnread: totalUnread(userId),
-      })
-      .from(readMarkers)
-      .where(
-        and(
-          eq(readMarkers.userId, userId),
-          eq(readMarkers.partnershipId, sql.placeholder('partnershipId')),
-        ),
-      )
-      .prepare('unread_totals');
+    this.totals = prepareUnreadTotals(db);
+    const enqueue = inBatches((errands: Errand[]) => this.run(errands));
+    const relay = (errand: Errand) =>
+      usersOf(errand).some((id) => sockets.has(id)) && enqueue(errand);
 
-    events.on(
-      messageStored,
-      (event) => this.sendMessage(event.id, [event.userId, event.partnerId]),
-      messagesOf,
+    events.on(messageStored, ({ id, partnershipId, userId, partnerId }) =>
+      relay({
+        to: [userId, partnerId],
+        messageId: id,
+        marker: { userId: partnerId, partnershipId },
+      }),
     );
-    events.on(
-      messageTagged,
-      (event) => sockets.send([event.userId, event.partnerId], { type: 'tagged', ...event }),
-      messagesOf,
+    events.on(markerMoved, ({ partnershipId, userId, partnerId, upToSeq }) =>
+      relay({
+        to: [partnerId],
+        frame: { type: 'seen', partnershipId, upToSeq },
+        marker: { userId, partnershipId },
+      }),
     );
-    events.on(
-      messageStored,
-      (event) => this.sendTotals(event.partnerId, event.partnershipId),
-      (event) => totalsOf(event.partnerId),
+    events.on(messageTagged, ({ userId, partnerId, ...change }) =>
+      relay({ to: [userId, partnerId], frame: { type: 'tagged', ...change } }),
     );
-    events.on(
-      markerMoved,
-      (event) => this.sendTotals(event.userId, event.partnershipId),
-      (event) => totalsOf(event.userId),
+    events.on(typed, ({ partnerId, partnershipId }) =>
+      relay({ to: [partnerId], frame: { type: 'typing', partnershipId } }),
     );
-    events.on(markerMoved, ({ partnerId, partnershipId, upToSeq }) => {
-      sockets.send([partnerId], { type: 'seen', partnershipId, upToSeq });
+  }
+
+  private async run(errands: Errand[]): Promise<void> {
+    const [messages, totals] = await this.readFor(errands).catch((error: unknown) => {
+      // These sockets would never learn what they have missed. A new one catches up.
+      const missing = errands.flatMap(usersOf).flatMap((userId) => this.sockets.of(userId));
+      for (const connection of missing) connection.close(CLOSE.restarting);
+      throw error;
     });
-    events.on(
-      typed,
-      ({ partnerId, partnershipId }) =>
-        sockets.send([partnerId], { type: 'typing', partnershipId }),
-      messagesOf,
+
+    const byId = new Map(messages.map((message) => [message.id, message]));
+    for (const { to, frame, messageId = '' } of errands) {
+      const message = byId.get(messageId);
+      if (message) this.sockets.send(to, { type: 'message', ...message });
+      if (frame) this.sockets.send(to, frame);
+    }
+    for (const { userId, ...counts } of totals)
+      this.sockets.send([userId], { type: 'unread', ...counts });
+  }
+
+  private readFor(errands: Errand[]) {
+    const messageIds = errands.flatMap(({ messageId }) => messageId ?? []);
+    const markers = errands.flatMap(({ marker }) =>
+      marker && this.sockets.has(marker.userId) ? marker : [],
     );
-  }
-
-  private async sendMessage(id: string, memberIds: string[]): Promise<void> {
-    if (!memberIds.some((memberId) => this.sockets.has(memberId))) return;
-    const message = await this.history.find(id);
-    if (message) this.sockets.send(memberIds, { type: 'message', ...message });
-  }
-
-  private async sendTotals(userId: string, partnershipId: string): Promise<void> {
-    if (!this.sockets.has(userId)) return;
-    const [totals] = await this.totals.execute({ userId, partnershipId });
-    if (totals) this.sockets.send([userId], { type: 'unread', partnershipId, ...totals });
+    const userIds = markers.map(({ userId }) => userId);
+    const partnershipIds = markers.map(({ partnershipId }) => partnershipId);
+    return Promise.all([
+      messageIds.length > 0 ? this.history.find(messageIds) : Promise.resolve([]),
+      markers.length > 0 ? this.totals.execute({ userIds, partnershipIds }) : Promise.resolve([]),
+    ]);
   }
 }

@@ -70,7 +70,7 @@ export class Conversations {
       this.changes.tell(tx, [userId, partnerId], ['chat']);
     });
 
-    const message = await this.history.find(messageId);
+    const [message] = await this.history.find([messageId]);
     if (!message) throw noMessage();
     return message;
   }

@@ -57,8 +57,8 @@ export class HistoryService {
       .limit(MESSAGE_PAGE_SIZE + 1)
       .prepare('message_history');
     this.byId = select()
-      .where(eq(messages.id, sql.placeholder('id')))
-      .prepare('message_by_id');
+      .where(sql`${messages.id} = any(${sql.placeholder('ids')}::uuid[])`)
+      .prepare('messages_by_id');
     this.byClientId = select()
       .where(and(eq(messages.senderId, userId), eq(messages.clientId, sql.placeholder('clientId'))))
       .prepare('message_by_client_id');
@@ -72,9 +72,9 @@ export class HistoryService {
     return toPage(rows, MESSAGE_PAGE_SIZE, ({ seq }) => seq - 1);
   }
 
-  /** It checks nobody's right to the message. */
-  async find(id: string) {
-    return (await this.byId.execute({ id }))[0];
+  /** It checks nobody's right to them. */
+  find(ids: string[]) {
+    return this.byId.execute({ ids });
   }
 
   async findSent(userId: string, clientId: string) {

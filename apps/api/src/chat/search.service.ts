@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { searchWords } from '@turnabout/shared';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { containing } from '../db/containing';
 import { Database } from '../db/database';
 import type { Db } from '../db/driver';
 import { messages, sides, users } from '../db/schema';
@@ -26,8 +27,6 @@ function selectMatches(db: Db, which?: SQL) {
     .orderBy(desc(messages.sentAt), desc(messages.id))
     .limit(PAGE_SIZE + 1);
 }
-
-const containing = (word: string) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
 @Injectable()
 export class SearchService {
