@@ -1,9 +1,9 @@
 import type { Conversation } from '@turnabout/shared';
-import { router } from 'expo-router';
 import { SwapStrip, ThreadSkeleton } from '@/components/organisms/chat';
 import { ChatPage } from '@/components/templates';
 import { ConnectionBanner } from '@/offline';
 import { usePartnership } from '@/partnerships';
+import { openSwap } from '@/partnerships/routes';
 import { ChatComposer } from './ChatComposer';
 import { ChatHeader } from './ChatHeader';
 import { SelectionActions, SelectionHeader } from './SelectionBars';
@@ -51,7 +51,7 @@ export const Chat = ({ conversation, isSettled, updatedAt, seq, replyToEvidence 
         <SwapStrip
           conversation={conversation}
           swap={swap}
-          onPress={() => router.push(`/partnerships/${partnershipId}`)}
+          onPress={() => openSwap(partnershipId)}
         />
       }
       banner={<ConnectionBanner updatedAt={updatedAt} />}

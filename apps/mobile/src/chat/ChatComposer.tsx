@@ -1,4 +1,5 @@
 import { showsSomething, type Conversation } from '@turnabout/shared';
+import { useEffect } from 'react';
 import { Composer, ReadOnlyNotice } from '@/components/organisms/chat';
 import { copyText } from '@/handoff';
 import { chat } from './deviceChat';
@@ -11,6 +12,11 @@ type Props = { conversation: Conversation; onSent: () => void };
 export const ChatComposer = ({ conversation, onSent }: Props) => {
   const { partnershipId: id, partner, readOnly } = conversation;
   const draft = useMessageDraft(id);
+
+  // Of a draft that can no longer be sent, only the user's own words are worth keeping.
+  useEffect(() => {
+    if (readOnly) editMessageDraft(id, { tag: null, quote: null });
+  }, [id, readOnly]);
 
   if (readOnly) {
     const copyDraft = async () => {

@@ -1,11 +1,11 @@
 import type { Conversation } from '@turnabout/shared';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { IconButton } from '@/components/atoms';
 import { MenuSheet } from '@/components/molecules';
 import { PartnerTitle } from '@/components/organisms/chat';
 import { PageHeader } from '@/components/templates';
 import { goBack } from '@/navigation';
+import { openSwap } from '@/partnerships/routes';
 import { useSafety } from '@/safety';
 import { icons } from '@/theme';
 import { useIsPartnerTyping } from './useConversation';
@@ -50,7 +50,7 @@ export const ChatHeader = ({ conversation, onSelect }: Props) => {
           {
             label: 'View partnership',
             icon: icons.handshake,
-            onPress: () => router.push(`/partnerships/${partnershipId}`),
+            onPress: () => openSwap(partnershipId),
           },
           ...(lastMessage ? [select] : []),
           ...safety.menuItems,

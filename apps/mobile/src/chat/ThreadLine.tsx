@@ -1,5 +1,4 @@
 import type { Conversation, Message, Quote } from '@turnabout/shared';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { shallow } from 'zustand/shallow';
 import {
@@ -15,8 +14,8 @@ import {
 } from '@/components/organisms/chat';
 import { openLink } from '@/handoff';
 import { outbox } from '@/offline';
+import { openDay, openSwap } from '@/partnerships/routes';
 import { editMessageDraft } from './messageDraft';
-import { dayRoute } from './swapEvents';
 import type { ThreadRow } from './threadRows';
 
 /** What every row shares. None of it changes when a message arrives. */
@@ -44,27 +43,29 @@ const Line = ({ row, setting, isSelected, isHighlighted }: Props) => {
   const { partnershipId: id, partner, readOnly } = setting;
   const openQuote = (quote: Quote) => {
     if (quote.kind === 'message') setting.onGoToMessage(quote.seq);
-    else router.push(dayRoute(id, quote.authorId !== partner.id, quote.dayNumber));
+    else openDay(id, quote.authorId === partner.id ? 'partner' : 'mine', quote.dayNumber);
   };
 
   switch (row.type) {
     case 'intro':
-      return <ChatIntro partner={partner} />;
+      return <ChatIntro partner={partner} isWritable={!readOnly} />;
     case 'openers':
       return <Openers apps={setting} onChoose={(text) => editMessageDraft(id, { text })} />;
     case 'day':
       return <DayDivider at={row.at} />;
     case 'unread':
       return <UnreadLine count={row.count} />;
-    case 'event':
-      return (
-        <SwapEventLine kind={row.kind} label={row.label} onPress={() => router.push(row.href)} />
-      );
+    case 'event': {
+      const { kind, label, side, dayNumber } = row;
+      const open = () => (side && dayNumber ? openDay(id, side, dayNumber) : openSwap(id));
+      return <SwapEventLine kind={kind} label={label} onPress={open} />;
+    }
     case 'stamp':
       return <StampLine at={row.at} delivery={row.delivery} />;
     case 'refusal':
       return (
         <RefusalNote
+          text={row.text}
           reason={row.reason}
           onRetry={() => outbox.retry(row.entryId)}
           onDiscard={() => outbox.discard(row.entryId)}

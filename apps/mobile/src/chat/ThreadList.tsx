@@ -92,7 +92,7 @@ export const ThreadList = ({
         }}
         onStartReached={() => void thread.loadOlder()}
         onStartReachedThreshold={1.5}
-        onEndReached={() => void (hasFailed || thread.loadNewer())}
+        onEndReached={view.hasNewer && !hasFailed ? () => void thread.loadNewer() : undefined}
         onEndReachedThreshold={1.5}
         ListHeaderComponent={
           view.hasOlder ? (

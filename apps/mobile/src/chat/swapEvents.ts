@@ -1,17 +1,12 @@
-import { TEST_DAYS, type Evidence, type Partnership } from '@turnabout/shared';
+import { DELETED_USER_NAME, TEST_DAYS, type Evidence, type Partnership } from '@turnabout/shared';
 import type { SwapEventKind } from '@/components/organisms/chat';
-import { firstNameOf } from './firstName';
 
-export type SwapEvent = {
-  key: string;
-  at: number;
-  kind: SwapEventKind;
-  label: string;
-  href: string;
-};
+/** The day that an event opens. Without one it opens the partnership. */
+type Place = { side?: 'mine' | 'partner'; dayNumber?: number };
 
-export const dayRoute = (partnershipId: string, isMine: boolean, dayNumber: number) =>
-  `/partnerships/${partnershipId}/day?side=${isMine ? 'mine' : 'partner'}&day=${dayNumber}`;
+export type SwapEvent = Place & { key: string; at: number; kind: SwapEventKind; label: string };
+
+const shortName = (name: string) => (name === DELETED_USER_NAME ? name : name.replace(/\s.*/, ''));
 
 const closingLabel = ({ status, closeCause, endedBy, partner }: Partnership, name: string) => {
   if (status === 'completed') return `All ${TEST_DAYS} days are done`;
@@ -21,22 +16,17 @@ const closingLabel = ({ status, closeCause, endedBy, partner }: Partnership, nam
 
 /** What has happened in a swap, oldest first. Nothing stores it: it is read off the records. */
 export const swapEventsOf = (swap: Partnership, proofs: readonly Evidence[]): SwapEvent[] => {
-  const name = firstNameOf(swap.partner.displayName);
+  const name = shortName(swap.partner.displayName);
   const events: SwapEvent[] = [];
   const adder =
-    (source: string, href: string) =>
+    (source: string, place?: Place) =>
     (kind: SwapEventKind, at: string | null | undefined, label: string) => {
-      if (at) events.push({ key: `${kind} ${source}`, at: Date.parse(at), kind, label, href });
+      if (at) events.push({ key: `${kind} ${source}`, at: Date.parse(at), kind, label, ...place });
     };
 
-  const detail = `/partnerships/${swap.id}`;
-  adder('swap', detail)('started', swap.acceptedAt, 'The swap started');
-  adder('me', detail)(
-    'obstacle',
-    swap.myProgress.obstacle?.reportedAt,
-    'You couldn’t install their app',
-  );
-  adder('partner', detail)(
+  adder('swap')('started', swap.acceptedAt, 'The swap started');
+  adder('me')('obstacle', swap.myProgress.obstacle?.reportedAt, 'You couldn’t install their app');
+  adder('partner')(
     'obstacle',
     swap.partnerProgress.obstacle?.reportedAt,
     `${name} couldn’t install your app`,
@@ -44,7 +34,7 @@ export const swapEventsOf = (swap: Partnership, proofs: readonly Evidence[]): Sw
 
   for (const { id, testerId, dayNumber, state, autoApproved, submittedAt, reviewedAt } of proofs) {
     const isMine = testerId !== swap.partner.id;
-    const add = adder(id, dayRoute(swap.id, isMine, dayNumber));
+    const add = adder(id, { side: isMine ? 'mine' : 'partner', dayNumber });
     const day = `day ${dayNumber}`;
     add('submitted', submittedAt, `${isMine ? 'You' : name} submitted ${day}`);
     if (autoApproved)
@@ -59,6 +49,6 @@ export const swapEventsOf = (swap: Partnership, proofs: readonly Evidence[]): Sw
   }
 
   const closing = swap.status === 'completed' ? 'completed' : 'left';
-  adder('swap', detail)(closing, swap.closedAt, closingLabel(swap, name));
+  adder('swap')(closing, swap.closedAt, closingLabel(swap, name));
   return events.sort((one, other) => one.at - other.at);
 };

@@ -10,7 +10,14 @@ const GROUP_GAP_MS = 5 * MINUTE_MS;
 
 export type MessageRow = Bubble & { type: 'message'; key: string; at: number; stored?: Message };
 type EventRow = SwapEvent & { type: 'event' };
-type RefusalRow = { type: 'refusal'; key: string; at: number; entryId: string; reason: string };
+type RefusalRow = {
+  type: 'refusal';
+  key: string;
+  at: number;
+  entryId: string;
+  text: string;
+  reason: string;
+};
 
 /**
  * Rows are flat, so that a shallow comparison says whether one must be drawn again. A bubble
@@ -75,7 +82,7 @@ const unsentRows = ({ unsent, myId }: Sources, shown: readonly ThreadRow[]) =>
     if (!refusal) return [{ ...row, unsent: 'sending' }];
     return [
       { ...row, unsent: 'refused' },
-      { type: 'refusal', key: `refusal ${key}`, at, entryId: id, reason: refusal.message },
+      { type: 'refusal', key: `refusal ${key}`, at, entryId: id, text, reason: refusal.message },
     ];
   });
 

@@ -6,11 +6,13 @@ import {
   type Conversation,
   type MessageMatch,
 } from '@turnabout/shared';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { api } from '@/api';
 import { byCursor, usePagedListState } from '@/offline';
 import { chat } from './deviceChat';
 import type { InboxList } from './useInbox';
+
+const TYPING_PAUSE_MS = 200;
 
 const holdsAll = (text: string, words: readonly string[]) => {
   const folded = foldForSearch(text);
@@ -27,7 +29,13 @@ const savedMessagesOf = (conversations: readonly Conversation[]): MessageMatch[]
 /** Names are matched here. Messages are searched by the server or, failing that, among those saved. */
 export const useInboxSearch = (search: string, inbox: InboxList) => {
   const words = searchWords(search);
-  const q = search.trim();
+  const typed = search.trim();
+  const [q, setQ] = useState(typed);
+  useEffect(() => {
+    const pause = setTimeout(setQ, TYPING_PAUSE_MS, typed);
+    return () => clearTimeout(pause);
+  }, [typed]);
+
   const query = useInfiniteQuery({
     queryKey: ['chat', 'search', q],
     queryFn: ({ pageParam: cursor, signal }) =>
@@ -54,7 +62,7 @@ export const useInboxSearch = (search: string, inbox: InboxList) => {
     ),
     // The answer to an earlier search is narrowed to this one until its own has come.
     matches: (found ?? savedMessagesOf(conversations)).filter(({ text }) => holdsAll(text, words)),
-    isSearching: q !== search.trim() || query.isPending || query.isPlaceholderData,
+    isSearching: q !== typed || query.isPending || query.isPlaceholderData,
     failure: found ? undefined : error?.message,
     paging,
     onRefresh,

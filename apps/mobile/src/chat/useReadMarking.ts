@@ -1,4 +1,3 @@
-import type { ViewToken } from '@shopify/flash-list';
 import type { Conversation } from '@turnabout/shared';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
@@ -7,8 +6,10 @@ import { onForeground } from '@/platform/foreground';
 import { chat } from './deviceChat';
 import type { ThreadRow } from './threadRows';
 
-const seqOf = ({ item }: ViewToken<ThreadRow>) =>
-  item.type === 'message' ? (item.stored?.seq ?? 0) : 0;
+/** The list reports a moment late, by when a row may have gone. */
+type Shown = { item?: ThreadRow };
+
+const seqOf = ({ item }: Shown) => (item?.type === 'message' ? (item.stored?.seq ?? 0) : 0);
 
 /** Marks as read what the list has shown, but only while someone can be looking at it. */
 export const useReadMarking = (
@@ -28,7 +29,7 @@ export const useReadMarking = (
     }, [hasNews, partnershipId, shownSeq]),
   );
 
-  return useCallback(({ viewableItems }: { viewableItems: ViewToken<ThreadRow>[] }) => {
+  return useCallback(({ viewableItems }: { viewableItems: Shown[] }) => {
     setShownSeq((before) => Math.max(before, ...viewableItems.map(seqOf)));
   }, []);
 };

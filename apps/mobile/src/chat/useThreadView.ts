@@ -12,6 +12,16 @@ export const showMessage = async (thread: Thread, seq: number): Promise<boolean>
   return isShown;
 };
 
+const openAt = async (thread: Thread, askedSeq?: number, unreadSeq?: number) => {
+  const { landing, messages } = thread.view.getState();
+  const savedSeq = messages.at(-1)?.seq;
+  // What is saved can stand in meanwhile, unless showing it would count unread messages as read.
+  if (!landing && savedSeq && unreadSeq && savedSeq < unreadSeq) void thread.show();
+
+  const isShown = await (askedSeq ? showMessage(thread, askedSeq) : thread.show(unreadSeq));
+  if (!isShown && !thread.view.getState().landing) await thread.show();
+};
+
 /** What was unread when the screen opened. The saved count stands in until the server answers. */
 const useUnreadAtOpening = (
   { readSeq, unreadCount }: Conversation,
@@ -39,14 +49,7 @@ export const useThreadView = (
     return thread.hold();
   }, [thread]);
 
-  useLayoutEffect(() => {
-    if (askedSeq === undefined) void thread.show();
-    else void showMessage(thread, askedSeq).then((isShown) => isShown || thread.show());
-  }, [thread, askedSeq]);
-
-  useLayoutEffect(() => {
-    if (unreadSeq !== undefined) void thread.show(unreadSeq);
-  }, [thread, unreadSeq]);
+  useLayoutEffect(() => void openAt(thread, askedSeq, unreadSeq), [thread, askedSeq, unreadSeq]);
 
   return { thread, unread, view: useStore(thread.view) };
 };

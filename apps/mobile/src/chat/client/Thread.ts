@@ -13,6 +13,9 @@ type Surroundings = {
   fetchPage: (upToSeq: number) => Promise<Message[]>;
 };
 
+/** Names the last message of a page to fetch, if one is still needed when its turn comes. */
+type PageChoice = () => number | undefined;
+
 export type ThreadView = {
   /** Oldest first, and never with a gap. */
   messages: readonly Message[];
@@ -35,16 +38,18 @@ export class Thread {
     isLatest: true,
   }));
 
-  private readonly known = new KnownMessages();
+  private known = new KnownMessages();
   private readonly inTurn = takeTurns();
   /** The view is the stretch around this message. */
   private anchorSeq?: number;
   /** What the server is known to have. */
-  private readonly latest = { seq: 0, revision: 0 };
+  private latest = { seq: 0, revision: 0 };
   /** The revision of the messages at hand. */
   private revision: number;
   private holders = 0;
   private moves = 0;
+  /** A page that was wanted and could not be fetched. The next load tries it again. */
+  private owed?: PageChoice;
 
   constructor(private readonly surroundings: Surroundings) {
     this.revision = surroundings.saved?.revision ?? 0;
@@ -54,12 +59,14 @@ export class Thread {
 
   /** Catches up with what a conversation says is there. */
   follow({ lastMessage, revision }: Conversation): Promise<void> {
+    if (lastMessage) this.startOverUnlessItFits(lastMessage);
     this.latest.seq = Math.max(this.latest.seq, lastMessage?.seq ?? 0);
     this.latest.revision = Math.max(this.latest.revision, revision);
     return this.load();
   }
 
   receive(message: Message): void {
+    this.startOverUnlessItFits(message);
     if (this.known.get(message.seq)) return;
     this.known.put([message]);
     this.publish();
@@ -115,20 +122,30 @@ export class Thread {
   }
 
   /** Catches up, then fetches the page that `wanted` names, if any. It never rejects. */
-  private load(wanted?: () => number | undefined): Promise<void> {
+  private load(wanted?: PageChoice): Promise<void> {
     const { fetchPage } = this.surroundings;
     return this.inTurn(async () => {
       let failure: string | undefined;
+      this.owed = wanted ?? this.owed;
       try {
         if (this.revision < this.latest.revision) await this.replaceStale();
         if (this.lacksLatest()) this.known.put(await fetchPage(this.latest.seq));
-        const upToSeq = wanted?.();
+        const upToSeq = this.owed?.();
         if (upToSeq) this.known.put(await fetchPage(upToSeq));
+        this.owed = undefined;
       } catch (error) {
         failure = messageOf(error);
       }
       this.publish({ failure });
     });
+  }
+
+  /** A server that was restored from a backup gives out some numbers for a second time. */
+  private startOverUnlessItFits({ id, seq }: Pick<Message, 'id' | 'seq'>): void {
+    if ((this.known.get(seq)?.id ?? id) === id) return;
+    this.known = new KnownMessages();
+    this.latest = { seq, revision: 0 };
+    this.revision = 0;
   }
 
   /** The newest message alone does not do: it may have come live, after others were missed. */

@@ -44,6 +44,7 @@ export const MessageFrame = ({
         Gesture.LongPress()
           .enabled(!isSelecting)
           .minDuration(LONG_PRESS_MS)
+          .withTestId(`hold ${label}`)
           .runOnJS(true)
           .onStart(onToggle),
         Gesture.Pan()
@@ -68,7 +69,12 @@ export const MessageFrame = ({
         <Icon icon={icons.reply} tone="accent" />
       </Animated.View>
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View aria-hidden={isSelecting} style={[styles.content, pulled]}>
+        <Animated.View
+          role="article"
+          aria-label={label}
+          aria-hidden={isSelecting}
+          style={[styles.content, pulled]}
+        >
           {children}
         </Animated.View>
       </GestureDetector>
