@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { numbered, openChat, textsOf } from '../../support/chat';
+import { sendEvidence } from '../../support/evidence';
 import { serverForFile } from '../../support/server';
 
 const server = await serverForFile();
@@ -51,6 +52,23 @@ describe('replying', () => {
     const quote = { kind: 'message', id, authorId: ada.id, text: 'It crashes', seq: 1 };
     expect(reply.quote).toEqual(quote);
     expect((await ada.history()).items[0].quote).toEqual(quote);
+  });
+
+  it('quotes the note on a day’s evidence, in its own partnership only', async () => {
+    const here = await openChat(server);
+    const there = await openChat(server, { recipient: here.recipient });
+    const { id } = await sendEvidence(here.ada, here.id, { note: 'The reminder came late' });
+    const replyTo = { kind: 'evidence', id };
+
+    const { quote } = await here.ben.say('How late?', { replyTo });
+
+    expect(quote).toEqual({
+      ...replyTo,
+      authorId: here.ada.id,
+      text: 'The reminder came late',
+      dayNumber: 1,
+    });
+    expect(await there.ben.failToSay('Look', { replyTo })).toMatchObject({ code: 'bad_input' });
   });
 
   it('cannot carry a message out of another conversation', async () => {
