@@ -46,6 +46,28 @@ test('a pasted post becomes twelve sent requests in at most 10 taps', async ({ s
   expect(await phone.tapCount()).toBeLessThanOrEqual(10);
 });
 
+test('requests that are sent together each report their own result', async ({ server, open }) => {
+  await listMany(server, 2);
+  const gone = await listByNewcomer(server, { name: 'Hexfall' });
+  const mine = await listByNewcomer(server);
+  const phone = await open({ as: mine.owner, path: `/apps/${mine.id}/testers` });
+  phone.allowConsole(/status of 404/);
+
+  for (const name of ['Hexfall', 'Puzzle 2']) await phone.getByRole('checkbox', { name }).click();
+  await phone.setOffline(true);
+  await button(phone, 'Send 2 requests').click();
+  await expect(phone.getByTestId('result')).toHaveText([/Waiting/, /Waiting/]);
+  await gone.owner.patch(`/apps/${gone.id}`, { status: 'unlisted' });
+  await phone.setOffline(false);
+
+  await expect(phone.getByTestId('result')).toHaveText([
+    /Hexfall.*Not sent.*no longer looking for partners/,
+    /Puzzle 2.*Sent/,
+  ]);
+  await button(phone, 'Done').click();
+  await expect(phone.getByRole('checkbox')).toHaveText([/Puzzle 1/]);
+});
+
 test('asking with no app leads to Add app, and back', async ({ server, open }) => {
   await listMany(server, 1);
   const phone = await open({ as: await server.developer() });
@@ -81,6 +103,24 @@ test('filters and the scroll position survive a visit to App detail', async ({ s
   await expect(last).toBeInViewport();
   await expect(phone.getByRole('searchbox')).toHaveValue('puzz');
   await expect(phone.getByRole('radio', { name: 'Games' })).toBeChecked();
+});
+
+test('the first developer can invite others, and sees them arrive', async ({ server, open }) => {
+  const phone = await open({ as: await server.developer() });
+  await button(phone, 'Invite developers').click();
+  await expect.poll(phone.clipboardText).toContain(server.url);
+
+  const displayName = 'Maximiliana Featherstonehaugh-Ito Junior';
+  await phone.getByRole('tab', { name: 'Requests' }).click();
+  await listByNewcomer(server, { displayName });
+  await phone.getByRole('tab', { name: 'Discover' }).click();
+  await expect(phone.getByText('That’s everyone for now')).toBeVisible();
+
+  const name = phone.getByText(displayName);
+  const isCut = () => name.evaluate((text) => text.scrollWidth > text.clientWidth);
+  await expect.poll(isCut).toBe(true);
+  await phone.longPress(name, { waitFor: () => expect.poll(isCut).toBe(false) });
+  await expect(phone.getByRole('heading', { name: 'Discover' })).toBeVisible();
 });
 
 test('a slow answer to an old search never replaces a newer one', async ({ server, open }) => {

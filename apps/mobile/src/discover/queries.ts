@@ -16,6 +16,8 @@ import { byCursor, itemsOf, queryClient } from '@/offline';
 
 export type Filters = { q: string; category?: Category; sort: DiscoverSort };
 
+const isPastTop = (data?: InfiniteData<unknown>) => (data?.pages.length ?? 0) > 1;
+
 /** Each search has its own key, so a slow old answer can never replace a newer one. */
 export const discoverQuery = (filters: Filters) =>
   infiniteQueryOptions({
@@ -23,6 +25,10 @@ export const discoverQuery = (filters: Filters) =>
     queryFn: ({ pageParam: cursor, signal }) =>
       api.discoverApps({ query: { ...filters, cursor }, signal }),
     ...byCursor,
+    // Nobody is told of a new listing, so the top of the list is asked for again and again. Further
+    // down, new cards above would move the one being read.
+    staleTime: ({ state }) => (isPastTop(state.data) ? 10 * MINUTE_MS : 0),
+    refetchInterval: ({ state }) => !isPastTop(state.data) && MINUTE_MS / 2,
     ...(filters.q !== '' && {
       meta: { persist: false },
       gcTime: MINUTE_MS,

@@ -39,7 +39,7 @@ export const EnoughPartners = ({ app, ties }: Props) => {
         title={`${app.name} has ${partnerCount} partners`}
         action={{ label: 'Stop looking', onPress: () => setAsking(true) }}
       >
-        {`That is ${TESTERS_NEEDED}, with some to spare.`}
+        {`Google Play asks for ${TESTERS_NEEDED}.`}
       </Callout>
       <ConfirmSheet
         visible={isAsking}

@@ -1,5 +1,5 @@
 import { Button } from '@/components/atoms';
-import { ButtonRow, Note } from '@/components/molecules';
+import { ButtonRow, Note, showToast } from '@/components/molecules';
 import { ShortDayNote, WaitingMove } from '@/components/organisms/requests';
 import { outbox } from '@/offline';
 import { useMe } from '@/profile';
@@ -16,8 +16,11 @@ export const RequestChoices = ({ request }: Props) => {
   const fullness = fullnessOf(useMe().activeCount, partner.activeCount);
 
   if (waiting) {
-    const undo = () =>
-      waiting.move === 'send' ? cancelRequest(request) : outbox.discard(waiting.entryId);
+    const undo = async () => {
+      if (waiting.move === 'send') return cancelRequest(request);
+      const isUndone = await outbox.discard(waiting.entryId);
+      if (!isUndone) showToast({ message: 'That is already on its way.' });
+    };
     return <WaitingMove move={waiting.move} onUndo={undo} />;
   }
   if (direction === 'outgoing') {

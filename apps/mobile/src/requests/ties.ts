@@ -26,6 +26,9 @@ const standingOf = ({ status, direction }: Partnership): Standing => {
   return direction === 'incoming' ? 'incoming' : 'requested';
 };
 
+const isAimedAt = (tie: Tie, id: string | null) =>
+  id ? tie.id === id : tie.standing === 'requested';
+
 /** What the server last said, with the moves that wait in the outbox played over it. */
 export const drawTies = (open: Partnership[], entries: OutboxEntry<Move>[], now: Date): Tie[] => {
   const ties: Tie[] = open
@@ -41,7 +44,7 @@ export const drawTies = (open: Partnership[], entries: OutboxEntry<Move>[], now:
     if (move.type === 'send') {
       const sent = { id: null, direction: 'outgoing', standing: 'requested' } as const;
       if (!known?.standing) byPair.set(key, { ...move, ...sent, createdAt: queuedAt, waiting });
-    } else if (known && known.id === move.id && known.standing !== 'partners') {
+    } else if (known && known.standing !== 'partners' && isAimedAt(known, move.id)) {
       byPair.set(key, { ...known, standing: move.type === 'accept' ? 'partners' : null, waiting });
     }
   }

@@ -1,9 +1,4 @@
-import {
-  countOf,
-  MAX_ACTIVE_PARTNERSHIPS,
-  MAX_OUTGOING_REQUESTS,
-  TEST_DAYS,
-} from '@turnabout/shared';
+import { countOf, MAX_ACTIVE_PARTNERSHIPS, MAX_OUTGOING_REQUESTS } from '@turnabout/shared';
 import { Button } from '@/components/atoms';
 import { ButtonRow } from '@/components/molecules';
 import { ButtonCaption } from '@/components/organisms/requests';
@@ -24,7 +19,7 @@ const costOf = (count: number, activeCount: number) => {
   if (count > free)
     return `You have room for ${countOf(free, 'more swap')}. The rest would have to wait.`;
   const apps = countOf(count, activeCount > 0 ? 'more app' : 'app');
-  return `That is ${apps} to open every day, for ${TEST_DAYS} days.`;
+  return `${countOf(count, 'swap')} would mean ${apps} to open every day.`;
 };
 
 export const SendBar = ({

@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Listing } from '@turnabout/shared';
+import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { Note, Section } from '@/components/molecules';
 import { SortButton } from '@/components/organisms/discover';
@@ -21,7 +22,7 @@ export default function DiscoverScreen() {
   const [filters, setFilters] = useState<Filters>({ q: '', sort: 'newest' });
   const [timesCleared, setTimesCleared] = useState(0);
   const listRef = useRef<FlashListRef<Listing>>(null);
-  const query = useInfiniteQuery(discoverQuery(filters));
+  const query = useInfiniteQuery({ ...discoverQuery(filters), subscribed: useIsFocused() });
   const list = usePagedListState(query);
   const items = useMemo(() => list.items && onceEach(list.items), [list.items]);
   const ties = useTies();
@@ -67,7 +68,7 @@ export default function DiscoverScreen() {
               aside={<SortButton sort={filters.sort} onChange={(sort) => change({ sort })} />}
             >
               {query.data?.pages[0]?.isClose ? (
-                <Note>No exact match. These names are spelled almost the same.</Note>
+                <Note>No exact match. These names come close.</Note>
               ) : null}
             </Section>
           )
