@@ -1,4 +1,3 @@
-export { myAppsQuery, updateApp, useMyApp, useMyApps } from './queries';
-export { shareRecruitingPost } from './recruitingPost';
+export { updateApp, useMyApp, useMyApps } from './queries';
 export { addAppRoute, MY_APPS_ROUTE } from './routes';
 export { setListed } from './setListed';

@@ -9,7 +9,12 @@ export const myAppsQuery = queryOptions({
   queryFn: async ({ signal }) => (await api.listMyApps({ signal })).items,
 });
 
-export const useMyApps = () => useQuery(myAppsQuery);
+const listedFirst = (apps: OwnApp[]) => [
+  ...apps.filter(({ status }) => status === 'listed'),
+  ...apps.filter(({ status }) => status !== 'listed'),
+];
+
+export const useMyApps = () => useQuery({ ...myAppsQuery, select: listedFirst });
 
 export const useMyApp = (id: string) => {
   const query = useMyApps();

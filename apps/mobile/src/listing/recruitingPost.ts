@@ -12,7 +12,7 @@ const conditionsOf = ({ needs }: OwnApp) => [
 const joinFilled = (parts: unknown[], separator: string) => parts.filter(Boolean).join(separator);
 
 /** Ready for a forum. It holds nothing that only partners may see. */
-export const recruitingPost = (app: OwnApp): string => {
+const recruitingPost = (app: OwnApp): string => {
   const missing = TESTERS_NEEDED - app.testerCount;
   const noun = app.testerCount > 0 ? 'more tester' : 'tester';
   const wanted = missing > 0 ? countOf(missing, noun) : 'a few spare testers';

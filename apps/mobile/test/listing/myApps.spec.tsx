@@ -27,6 +27,17 @@ test('an app is unlisted and listed again from its card', async () => {
   expect(await appsOf(me)).toMatchObject([{ status: 'listed' }]);
 });
 
+test('listed apps come before unlisted ones', async () => {
+  const me = await createDeveloper();
+  const { id } = await listApp(me, { name: 'Older' });
+  await me.api.updateApp({ params: { id }, body: { status: 'unlisted' } });
+  await listApp(me, { name: 'Newer' });
+  renderApp('/my-apps', { as: me });
+
+  const [first] = await screen.findAllByText(/^(Older|Newer)$/);
+  expect(first).toHaveTextContent('Newer');
+});
+
 test('offline, the cards stay and a change says that it failed', async () => {
   const me = await createDeveloper();
   await listApp(me);

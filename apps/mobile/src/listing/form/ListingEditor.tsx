@@ -6,10 +6,12 @@ import { ConfirmSheet, showToast } from '@/components/molecules';
 import { FormPage } from '@/components/templates';
 import { goBack, useLeaveGuard } from '@/navigation';
 import { clearDraft, useHasDraft } from '@/offline';
+import { useLargeText } from '@/theme';
 import { remindOfConsole } from '../consoleReminder';
 import { MY_APPS_ROUTE } from '../routes';
 import { clearListingDrafts, fieldsDraft, iconDraft } from './drafts';
 import { ListingFields } from './ListingFields';
+import { PreviewButton } from './PreviewButton';
 import { SaveBar } from './SaveBar';
 import { saveChanges, saveNewApp, sendDraftIcon } from './saveListing';
 import { useListingForm } from './useListingForm';
@@ -56,15 +58,25 @@ export const ListingEditor = ({ title, app, next = MY_APPS_ROUTE, aside }: Props
     app && values.packageName !== stored.packageName ? setAskingToRestart(true) : send(values),
   );
 
+  const preview = <PreviewButton form={form} app={app} />;
+  const isBarTight = useLargeText();
   return (
     <FormPage
       title={title}
       subtitle={isRestored && hasTyped ? 'Draft restored' : undefined}
       aside={aside}
       onClose={goBack}
-      footer={<SaveBar form={form} app={app} onSave={save} />}
+      footer={
+        <SaveBar
+          form={form}
+          label={app ? 'Save' : 'Save and list'}
+          onSave={save}
+          beside={isBarTight ? null : preview}
+        />
+      }
     >
       <ListingFields form={form} app={app} />
+      {isBarTight ? preview : null}
       <ConfirmSheet
         visible={isAskingToRestart}
         title="Start the test again?"

@@ -11,7 +11,7 @@ export const useAppCountAtStart = (): number | undefined => {
   const [count, setCount] = useState<number>();
   useEffect(() => {
     void queryClient
-      .ensureQueryData(myAppsQuery)
+      .query({ ...myAppsQuery, staleTime: 'static' })
       .catch(() => [])
       .then((apps) => {
         handOverSavedDraft(apps);

@@ -28,7 +28,7 @@ const Step = ({ number, words, children }: StepProps) => {
           {number}
         </Text>
       </View>
-      <Column fill align="flex-start">
+      <Column fill gap="xs" align="flex-start">
         <Text tone="secondary">{words}</Text>
         {children}
       </Column>
