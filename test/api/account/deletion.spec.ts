@@ -51,7 +51,7 @@ it('stops every device’s tokens and sockets at once', async () => {
 });
 
 it('keeps each message’s place, and tells the partner’s device to replace its copies', async () => {
-  const { ada, ben } = await openChat(server);
+  const { id, ada, ben } = await openChat(server);
   await ada.say('Hello');
   await ben.say('Hi');
   await ada.say('Goodbye');
@@ -62,6 +62,9 @@ it('keeps each message’s place, and tells the partner’s device to replace it
   await ben.socket.next('changed', ({ topics }) => all.every((topic) => topics.includes(topic)));
   expect(textsOf(await ben.history())).toEqual(['deleted user', 'Hi', 'deleted user']);
   expect((await ben.conversation()).revision).toBeGreaterThan(revision);
+  expect((await read(ben, '/me/deleted-partners')).items).toEqual([
+    { partnerId: ada.id, partnershipId: id },
+  ]);
   expect(await ben.failToSay('Are you there?')).toMatchObject({ code: 'read_only' });
 });
 

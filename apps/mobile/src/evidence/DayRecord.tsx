@@ -38,6 +38,7 @@ export const DayRecord = ({ partnership, evidence, updatedAt, isMine, day }: Pro
   const safety = useSafety({
     person: partner,
     about: { partnershipId: partnership.id, evidenceId: latest?.id },
+    isAboutRejection: isMine,
   });
   const canReport = isMine ? latest?.state === 'rejected' : latest !== undefined;
 

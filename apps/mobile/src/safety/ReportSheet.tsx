@@ -10,7 +10,8 @@ import { MAX_DETAILS, useReportForm } from './useReportForm';
 type Props = { target: SafetyTarget; visible: boolean; onSent: () => void; onClose: () => void };
 
 /** Keeps what was typed while it is hidden, so a stray tap on the scrim loses nothing. */
-export const ReportSheet = ({ target: { person, about }, onSent, ...sheet }: Props) => {
+export const ReportSheet = ({ target, onSent, ...sheet }: Props) => {
+  const { person, about } = target;
   const { form, send } = useReportForm(about, onSent);
   const { value: chosen, onChange: choose } = useController({
     control: form.control,
@@ -36,7 +37,7 @@ export const ReportSheet = ({ target: { person, about }, onSent, ...sheet }: Pro
       </Text>
       <Column role="radiogroup" aria-label="What is wrong">
         <RowGroup>
-          {groundsFor(about).map((ground) => (
+          {groundsFor(target).map((ground) => (
             <ChoiceRow
               key={ground}
               kind="radio"

@@ -14,7 +14,7 @@ export const UnblockSheet = ({ person, onClose }: Props) => (
     onConfirm={async () => {
       await setBlocked(person.id, false);
       onClose();
-      showToast({ message: `${person.displayName} is unblocked.`, tone: 'good' });
+      showToast({ message: 'Unblocked.', tone: 'good' });
     }}
   />
 );

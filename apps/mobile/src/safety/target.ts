@@ -6,6 +6,8 @@ export type Subject = { appId: string } | { partnershipId: string; evidenceId?: 
 export type SafetyTarget = {
   person: Person;
   about: Subject;
+  /** The evidence is the user's own, and it is the verdict that is reported. */
+  isAboutRejection?: boolean;
   /** For a screen that has nothing left to show afterwards. */
   onBlocked?: () => void;
 };
