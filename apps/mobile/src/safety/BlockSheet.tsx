@@ -8,7 +8,7 @@ import type { SafetyTarget } from './target';
 
 const EFFECTS = [
   { icon: icons.eyeOff, text: 'You won’t see each other’s apps.' },
-  { icon: icons.doorOpen, text: 'Any requests and swaps between you end.' },
+  { icon: icons.doorOpen, text: 'Your requests and swaps with them end.' },
   { icon: icons.lock, text: 'Your chats become read-only.' },
   { icon: icons.shieldCheck, text: 'They aren’t told that you blocked them.' },
 ];
@@ -41,7 +41,6 @@ export const BlockSheet = ({ target: { person, onBlocked }, followsReport, onClo
       {followsReport ? (
         <Callout tone="good" icon={icons.circleCheck} title="Report sent. Thank you." />
       ) : null}
-      <PointList points={EFFECTS} tone="secondary" />
       {ours.length > 0 ? (
         <Callout
           tone="warning"
@@ -53,6 +52,7 @@ export const BlockSheet = ({ target: { person, onBlocked }, followsReport, onClo
             : 'That can’t be undone. It won’t count as leaving early.'}
         </Callout>
       ) : null}
+      <PointList points={EFFECTS} tone="secondary" />
     </ConfirmSheet>
   );
 };

@@ -33,7 +33,7 @@ export const ReportSheet = ({ target, onSent, ...sheet }: Props) => {
       <Text tone="secondary">
         {isListing
           ? 'Turnabout’s operator will look at it. The developer isn’t told.'
-          : 'Turnabout’s operator will read this, with your chat and evidence. Your partner isn’t told.'}
+          : 'Turnabout’s operator will read this, with any chat and evidence you share. The developer isn’t told.'}
       </Text>
       <Column role="radiogroup" aria-label="What is wrong">
         <RowGroup>
