@@ -49,7 +49,7 @@ test('a double tap approves one proof, and Undo takes that back unsent', async (
   await phone.visit('/review');
   await button(phone, 'Approve and next').hover();
 
-  await phone.clock.pauseAt(Date.now() + 5000);
+  await expect(() => phone.clock.pauseAt(Date.now() + 2000)).toPass();
   for (let taps = 0; taps < 2; taps += 1) {
     await phone.mouse.down();
     await phone.mouse.up();

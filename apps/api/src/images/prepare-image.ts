@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { ICON_SIDE, SCREENSHOT_SHORT_SIDE } from '@turnabout/shared';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 import type { ImageKind, ImageSize } from './image.files';
 import { damaged, inspectImage, type Subject } from './inspect-image';
@@ -14,6 +15,10 @@ export interface PreparedImage {
 
 const JPEG_LONGEST_SIDE = 65_500;
 const THUMBNAIL_BOX = { width: 240, height: 2400 };
+const HUGE_PIXELS = 13_000_000;
+
+// An interlaced image is decoded whole, which for a huge one takes hundreds of megabytes.
+const oneAtATime = pLimit(1);
 
 // No image is decoded twice, so libvips's cache would only hold memory.
 sharp.cache(false);
@@ -47,11 +52,10 @@ export async function prepareImage(
   const { width, height } = await inspectImage(bytes, subject);
   // Some phones write JPEGs with harmless faults, which the default level would refuse.
   const upright = sharp(bytes, { autoOrient: true, failOn: 'error' });
-  const { data, info } = await (
-    kind === 'icon' ? asIcon(upright) : asScreenshot(upright, width <= height)
-  )
-    .toBuffer({ resolveWithObject: true })
-    .catch(() => Promise.reject(damaged(subject)));
+  const output = kind === 'icon' ? asIcon(upright) : asScreenshot(upright, width <= height);
+  const draw = () =>
+    output.toBuffer({ resolveWithObject: true }).catch(() => Promise.reject(damaged(subject)));
+  const { data, info } = await (width * height > HUGE_PIXELS ? oneAtATime(draw) : draw());
 
   const files: PreparedImage['files'] = [{ size: 'full', bytes: data }];
   if (kind === 'screenshot') files.push({ size: 'thumbnail', bytes: await thumbnailOf(data) });

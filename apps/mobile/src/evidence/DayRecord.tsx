@@ -7,8 +7,8 @@ import { EmptyState, NameRow } from '@/components/molecules';
 import { AttemptCard } from '@/components/organisms/evidence';
 import { StackPage } from '@/components/templates';
 import { goBack } from '@/navigation';
-import { ConnectionBanner, refreshTopics } from '@/offline';
-import { replyToNote } from '@/review';
+import { ConnectionBanner, refreshTopics, useOutboxEntries } from '@/offline';
+import { queuedReview, replyToNote } from '@/review';
 import { useSafety } from '@/safety';
 import { type Glyph, icons } from '@/theme';
 import { useNow } from '@/time';
@@ -40,6 +40,7 @@ export const DayRecord = ({ partnership, evidence, updatedAt, isMine, day }: Pro
     about: { partnershipId: partnership.id, evidenceId: latest?.id },
     isAboutRejection: isMine,
   });
+  const isReviewQueued = useOutboxEntries(queuedReview, ({ id }) => id === latest?.id).length > 0;
   const canReport = isMine ? latest?.state === 'rejected' : latest !== undefined;
 
   return (
@@ -62,7 +63,7 @@ export const DayRecord = ({ partnership, evidence, updatedAt, isMine, day }: Pro
       }
       banner={<ConnectionBanner updatedAt={updatedAt} />}
       onRefresh={() => refreshTopics('evidence', 'partnerships')}
-      footer={latest ? dayActions({ latest, isMine, isOpen, now }) : null}
+      footer={latest ? dayActions({ latest, isMine, isOpen, isReviewQueued, now }) : null}
     >
       <NameRow
         leading={<AppIcon name={app.name} uri={app.iconUrl} size={44} />}

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { noteEvidence } from './queries';
 import { api } from '@/api';
 import { Button } from '@/components/atoms';
-import { ConfirmSheet } from '@/components/molecules';
+import { ConfirmSheet, Note } from '@/components/molecules';
 import { icons } from '@/theme';
 
 type ConfirmedProps = {
@@ -34,13 +34,20 @@ const ConfirmedAction = ({ label, act, ...question }: ConfirmedProps) => {
   );
 };
 
-type Day = { latest: Evidence; isMine: boolean; isOpen: boolean; now: Date };
+type Day = {
+  latest: Evidence;
+  isMine: boolean;
+  isOpen: boolean;
+  isReviewQueued: boolean;
+  now: Date;
+};
 
 /** What can still be done about a day, or null when it is settled. */
-export const dayActions = ({ latest, isMine, isOpen, now }: Day) => {
+export const dayActions = ({ latest, isMine, isOpen, isReviewQueued, now }: Day) => {
   const { id, partnershipId, dayNumber, secondLookAskedAt } = latest;
   const state = evidenceStateAt(latest, now);
 
+  if (isReviewQueued) return <Note icon={icons.clock}>Your review is waiting to be sent.</Note>;
   if (state === 'submitted' && !isMine && latest.screenshots.length > 0) {
     const review = () => router.push(`/review?partnershipId=${partnershipId}&first=${id}`);
     return <Button label="Review this evidence" icon={icons.checkCheck} onPress={review} />;

@@ -71,7 +71,7 @@ it('drops, on return from the background, what has approved itself meanwhile', a
   const realNow = Date.now;
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 2 * REVIEW_WINDOW_MS);
   try {
-    await setAppState('active');
+    setAppState('active');
     expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
   } finally {
     clock.mockRestore();

@@ -13,6 +13,7 @@ import {
   restartApp,
   setAppState,
   startSwap,
+  stored,
   storedKeys,
 } from '../support';
 import { picture } from './gallery';
@@ -86,6 +87,21 @@ it('learns that an upload arrived although its reply was lost', async () => {
   expect(await sent()).toHaveLength(1);
 });
 
+it('retries under the clientId of its first try, after a restart too', async () => {
+  await press('Add screenshots');
+  await findPreview();
+  network.goOffline();
+  await press('Send evidence');
+  await screen.findByRole('button', { name: 'Retry' });
+  const { clientId } = JSON.parse(stored.get(savedDrafts().find((key) => key.endsWith(swap.id))));
+
+  network.goOnline();
+  await restartApp(`/submit?ids=${swap.id}`);
+  await press('Send evidence');
+
+  await waitFor(async () => expect(await sent()).toMatchObject([{ clientId }]));
+});
+
 it('sends nothing while the note is too long', async () => {
   await press('Add screenshots');
   await fill('Note (optional)', 'x'.repeat(501));
@@ -127,11 +143,11 @@ it('finds, on return from the background, that the day has ended', async () => {
   await findPreview();
   // Any reply would set the app's clock back to the server's.
   network.goOffline();
-  await setAppState('background');
+  setAppState('background');
   const realNow = Date.now;
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + DAY_MS);
   try {
-    await setAppState('active');
+    setAppState('active');
     await screen.findByText('Day 1 has ended');
     await press('Send evidence');
     expect(await findHeading('The day has changed')).toBeOnTheScreen();
