@@ -166,3 +166,21 @@ test('rejecting says first that the day is over, and that an obstacle is fair ev
   await expect(phone.getByText('They can’t resubmit this day')).toBeVisible();
   await expect(phone.getByText(/what stopped them is fair evidence/)).toBeVisible();
 });
+
+test('a screenshot that does not load offers Retry, and no verdict until it has', async ({
+  server,
+  open,
+}) => {
+  const { owner } = await ownerWithProofs(server, 1);
+  const phone = await open({ as: owner, path: '/tests' });
+  phone.allowConsole(/ERR_FAILED/);
+  await phone.route('**/screenshots/**', (route) => route.abort());
+
+  await button(phone, 'Review 1').click();
+  await expect(phone.getByText('A screenshot didn’t load')).toBeVisible();
+  await expect(button(phone, 'Approve')).toBeDisabled();
+  await phone.unroute('**/screenshots/**');
+  await button(phone, 'Retry').click();
+
+  await expect(button(phone, 'Approve')).toBeEnabled();
+});

@@ -7,7 +7,7 @@ type TestersDay = Pick<typeof evidence.$inferSelect, 'partnershipId' | 'testerId
 /** The attempt that decides a tester's day. */
 export async function findLatestAttempt(tx: Tx, day: TestersDay) {
   const [latest] = await tx
-    .select({ id: evidence.id, attempt: evidence.attempt, state: evidence.state })
+    .select({ id: evidence.id })
     .from(evidence)
     .where(
       and(

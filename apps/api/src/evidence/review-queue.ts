@@ -6,7 +6,7 @@ import { appLabelColumns } from '../apps/app.columns';
 import { Clock } from '../clock/clock';
 import { Database } from '../db/database';
 import type { Db } from '../db/driver';
-import { apps, evidence, partnerships, users } from '../db/schema';
+import { apps, evidence, partnerships, sides, users } from '../db/schema';
 import { decodeCursor, timeAndId, toPage } from '../http/cursor';
 import { evidenceColumns, toEvidence } from './evidence.view';
 
@@ -22,6 +22,11 @@ const isTryBefore = and(
   eq(earlier.attempt, sql`${evidence.attempt} - 1`),
 );
 
+// By way of the sides, because no index finds the apps that an owner has deleted.
+const isForMyApp = sql`${evidence.appId} = any(array(
+  select distinct ${sides.ownAppId} from ${sides} where ${sides.userId} = ${sql.placeholder('userId')}))`;
+
+// The 48 hours keep it short. A limit would be a parameter, and have it planned on every call.
 const prepareQueue = (db: Db) =>
   db
     .select({
@@ -45,13 +50,12 @@ const prepareQueue = (db: Db) =>
     .leftJoin(earlier, isTryBefore)
     .where(
       and(
-        eq(apps.ownerId, sql.placeholder('userId')),
+        isForMyApp,
         sql`${evidence.state} = 'submitted' and cardinality(${evidence.imageRefs}) > 0`,
         sql`(${evidence.submittedAt}, ${evidence.id}) > (${sql.placeholder('time')}, ${sql.placeholder('id')})`,
       ),
     )
     .orderBy(evidence.submittedAt, evidence.id)
-    .limit(PAGE_SIZE + 1)
     .prepare('review_queue');
 
 /** What awaits one person's review, across all their partnerships, closed ones included. */

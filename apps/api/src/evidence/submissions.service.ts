@@ -11,6 +11,7 @@ import type { PartnershipRow } from '../partnerships/swap';
 import { Swaps } from '../partnerships/swaps';
 import { EvidenceNews } from './evidence.news';
 import { EvidenceReader } from './evidence.reader';
+import { evidenceColumns, toEvidence } from './evidence.view';
 import { findLatestAttempt } from './latest-attempt';
 import { findFirstUses, refuseReuse, reusesOf } from './reuse';
 
@@ -42,33 +43,34 @@ export class SubmissionsService {
 
         const dayNumber = openDay(partnership, beganAt, form.dayNumber);
         const day = { partnershipId, testerId, dayNumber };
-        const latest = await findLatestAttempt(tx, day);
-        if (latest && latest.state !== 'rejected') {
+        const tries = mine.attempts.filter((attempt) => attempt.dayNumber === dayNumber);
+        if (tries.some(({ state }) => state !== 'rejected')) {
+          const existingId = (await findLatestAttempt(tx, day))?.id;
           const message = `You have already sent your evidence for day ${dayNumber}.`;
-          throw ApiError.conflict('already_submitted', message, { existingId: latest.id });
+          throw ApiError.conflict('already_submitted', message, { existingId });
         }
 
         const firstUses = await findFirstUses(tx, day, pictures);
         if (form.warnOfReuse) refuseReuse(firstUses, dayNumber);
 
         const imageRefs = await keep(tx);
-        const { id } = await tx
+        const row = await tx
           .insert(evidence)
           .values({
             ...day,
             appId: mine.testedAppId,
             clientId,
-            attempt: (latest?.attempt ?? 0) + 1,
+            attempt: tries.length + 1,
             imageRefs,
             reuses: reusesOf(imageRefs, firstUses),
             note: form.note,
             showsObstacle: form.showsObstacle,
             submittedAt: now,
           })
-          .returning({ id: evidence.id })
+          .returning(evidenceColumns)
           .then(onlyRow);
-        await this.news.tell(tx, 'evidence_submitted', { id, partnershipId }, testerId, partnerId);
-        return this.reader.get(id, tx);
+        await this.news.tell(tx, 'evidence_submitted', row, testerId, partnerId);
+        return toEvidence(row, now);
       }),
     );
   }

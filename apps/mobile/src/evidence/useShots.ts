@@ -30,11 +30,12 @@ export const useShots = (partnershipId: string, today: number, href: string) => 
     await pickerVisit.end();
   };
 
-  const recover = useEffectEvent(async () => {
+  const recover = useEffectEvent(() => {
     const visit = pickerVisit.read();
-    if (visit?.partnershipId !== partnershipId) return;
-    const picked = await recoverPictures(wanted());
-    if (picked.files.length + picked.problems.length > 0) await take(picked, visit.dayNumber);
+    if (visit?.partnershipId !== partnershipId) return Promise.resolve();
+    return recoverPictures(wanted()).then((picked) =>
+      picked.files.length + picked.problems.length > 0 ? take(picked, visit.dayNumber) : undefined,
+    );
   });
   useEffect(() => {
     void recover().then(pickerVisit.end);

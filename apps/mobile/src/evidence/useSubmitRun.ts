@@ -3,7 +3,11 @@ import { goBack } from '@/navigation';
 
 /** A run through several partnerships. Its place is in the address, so a restart keeps it. */
 export const useSubmitRun = () => {
-  const params = useLocalSearchParams<{ ids?: string; at?: string; obstacle?: string }>();
+  const params = useLocalSearchParams<{
+    ids?: string | string[];
+    at?: string;
+    obstacle?: string;
+  }>();
   const ids = [...new Set(String(params.ids ?? '').split(','))].filter(Boolean);
   const index = Math.max(ids.indexOf(params.at ?? ''), 0);
   const [partnershipId, next] = ids.slice(index);

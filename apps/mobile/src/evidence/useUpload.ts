@@ -38,7 +38,10 @@ export const useUpload = ({ partnershipId, today, showsObstacle }: Options) => {
   const send = async ({ warnOfReuse } = { warnOfReuse: true }) => {
     const draft = readDraft(evidenceDraft, partnershipId);
     if (!draft || underWay.current) return;
-    if (draft.dayNumber !== today) return setState({ step: 'asking', about: 'day' });
+    if (draft.dayNumber !== today) {
+      setState({ step: 'asking', about: 'day' });
+      return;
+    }
 
     const { shots, ...texts } = draft;
     underWay.current = new AbortController();
