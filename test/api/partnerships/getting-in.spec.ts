@@ -37,6 +37,13 @@ describe('a Play email', () => {
     expect((await move(await pendingRequest(server), 'play-email')).body.code).toBe('not_active');
   });
 
+  it('is withdrawn from a completed swap by a block', async () => {
+    const swap = await sharedSwap();
+    await toNextDay(server, 15);
+    await swap.requester.put(`/me/blocks/${swap.recipient.id}`);
+    expect((await seenByOwner(swap)).playEmail).toBeNull();
+  });
+
   it('is withdrawn by an early end, and kept after completion until it is taken back', async () => {
     const [left, kept] = [await sharedSwap(), await sharedSwap()];
     await left.recipient.post(`/partnerships/${left.id}/leave`);

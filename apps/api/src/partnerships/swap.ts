@@ -51,7 +51,7 @@ function unpack(attempts: PackedAttempt[]): SideAttempt[] {
   }));
 }
 
-// Partnerships are locked before users, and each in order of id, which keeps deadlocks rare.
+// Lock apps, then partnerships, then users, each in order of id, to keep deadlocks rare.
 
 export const lockPartnerships = (tx: Tx, which: SQL | undefined) =>
   tx.select().from(partnerships).where(which).orderBy(partnerships.id).for('no key update');

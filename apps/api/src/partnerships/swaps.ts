@@ -105,7 +105,8 @@ export class Swaps {
 
   /** Closes all that is open between two people, just as if the first had done so by hand. */
   async closeBetween(tx: Tx, userId: string, otherId: string): Promise<void> {
-    await lockPartnerships(tx, and(hasMember(userId), hasMember(otherId)));
+    const shared = await lockPartnerships(tx, and(hasMember(userId), hasMember(otherId)));
+    await withdrawPlayEmails(tx, shared);
     await lockUsers(tx, [userId, otherId]);
     await this.closeOpen(tx, userId, hasMember(otherId), (turn) =>
       this.close(tx, turn, turn.partnership.status === 'active' ? 'left' : 'withdrawn'),
@@ -131,7 +132,7 @@ export class Swaps {
       .where(eq(partnerships.id, id));
     if (!wasActive) return;
 
-    await tx.update(sides).set({ playEmailSharedAt: null }).where(eq(sides.partnershipId, id));
+    await withdrawPlayEmails(tx, [partnership]);
     await this.notifier.notify(tx, {
       userId: partnerId,
       type: 'partner_left',
@@ -172,6 +173,11 @@ export class Swaps {
 async function requireAccount(tx: Tx, userId: string): Promise<void> {
   const isDeleted = and(eq(users.id, userId), eq(users.status, 'deleted'));
   if (await tx.$count(users, isDeleted)) throw ApiError.unauthorized();
+}
+
+async function withdrawPlayEmails(tx: Tx, rows: PartnershipRow[]): Promise<void> {
+  const ids = rows.map(({ id }) => id);
+  await tx.update(sides).set({ playEmailSharedAt: null }).where(isAmong(sides.partnershipId, ids));
 }
 
 function turnOf({ partnership, sides: both }: Swap, userId: string, now: Date): Turn {

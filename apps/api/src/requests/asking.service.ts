@@ -99,6 +99,7 @@ async function holdApps(tx: Tx, { requesterAppId, recipientAppId }: NewRequest) 
     .select({ id: apps.id, ownerId: apps.ownerId })
     .from(apps)
     .where(and(isAmong(apps.id, [requesterAppId, recipientAppId]), isNull(apps.deletedAt)))
+    .orderBy(apps.id)
     .for('share');
   return {
     offered: held.find(({ id }) => id === requesterAppId),
