@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, TEST_DAYS } from '@turnabout/shared';
+import { DAY_MS, HOUR_MS, MINUTE_MS, TEST_DAYS } from '@turnabout/shared';
 import { noticesOf } from '../api/partnerships/helpers';
 import { approve, sendEvidence } from '../support/evidence';
 import { activeSwap, toNextDay } from '../support/swaps';
@@ -90,7 +90,10 @@ test.for([
   },
 );
 
-test('the day turns on an open phone that has no connection', async ({ server, open }) => {
+test('days turn, up to completion, on an open phone with no connection', async ({
+  server,
+  open,
+}) => {
   const { id, me } = await swapOnFreshDay(server);
   await sendEvidence(me, id);
   const phone = await open({ as: me, path: '/tests' });
@@ -105,4 +108,8 @@ test('the day turns on an open phone that has no connection', async ({ server, o
   await phone.getByTestId('swap').click();
   await expect(phone.getByRole('heading', { name: 'Day 2 of 14' })).toBeVisible();
   await expect(phone.getByText('Gone quiet')).toHaveCount(0);
+
+  await button(phone, 'Back').click();
+  await phone.clock.fastForward((TEST_DAYS - 1) * DAY_MS);
+  await expect(phone.getByTestId('swap')).toContainText('Completed');
 });

@@ -4,18 +4,17 @@ import { api } from '@/api';
 import { Badge, Button, Column, Text } from '@/components/atoms';
 import { QuietPartner, SideCard } from '@/components/organisms/partnerships';
 import { PartnerAccess } from '@/getting-in/PartnerAccess';
-import { useProofsToReview } from '@/review';
 import { icons } from '@/theme';
 import { makeMove } from './makeMove';
 import { findReplacement, openDay } from './routes';
+import { useDaysToReview } from './useDaysToReview';
 
 type Props = { swap: Partnership };
 
 export const PartnerSide = ({ swap }: Props) => {
   const { id, partnerDays } = swap;
-  const { proofs = [] } = useProofsToReview(id);
   const isActive = swap.status === 'active';
-  const canReview = proofs.length > 0;
+  const canReview = useDaysToReview([swap]).some(({ partnershipId }) => partnershipId === id);
   const missed = countDays(partnerDays, 'missed');
   return (
     <SideCard

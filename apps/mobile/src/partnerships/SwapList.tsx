@@ -1,14 +1,13 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import type { Partnership } from '@turnabout/shared';
 import { useState } from 'react';
 import { Collapsible } from '@/components/molecules';
 import { SwapCard } from '@/components/organisms/partnerships';
 import { ListBody } from '@/components/templates';
-import { refreshTopics, usePagedListState } from '@/offline';
+import { refreshTopics } from '@/offline';
 import { NoTests } from './NoTests';
-import { pastPartnershipsQuery } from './queries';
 import { openSwap } from './routes';
 import { Today } from './Today';
+import { usePastPartnerships } from './usePastPartnerships';
 import { useTodoCount } from './useTodoCount';
 
 const FOLD = 'fold';
@@ -17,7 +16,7 @@ type Props = { active: Partnership[] | undefined; error: Error | null };
 
 /** Today, the running swaps, and the past ones behind a fold. */
 export const SwapList = ({ active, error }: Props) => {
-  const history = usePagedListState(useInfiniteQuery(pastPartnershipsQuery));
+  const history = usePastPartnerships();
   const past = history.items ?? [];
   const hasWork = useTodoCount() > 0;
   const isIdle = active?.length === 0;

@@ -1,12 +1,12 @@
 import { awaitsAdding, isDue, type Partnership } from '@turnabout/shared';
 import type { TodayCounts } from '@/components/organisms/partnerships';
-import { useProofsToReview } from '@/review';
 import { useActivePartnerships } from './useActivePartnerships';
+import { useDaysToReview } from './useDaysToReview';
 
 /** What today asks of me, across all my swaps. */
 export const useToday = () => {
   const { data: swaps = [] } = useActivePartnerships();
-  const { proofs = [] } = useProofsToReview();
+  const proofs = useDaysToReview(swaps);
 
   const due = swaps.filter(({ myDays, dayNumber }) => isDue(myDays, dayNumber));
   const received = swaps.filter(({ partnerDays, dayNumber }) => !isDue(partnerDays, dayNumber));
