@@ -6,6 +6,7 @@ import { Database } from '../db/database';
 import type { Db } from '../db/driver';
 import { notifications } from '../db/schema';
 import { Events } from '../events/events';
+import { inBatches } from '../events/in-batches';
 import { decodeCursor, timeAndId, toPage } from '../http/cursor';
 import { Sockets } from '../socket/sockets';
 import { selectNotifications } from './notification.query';
@@ -58,14 +59,11 @@ export class NotificationsService {
         isNull(notifications.seenAt),
       ),
     };
-    const isWanted = eq(notifications.id, placeholder('id'));
-    this.byId = selectNotifications(db, isMine, isWanted).prepare('notification_by_id');
+    const isWanted = sql`${notifications.id} = any(${placeholder('ids')}::uuid[])`;
+    this.byId = selectNotifications(db, isWanted).prepare('notifications_by_id');
 
-    events.on(
-      notified,
-      (event) => this.sendFrame(event.userId, event.id),
-      ({ userId }) => `notifications of ${userId}`,
-    );
+    const enqueue = inBatches((ids: string[]) => this.sendFrames(ids));
+    events.on(notified, ({ userId, id }) => sockets.has(userId) && enqueue(id));
   }
 
   async list(userId: string, query: InputOf<typeof endpoints.listNotifications>['query']) {
@@ -87,9 +85,10 @@ export class NotificationsService {
     await this.notifier.markSeen(userId, ids);
   }
 
-  private async sendFrame(userId: string, id: string): Promise<void> {
-    if (!this.sockets.has(userId)) return;
-    const [notification] = await this.byId.execute({ userId, id });
-    if (notification) this.sockets.send([userId], { type: 'notification', notification });
+  private async sendFrames(ids: string[]): Promise<void> {
+    const newestFirst = await this.byId.execute({ ids });
+    for (const notification of newestFirst.toReversed()) {
+      this.sockets.send([notification.userId], { type: 'notification', notification });
+    }
   }
 }
