@@ -1,8 +1,7 @@
 import { joinChat } from '../support/chat';
 import { activeSwap } from '../support/swaps';
-import { expect, test, type Phone } from './support';
+import { button, expect, test, type Phone } from './support';
 
-const button = (phone: Phone, name: string) => phone.getByRole('button', { name, exact: true });
 const savedOn = (phone: Phone) => phone.evaluate(() => JSON.stringify(localStorage));
 
 async function confirmDeletion(phone: Phone) {

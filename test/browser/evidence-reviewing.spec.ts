@@ -1,8 +1,7 @@
 import { approve, reject, sendEvidence } from '../support/evidence';
 import { activeSwap, listApp, toNextDay } from '../support/swaps';
-import { expect, jpegFile, pngFile, test } from './support';
+import { button, expect, jpegFile, pngFile, test } from './support';
 
-const button = (phone, name: string | RegExp) => phone.getByRole('button', { name, exact: true });
 const heading = (phone, name: RegExp) => phone.getByRole('heading', { name });
 const queueOf = async (owner) => (await owner.get('/me/reviews')).body.items;
 

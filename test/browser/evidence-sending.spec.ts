@@ -1,9 +1,8 @@
 import sharp from 'sharp';
 import { reject, sendEvidence } from '../support/evidence';
 import { activeSwap, listApp, toNextDay } from '../support/swaps';
-import { expect, jpegFile, pngFile, test } from './support';
+import { button, expect, jpegFile, pngFile, test } from './support';
 
-const button = (phone, name: string | RegExp) => phone.getByRole('button', { name, exact: true });
 const addShots = (phone, files) => phone.pickFiles(button(phone, 'Add screenshots'), files);
 const historyOf = async ({ id, requester }) =>
   (await requester.get(`/partnerships/${id}/evidence`)).body.items;

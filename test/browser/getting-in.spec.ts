@@ -1,7 +1,5 @@
 import { activeSwap, toNextDay } from '../support/swaps';
-import { expect, test } from './support';
-
-const button = (phone, name) => phone.getByRole('button', { name, exact: true });
+import { button, expect, test } from './support';
 
 test('a tester shares a Play email, is added with two others, opts in and installs', async ({
   server,

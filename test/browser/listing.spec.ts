@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 import { listApp } from '../support/swaps';
-import { expect, jpegFile, test } from './support';
+import { button, expect, jpegFile, test } from './support';
 
 const OPT_IN = 'https://play.google.com/apps/testing/com.example.fernlog';
 const POST = `Testers wanted!\nhttps://groups.google.com/g/fern-testers\n${OPT_IN}\nThanks`;
 
-const button = (phone, name) => phone.getByRole('button', { name, exact: true });
 const appsOf = async (developer) => (await developer.get('/me/apps')).body.items;
 
 async function fillIn(phone) {

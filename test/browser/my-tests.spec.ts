@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, TEST_DAYS } from '@turnabout/shared';
 import { noticesOf } from '../api/partnerships/helpers';
 import { approve, sendEvidence } from '../support/evidence';
 import { activeSwap, toNextDay } from '../support/swaps';
-import { expect, test } from './support';
+import { button, expect, test } from './support';
 
 async function swapOnFreshDay(server) {
   await toNextDay(server);
@@ -10,8 +10,6 @@ async function swapOnFreshDay(server) {
   const { id, requester, requesterApp } = await activeSwap(server, { recipient });
   return { id, me: requester, partner: recipient, myApp: requesterApp };
 }
-
-const button = (phone, name) => phone.getByRole('button', { name, exact: true });
 
 test('Missed day lowers reliability', async ({ server, open }) => {
   const { id, me, partner } = await swapOnFreshDay(server);

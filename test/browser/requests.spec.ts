@@ -1,10 +1,8 @@
 import { HOUR_MS } from '@turnabout/shared';
 import { listByNewcomer } from '../api/discover/support';
 import { activeSwap, listApp, pendingRequest, toNextDay } from '../support/swaps';
-import { expect, test, type Phone } from './support';
+import { button, expect, openTab, tab, test, type Phone } from './support';
 
-const button = (phone: Phone, name: string) => phone.getByRole('button', { name, exact: true });
-const tab = (phone: Phone, name: string) => phone.getByRole('tab', { name });
 const card = (phone: Phone, hasText: string) => phone.getByTestId('request').filter({ hasText });
 
 const between = (from, to) => ({
@@ -48,7 +46,7 @@ test('Send and accept a request', async ({ server, open }) => {
   await expect(noor.getByText('You are already partners.')).toBeVisible();
   await button(noor, 'Back').click();
   for (const phone of [noor, imani]) {
-    await tab(phone, 'My Tests').click();
+    await openTab(phone, 'My Tests');
     await expect(phone.getByText('Day 1 of 14')).toBeVisible();
   }
 });
@@ -88,17 +86,17 @@ test('moves made offline wait, survive a restart and replay in order', async ({ 
   await expect(phone.getByTestId('listing').filter({ hasText: 'Tide Clock' })).toContainText(
     'Waiting',
   );
-  await tab(phone, 'Requests').click();
+  await openTab(phone, 'Requests');
   for (const name of ['Accept Stride', 'Decline Metronome', 'Accept Hexfall']) {
     await button(phone, name).click();
   }
-  await tab(phone, 'Outgoing').click();
+  await openTab(phone, 'Outgoing');
   await button(phone, 'Cancel request to Ledger').click();
   await expect(card(phone, 'Ledger')).toContainText('Cancelled · waiting to send');
 
   await phone.reload();
   await expect(card(phone, 'Tide Clock')).toContainText('Waiting to send');
-  await tab(phone, 'Incoming').click();
+  await openTab(phone, 'Incoming');
   await expect(card(phone, 'Hexfall')).toContainText('Accepted · waiting to send');
   await expect(card(phone, 'Metronome')).toContainText('Declined · waiting to send');
 
@@ -137,8 +135,8 @@ test('an answered request keeps its place, so a second tap cannot hit the next o
 
   await button(phone, 'Accept Tide Clock').click();
   await expect(phone.getByTestId('request')).toHaveText([/Tide Clock.*Accepted.*Open/, /Hexfall/]);
-  await tab(phone, 'Discover').click();
-  await tab(phone, 'Requests').click();
+  await openTab(phone, 'Discover');
+  await openTab(phone, 'Requests');
   await expect(phone.getByTestId('request')).toHaveText([/Hexfall/]);
   await expect(phone.getByTestId('past-request')).toHaveText([/Tide Clock/]);
 });

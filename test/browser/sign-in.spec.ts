@@ -1,6 +1,4 @@
-import { expect, test, type Phone } from './support';
-
-const button = (phone: Phone, name: string) => phone.getByRole('button', { name, exact: true });
+import { button, expect, test, type Phone } from './support';
 
 async function askForCode(phone: Phone, email: string) {
   await button(phone, 'Sign in with email').click();

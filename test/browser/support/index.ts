@@ -7,6 +7,7 @@ import { launchChromium } from './chromium';
 import { ContactSheet } from './contact-sheet';
 import { openPhone, PATIENCE_MS, type Phone, type PhoneOptions } from './phone';
 
+export { button, openTab, shown, tab } from './locators';
 export { jpegFile, pngFile } from './pictures';
 export type { Phone };
 
