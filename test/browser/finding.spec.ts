@@ -1,7 +1,5 @@
 import { listByNewcomer } from '../api/discover/support';
-import { expect, test, type Phone } from './support';
-
-const button = (phone: Phone, name: string | RegExp) => phone.getByRole('button', { name });
+import { button, expect, openTab, test, type Phone } from './support';
 
 async function listMany(server, length: number, fields = {}) {
   for (let n = 1; n <= length; n += 1)
@@ -13,7 +11,7 @@ and then opt in: https://play.google.com/apps/testing/com.example.fernlog`;
 
 async function listFromPost(phone: Phone) {
   await phone.evaluate((text) => navigator.clipboard.writeText(text), POST);
-  await button(phone, 'Paste').click();
+  await button(phone, /^Paste/).click();
   for (const [label, text] of [
     ['App name', 'Fernlog'],
     ['Short description', 'A watering diary.'],
@@ -35,10 +33,10 @@ test('a pasted post becomes twelve sent requests in at most 10 taps', async ({ s
     .last()
     .click();
   await listFromPost(phone);
-  await button(phone, 'Find partners').click();
+  await button(phone, /^Find partners/).click();
   await expect(phone.getByText('12 apps to open every day')).toBeVisible();
   await expect(phone.getByRole('checkbox', { checked: true })).toHaveCount(0);
-  await button(phone, 'Select 12').click();
+  await button(phone, /^Select 12/).click();
   await button(phone, 'Send 12 requests').click();
 
   await expect(phone.getByRole('heading', { name: '12 requests sent', exact: true })).toBeVisible();
@@ -111,9 +109,9 @@ test('the first developer can invite others, and sees them arrive', async ({ ser
   await expect.poll(phone.clipboardText).toContain(server.url);
 
   const displayName = 'Maximiliana Featherstonehaugh-Ito Junior';
-  await phone.getByRole('tab', { name: 'Requests' }).click();
+  await openTab(phone, 'Requests');
   await listByNewcomer(server, { displayName });
-  await phone.getByRole('tab', { name: 'Discover' }).click();
+  await openTab(phone, 'Discover');
   await expect(phone.getByText('That’s everyone for now')).toBeVisible();
 
   const name = phone.getByText(displayName);
