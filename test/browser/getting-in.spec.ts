@@ -28,7 +28,7 @@ test('a tester shares a Play email, is added with two others, opts in and instal
   await button(owner, 'Mark 3 as added').click();
   await expect(owner.getByRole('dialog')).toHaveCount(0);
 
-  await button(tester, 'I opted in').click();
+  await button(tester, 'I opted in, and I’ll stay').click();
   await button(tester, 'I installed it').click();
   await expect(tester.getByRole('list', { name: 'Getting into the test' })).toHaveCount(0);
   await owner.visit(`/partnerships/${id}`);

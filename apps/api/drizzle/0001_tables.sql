@@ -24,7 +24,6 @@ CREATE TABLE "apps" (
 	"needs" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"boost_until" timestamp (3) with time zone,
 	"boosted_at" timestamp (3) with time zone,
-	"test_restarted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"search_text" text DEFAULT '' NOT NULL,
@@ -160,6 +159,7 @@ CREATE TABLE "notifications" (
 	"partnership_id" uuid,
 	"evidence_id" uuid,
 	"app_id" uuid,
+	"feedback_id" uuid,
 	"count" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"seen_at" timestamp (3) with time zone,
@@ -208,6 +208,8 @@ CREATE TABLE "sides" (
 	"obstacle_reported_at" timestamp (3) with time zone,
 	"obstacle_cleared_at" timestamp (3) with time zone,
 	"nudged_at" timestamp (3) with time zone,
+	"restarted_at" timestamp (3) with time zone,
+	"testing_since" timestamp (3) with time zone,
 	"completed_count" integer DEFAULT 0 NOT NULL,
 	"due_days" integer DEFAULT 0 NOT NULL,
 	"approved_days" integer DEFAULT 0 NOT NULL,
@@ -216,6 +218,46 @@ CREATE TABLE "sides" (
 	"reviews_given" integer DEFAULT 0 NOT NULL,
 	"approvals_given" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "sides_partnership_id_user_id_pk" PRIMARY KEY("partnership_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "fixes" (
+	"feedback_id" uuid PRIMARY KEY NOT NULL,
+	"app_id" uuid NOT NULL,
+	"version" text NOT NULL,
+	"fixed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "outside_testers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"app_id" uuid NOT NULL,
+	"label" text NOT NULL,
+	"opted_in_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "promises" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"app_id" uuid NOT NULL,
+	"tester_id" uuid NOT NULL,
+	"promised_at" timestamp (3) with time zone NOT NULL,
+	"opted_in_since" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "tester_counts" (
+	"app_id" uuid PRIMARY KEY NOT NULL,
+	"tester_count" integer DEFAULT 0 NOT NULL,
+	"apply_at" timestamp (3) with time zone,
+	"has_arrived" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tester_marks" (
+	"app_id" uuid NOT NULL,
+	"tester_id" uuid NOT NULL,
+	"asked_to_stay_at" timestamp (3) with time zone,
+	"has_answered" boolean DEFAULT false NOT NULL,
+	"released_at" timestamp (3) with time zone,
+	"is_counted" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "tester_marks_app_id_tester_id_pk" PRIMARY KEY("app_id","tester_id")
 );
 --> statement-breakpoint
 CREATE TABLE "reports" (
@@ -297,6 +339,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" 
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_partnership_id_partnerships_id_fk" FOREIGN KEY ("partnership_id") REFERENCES "public"."partnerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_evidence_id_evidence_id_fk" FOREIGN KEY ("evidence_id") REFERENCES "public"."evidence"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_app_id_apps_id_fk" FOREIGN KEY ("app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_feedback_id_fixes_feedback_id_fk" FOREIGN KEY ("feedback_id") REFERENCES "public"."fixes"("feedback_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "day_warnings" ADD CONSTRAINT "day_warnings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_requester_id_users_id_fk" FOREIGN KEY ("requester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "partnerships" ADD CONSTRAINT "partnerships_requester_app_id_apps_id_fk" FOREIGN KEY ("requester_app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -308,6 +351,13 @@ ALTER TABLE "sides" ADD CONSTRAINT "sides_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "sides" ADD CONSTRAINT "sides_partner_id_users_id_fk" FOREIGN KEY ("partner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sides" ADD CONSTRAINT "sides_own_app_id_apps_id_fk" FOREIGN KEY ("own_app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sides" ADD CONSTRAINT "sides_tested_app_id_apps_id_fk" FOREIGN KEY ("tested_app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fixes" ADD CONSTRAINT "fixes_app_id_apps_id_fk" FOREIGN KEY ("app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "outside_testers" ADD CONSTRAINT "outside_testers_app_id_apps_id_fk" FOREIGN KEY ("app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promises" ADD CONSTRAINT "promises_app_id_apps_id_fk" FOREIGN KEY ("app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promises" ADD CONSTRAINT "promises_tester_id_users_id_fk" FOREIGN KEY ("tester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tester_counts" ADD CONSTRAINT "tester_counts_app_id_apps_id_fk" FOREIGN KEY ("app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tester_marks" ADD CONSTRAINT "tester_marks_app_id_apps_id_fk" FOREIGN KEY ("app_id") REFERENCES "public"."apps"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tester_marks" ADD CONSTRAINT "tester_marks_tester_id_users_id_fk" FOREIGN KEY ("tester_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reported_id_users_id_fk" FOREIGN KEY ("reported_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_partnership_id_partnerships_id_fk" FOREIGN KEY ("partnership_id") REFERENCES "public"."partnerships"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -332,6 +382,7 @@ CREATE INDEX "sign_ins_by_user" ON "sign_ins" USING btree ("user_id");--> statem
 CREATE INDEX "sign_ins_by_expiry" ON "sign_ins" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_in_order" ON "messages" USING btree ("partnership_id","seq");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_client_id" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
+CREATE INDEX "messages_tagged" ON "messages" USING btree ("partnership_id","sender_id") WHERE "messages"."tag" is not null;--> statement-breakpoint
 CREATE INDEX "app_ranks_by_owner" ON "app_ranks" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "app_ranks_best" ON "app_ranks" USING btree ("rank","created_at","id") WHERE "app_ranks"."listed";--> statement-breakpoint
 CREATE INDEX "app_ranks_best_in_category" ON "app_ranks" USING btree ("category","rank","created_at","id") WHERE "app_ranks"."listed";--> statement-breakpoint
@@ -343,6 +394,7 @@ CREATE INDEX "images_to_discard" ON "images" USING btree ("discard_at") WHERE "i
 CREATE INDEX "notifications_newest" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unseen" ON "notifications" USING btree ("user_id","created_at","id") WHERE "notifications"."seen_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_to_mail" ON "notifications" USING btree ("user_id","created_at") WHERE "notifications"."type" in ('request_received', 'request_accepted', 'evidence_rejected', 'nudge') and "notifications"."seen_at" is null and "notifications"."digested_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_by_feedback" ON "notifications" USING btree ("feedback_id") WHERE "notifications"."feedback_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_one_run_of_messages" ON "notifications" USING btree ("user_id","partnership_id") WHERE "notifications"."type" = 'message' and "notifications"."seen_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "partnerships_one_open_per_pair" ON "partnerships" USING btree (least("requester_app_id", "recipient_app_id"),greatest("requester_app_id", "recipient_app_id")) WHERE "partnerships"."status" in ('pending', 'active');--> statement-breakpoint
 CREATE UNIQUE INDEX "partnerships_client_id" ON "partnerships" USING btree ("requester_id","client_id");--> statement-breakpoint
@@ -351,6 +403,13 @@ CREATE INDEX "partnerships_by_recipient" ON "partnerships" USING btree ("recipie
 CREATE INDEX "partnerships_to_settle" ON "partnerships" USING btree ("settle_at") WHERE "partnerships"."settle_at" is not null;--> statement-breakpoint
 CREATE INDEX "sides_by_user" ON "sides" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sides_by_tested_app" ON "sides" USING btree ("tested_app_id");--> statement-breakpoint
+CREATE INDEX "fixes_by_app" ON "fixes" USING btree ("app_id");--> statement-breakpoint
+CREATE INDEX "outside_testers_by_app" ON "outside_testers" USING btree ("app_id");--> statement-breakpoint
+CREATE INDEX "promises_by_app" ON "promises" USING btree ("app_id");--> statement-breakpoint
+CREATE INDEX "promises_by_tester" ON "promises" USING btree ("tester_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "promises_one_open" ON "promises" USING btree ("tester_id","app_id") WHERE "promises"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "tester_counts_awaited" ON "tester_counts" USING btree ("apply_at") WHERE "tester_counts"."apply_at" is not null and not "tester_counts"."has_arrived";--> statement-breakpoint
+CREATE INDEX "tester_marks_by_tester" ON "tester_marks" USING btree ("tester_id");--> statement-breakpoint
 CREATE INDEX "reports_by_reporter" ON "reports" USING btree ("reporter_id","created_at");--> statement-breakpoint
 CREATE INDEX "reports_by_reported" ON "reports" USING btree ("reported_id");--> statement-breakpoint
 CREATE INDEX "blocks_by_blocked" ON "blocks" USING btree ("blocked_id","blocker_id");

@@ -5,11 +5,14 @@ import { boostEndpoints } from './contracts/boosts';
 import { chatEndpoints } from './contracts/chat';
 import { discoverEndpoints } from './contracts/discover';
 import { evidenceEndpoints } from './contracts/evidence';
+import { feedbackEndpoints } from './contracts/feedback';
 import { notificationEndpoints } from './contracts/notifications';
 import { partnershipEndpoints } from './contracts/partnerships';
+import { readinessEndpoints } from './contracts/readiness';
 import { requestEndpoints } from './contracts/requests';
 import { safetyEndpoints } from './contracts/safety';
 import { serviceEndpoints } from './contracts/service';
+import { stayEndpoints } from './contracts/stays';
 import { userEndpoints } from './contracts/users';
 
 /** Every REST route of the server. */
@@ -25,6 +28,9 @@ export const endpoints = {
   ...partnershipEndpoints,
   ...evidenceEndpoints,
   ...chatEndpoints,
+  ...readinessEndpoints,
+  ...stayEndpoints,
+  ...feedbackEndpoints,
   ...notificationEndpoints,
   ...safetyEndpoints,
 };

@@ -16,6 +16,8 @@ export const MAX_LENGTH = {
   rejectReason: 200,
   message: 2000,
   reportReason: 1000,
+  testerLabel: 40,
+  version: 30,
   pushToken: 4096,
 } as const;
 
@@ -29,9 +31,13 @@ export const DAY_MS = 24 * HOUR_MS;
 export const TESTERS_NEEDED = 12;
 export const TEST_DAYS = 14;
 
+/** Enough that a leaver or two do not restart the wait. */
+export const SPARE_TESTERS = 2;
+
 export const MAX_APPS = 5;
 export const MAX_ACTIVE_PARTNERSHIPS = 20;
 export const MAX_OUTGOING_REQUESTS = 40;
+export const MAX_OUTSIDE_TESTERS = 100;
 export const REQUEST_LIFETIME_MS = 7 * DAY_MS;
 export const REVIEW_WINDOW_MS = 48 * HOUR_MS;
 

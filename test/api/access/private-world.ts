@@ -24,8 +24,13 @@ export async function privateWorld(server) {
   const message = await chat.say(SECRET, { tag: 'bug' });
   await chat.socket.close();
 
+  const outsiders = `/apps/${app.id}/outside-testers`;
+  const { body } = await owner.post(outsiders, { label: SECRET, optedInAt: server.clock.now() });
+
   return {
     owner,
+    partner,
+    outsider: body.outsiders[0],
     blocked,
     app,
     spareApp: await listApp(owner),

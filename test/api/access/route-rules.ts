@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { evidenceForm } from '../../support/evidence';
 import { iconForm } from '../../support/icons';
 import { appFields } from '../apps/fields';
@@ -29,6 +30,7 @@ export const FOR_ANY_DEVELOPER = {
   getApp: ({ app }) => ({ id: app.id }),
   listPartnerships: null,
   listProofsToReview: null,
+  listStays: null,
   getInbox: null,
   searchMessages: ({ message }) => ({ query: { q: message.text } }),
   listNotifications: null,
@@ -39,6 +41,8 @@ export const FOR_ANY_DEVELOPER = {
 };
 
 const onApp = ({ spareApp }) => ({ id: spareApp.id });
+const onTest = ({ app }) => ({ id: app.id });
+const onFeedback = ({ app, message }) => ({ id: app.id, feedbackId: message.id });
 const onSwap = ({ swap }) => ({ id: swap.id });
 const onIncoming = ({ incoming }) => ({ id: incoming.id });
 
@@ -77,5 +81,24 @@ export const FOR_ITS_OWNER = {
   getConversation: onSwap,
   listMessages: onSwap,
   tagMessage: ({ message }) => ({ id: message.id, body: { tag: 'idea' } }),
+  promiseToStay: onSwap,
+  takeBackPromise: onSwap,
+  getReadiness: onTest,
+  askToStay: onTest,
+  releaseTesters: onTest,
+  setTesterCounted: ({ app, partner }) => ({
+    id: app.id,
+    testerId: partner.id,
+    body: { isCounted: false },
+  }),
+  addOutsideTester: ({ app }) => ({ id: app.id, body: { label: 'Sam', optedInAt: app.createdAt } }),
+  removeOutsideTester: ({ app, outsider }) => ({ id: app.id, testerId: outsider.id }),
+  tellTesters: ({ app }) => ({ id: app.id, body: { clientId: randomUUID(), text: 'News' } }),
+  listPastPartners: onTest,
+  listFeedback: onTest,
+  markFixed: (world) => ({ ...onFeedback(world), body: { version: '2' } }),
+  unmarkFixed: onFeedback,
+  getTestRecord: onTest,
+
   sendReport: ({ swap }) => ({ body: { partnershipId: swap.id, reason: 'Spam' } }),
 };

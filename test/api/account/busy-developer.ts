@@ -21,19 +21,30 @@ async function listMarkedApp(owner, mark: string, name: string) {
     needs: { languages: mark, countries: mark },
   });
   await done(owner.put(`/apps/${app.id}/icon`, await iconForm()));
+  await done(
+    owner.post(`/apps/${app.id}/outside-testers`, { label: mark, optedInAt: app.createdAt }),
+  );
   return app;
 }
 
 /** Both send, reject and talk, and the partner quotes what the marked one wrote. */
-async function liveADay(mark: string, { id, requester: marked, recipient: partner }) {
+async function liveADay(mark: string, { id, requester: marked, requesterApp, recipient: partner }) {
   await done(marked.post(`/partnerships/${id}/play-email`));
   await done(marked.post(`/partnerships/${id}/opt-in`));
+  await done(marked.post(`/partnerships/${id}/stay`));
+  await done(marked.post(`/apps/${requesterApp.id}/ask-to-stay`, { testerId: partner.id }));
   const proof = await sendEvidence(marked, id, { note: mark });
   await done(reject(marked, await sendEvidence(partner, id, { note: 'Works well' }), mark));
 
   const [mine, theirs] = [await joinChat(marked, id), await joinChat(partner, id)];
   const message = await mine.say(mark, { tag: 'bug' });
-  await theirs.say('Thanks', { replyTo: { kind: 'message', id: message.id } });
+  const idea = await theirs.say('Thanks', {
+    tag: 'idea',
+    replyTo: { kind: 'message', id: message.id },
+  });
+  await done(marked.put(`/apps/${requesterApp.id}/feedback/${idea.id}/fix`, { version: mark }));
+  await done(partner.put(`/apps/${proof.appId}/feedback/${message.id}/fix`, { version: '2' }));
+  await done(partner.put(`/apps/${proof.appId}/testers/${marked.id}`, { isCounted: true }));
   await theirs.say('Which screen?', { replyTo: { kind: 'evidence', id: proof.id } });
 }
 

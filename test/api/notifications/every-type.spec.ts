@@ -27,14 +27,25 @@ async function liveThroughEverything(notifyPrefs = {}) {
   await bo.post(`/partnerships/${id}/obstacle`, { cause: 'country' });
   await bo.post(`/partnerships/${id}/nudge`);
   await bo.patch(`/apps/${tides.id}`, { testLink: 'https://example.com/join' });
+  await bo.post(`/partnerships/${id}/opt-in`);
   const bosProof = await sendEvidence(bo, id);
   await reject(ada, bosProof);
   await bo.post(`/evidence/${bosProof.id}/second-look`);
   await reject(bo, await sendEvidence(ada, id), 'That is your\nhome screen.');
   await (await joinChat(bo, id)).sayAll(['Hello', 'Build 14 is out']);
   await server.advance(21 * HOUR_MS);
-  await approve(bo, await sendEvidence(ada, id));
+  const proof = await sendEvidence(ada, id, { note: 'The chart is blank.' });
+  await approve(bo, proof);
+  await bo.put(`/apps/${tides.id}/feedback/${proof.id}/fix`, { version: '1.4' });
+  await bo.post(`/apps/${tides.id}/ask-to-stay`);
+  await bo.post(`/partnerships/${id}/stay`);
   await toNextDay(server, 14);
+  await bo.post(`/apps/${tides.id}/release`);
+  for (const label of 'ABCDEFGHIJK') {
+    await ada.post(`/apps/${fernlog.id}/outside-testers`, { label, optedInAt: fernlog.createdAt });
+  }
+  await server.advance(DAY_MS);
+  await bo.delete(`/partnerships/${id}/stay`);
 
   return (await ada.get('/notifications')).body.items.reverse();
 }
@@ -60,7 +71,12 @@ it('tells of each thing once, naming the person, the app and the day', async () 
     'Bo sent 2 messages | Build 14 is out',
     'Evidence is still due | Send it before the testing day ends, or the day counts as missed.',
     'Bo approved your day 1 evidence | That day of testing Tides counts.',
-    'Your test with Bo is complete | Fernlog and Tides have had their 14 days.',
+    'Bo acted on your feedback | Fixed in Tides 1.4: The chart is blank.',
+    'Bo asks you to stay opted in | Tides needs you beyond your swap. You would owe no more screenshots.',
+    'Your test with Bo is complete | No more screenshots are due. Stay opted in to Tides until they release you.',
+    'Bo has released you, with thanks | You needn’t stay opted in to Tides beyond your swap.',
+    'Fernlog may be ready to apply | By our estimate, 12 testers have done 14 days. The Play Console decides.',
+    'Fernlog is down to 11 testers | Google Play asks for 12 at the same time. See who to ask.',
   ]);
 });
 

@@ -2,13 +2,14 @@ import { Injectable } from '@nestjs/common';
 import { and, desc, eq, or, sql } from 'drizzle-orm';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
+import { isAmong } from '../db/is-among';
 import { blocks, sides, users } from '../db/schema';
 import { Changes } from '../events/changes';
 import { ApiError } from '../http/api.error';
 import { decodeCursor, timeAndId, toPage } from '../http/cursor';
 import { STATUS_TOPICS } from '../partnerships/settler';
-import { isAmong } from '../partnerships/swap';
 import { Swaps } from '../partnerships/swaps';
+import { PromisesService } from '../readiness/promises.service';
 
 const PAGE_SIZE = 100;
 
@@ -19,6 +20,7 @@ export class BlocksService {
     private readonly clock: Clock,
     private readonly changes: Changes,
     private readonly swaps: Swaps,
+    private readonly promises: PromisesService,
   ) {}
 
   async list(blockerId: string, cursor?: string) {
@@ -55,6 +57,7 @@ export class BlocksService {
         .insert(blocks)
         .values({ blockerId, blockedId, createdAt: this.clock.now() })
         .onConflictDoNothing();
+      await this.promises.endBetween(tx, blockerId, blockedId);
       await this.tell(tx, blockerId, blockedId);
     });
   }

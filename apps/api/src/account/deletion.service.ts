@@ -6,17 +6,20 @@ import { SignInsService } from '../auth/sign-ins.service';
 import { Conversations } from '../chat/conversations';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
+import { isAmong } from '../db/is-among';
 import { images } from '../db/schema';
 import { eraseDigestPauseOf } from '../digest/digest.eraser';
 import { lockAppsOf } from '../directory/lock-apps';
 import { Changes } from '../events/changes';
 import { eraseEvidenceOf } from '../evidence/evidence.eraser';
+import { eraseFixesOf } from '../feedback/fix.eraser';
 import { ImageLibrary } from '../images/image.library';
 import { eraseNotificationsOf } from '../notifications/notification.eraser';
 import { hasMember } from '../partnerships/conditions';
 import { eraseSwapNotesOf } from '../partnerships/partnership.eraser';
-import { isAmong, lockPartnerships, lockUsers, membersOf } from '../partnerships/swap';
+import { lockPartnerships, lockUsers, membersOf } from '../partnerships/swap';
 import { Swaps } from '../partnerships/swaps';
+import { TestEraser } from '../readiness/test.eraser';
 import { eraseUser } from '../users/user.eraser';
 import { BlocksService } from './blocks.service';
 
@@ -31,12 +34,13 @@ export class DeletionService {
     private readonly conversations: Conversations,
     private readonly blocks: BlocksService,
     private readonly appEraser: AppEraser,
+    private readonly testEraser: TestEraser,
     private readonly library: ImageLibrary,
   ) {}
 
   deleteAccount(userId: string): Promise<void> {
     return this.database.transaction(async (tx) => {
-      const everyoneInvolved = await lockEverythingOf(tx, userId);
+      const { appIds, everyoneInvolved } = await lockEverythingOf(tx, userId);
 
       // Before the user's row changes, which a send that holds a conversation's lock may need.
       await this.conversations.eraseMessagesOf(tx, userId);
@@ -47,6 +51,9 @@ export class DeletionService {
       await eraseUser(tx, userId, this.clock.now());
       await eraseSwapNotesOf(tx, userId);
       await eraseEvidenceOf(tx, userId);
+      await eraseFixesOf(tx, appIds);
+      await this.testEraser.eraseTestsOf(tx, appIds);
+      await this.testEraser.eraseTester(tx, userId);
       await eraseNotificationsOf(tx, userId);
       await eraseDigestPauseOf(tx, userId);
       await this.discardImages(tx, userId);
@@ -70,9 +77,9 @@ export class DeletionService {
  * Every action takes one of these locks, in this order. So one that is under way either finishes
  * first and is erased with the rest, or waits and then finds the account gone.
  */
-async function lockEverythingOf(tx: Tx, userId: string): Promise<string[]> {
-  await lockAppsOf(tx, userId);
+async function lockEverythingOf(tx: Tx, userId: string) {
+  const appIds = (await lockAppsOf(tx, userId)).map(({ id }) => id);
   const members = (await lockPartnerships(tx, hasMember(userId))).flatMap(membersOf);
   await lockUsers(tx, [userId, ...members]);
-  return members;
+  return { appIds, everyoneInvolved: members };
 }

@@ -27,14 +27,6 @@ export class AppsController {
     return this.apps.create(userId, body);
   }
 
-  @Route(endpoints.updateApp)
-  update(
-    @Caller() { userId }: SignedIn,
-    @Input() { params, body }: InputOf<typeof endpoints.updateApp>,
-  ) {
-    return this.apps.update(userId, params.id, body);
-  }
-
   @Route(endpoints.setAppIcon)
   setIcon(
     @Caller() { userId }: SignedIn,

@@ -11,6 +11,6 @@ import { OwnApps } from './own-apps';
   imports: [NotificationsModule, ImagesModule],
   controllers: [AppsController],
   providers: [AppsService, AppIconsService, AppEraser, OwnApps],
-  exports: [AppEraser, OwnApps],
+  exports: [AppsService, AppEraser, OwnApps],
 })
 export class AppsModule {}

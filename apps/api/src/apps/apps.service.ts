@@ -52,23 +52,16 @@ export class AppsService {
     });
   }
 
-  update(ownerId: string, appId: string, edits: AppChanges) {
-    return this.database.transaction(async (tx) => {
-      const siblings = edits.packageName ? await lockShelf(tx, ownerId) : [];
-      const before = await this.ownApps.lock(tx, ownerId, appId);
-      const values = { ...edits, ...admissionOf(edits, before) };
-      const after = { ...before, ...values };
-
-      const isNewTest = after.packageName !== before.packageName;
-      if (isNewTest) requireUnusedPackage(siblings, after.packageName);
-      await this.ownApps.write(tx, before, {
-        ...values,
-        testRestartedAt: isNewTest ? this.clock.now() : undefined,
-      });
-      const wayInChanged = WAY_IN.some((field) => after[field] !== before[field]);
-      await this.tellPartners(tx, before, wayInChanged);
-      return this.ownApps.read(tx, appId);
-    });
+  /** The caller has locked the app. */
+  async update(tx: Tx, before: AppRow, edits: AppChanges): Promise<void> {
+    const values = { ...edits, ...admissionOf(edits, before) };
+    const after = { ...before, ...values };
+    if (after.packageName !== before.packageName) {
+      requireUnusedPackage(await lockShelf(tx, before.ownerId), after.packageName);
+    }
+    await this.ownApps.write(tx, before, values);
+    const wayInChanged = WAY_IN.some((field) => after[field] !== before[field]);
+    await this.tellPartners(tx, before, wayInChanged);
   }
 
   private async tellPartners(tx: Tx, app: AppRow, wayInChanged: boolean): Promise<void> {

@@ -21,12 +21,13 @@ const ownAppColumns = {
   pendingCount: partnershipCount('pending'),
 };
 
-const noSuchApp = () => ApiError.notFound('That app could not be found.');
+export const noSuchApp = () => ApiError.notFound('That app could not be found.');
 
 /** Reads, locks and writes apps on behalf of their owner. */
 @Injectable()
 export class OwnApps {
   private readonly byOwner;
+  private readonly owned;
 
   constructor(
     database: Database,
@@ -38,6 +39,16 @@ export class OwnApps {
       .where(isOwnedBy(sql.placeholder('ownerId')))
       .orderBy(apps.createdAt, apps.id)
       .prepare('apps_by_owner');
+    this.owned = database.db
+      .select({ id: apps.id })
+      .from(apps)
+      .where(and(eq(apps.id, sql.placeholder('appId')), isOwnedBy(sql.placeholder('ownerId'))))
+      .prepare('owned_app');
+  }
+
+  async require(ownerId: string, appId: string): Promise<void> {
+    const [app] = await this.owned.execute({ ownerId, appId });
+    if (!app) throw noSuchApp();
   }
 
   list(ownerId: string) {

@@ -42,18 +42,16 @@ export class BoostsService {
 
       const createdAt = this.clock.now();
       const boostUntil = boostEndAfterPurchase(app, createdAt);
-      await tx
-        .insert(boostPurchases)
-        .values({
-          userId,
-          appId,
-          paymentRef,
-          status,
-          amountMinor,
-          currency,
-          boostUntil,
-          createdAt,
-        });
+      await tx.insert(boostPurchases).values({
+        userId,
+        appId,
+        paymentRef,
+        status,
+        amountMinor,
+        currency,
+        boostUntil,
+        createdAt,
+      });
       await this.ownApps.write(tx, app, { boostUntil, boostedAt: createdAt });
       return boostUntil;
     });

@@ -48,6 +48,10 @@ const engaged = ofMine(
   partner,
   sql`${appId} in (${requesterAppId}, ${recipientAppId}) and ${isOpenAt(now)}`,
 );
+
+/** The user has no open request or swap with the asker's app. */
+export const isNotEngaged = sql`${users.id} <> all(array${engaged})`;
+
 const decliners = ofMine(
   partner,
   sql`${requesterAppId} = ${appId} and ${partnerships.status} = 'declined'`,
@@ -67,7 +71,7 @@ export const selectCandidates = (db: Db, count: number) =>
       isOwnedBy(sql`place."personId"`),
       isFindableBy(askerId),
       sql`${users.activeCount} < ${MAX_ACTIVE_PARTNERSHIPS}`.inlineParams(),
-      sql`${users.id} <> all(array${engaged})`,
+      isNotEngaged,
     ),
     orderBy: sql`${apps.id} = any(array${ofMine(partnerApp, isOpenAt(now))}),
       "testerCount", ${apps.createdAt} desc`,

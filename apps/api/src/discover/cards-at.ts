@@ -1,10 +1,7 @@
-import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
-import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db/driver';
+import type { AsJson, Fields, JsonOf } from '../db/json';
 import { apps, users } from '../db/schema';
-
-type DateAsText<Value> = Value extends Date ? string : Value;
-type AsJson<Row> = { [Key in keyof Row]: DateAsText<Row[Key]> };
 
 interface Lookup<Place, Columns> {
   /** Rows in the order wanted. `where` knows the current one as `place`. */
@@ -23,7 +20,7 @@ interface Lookup<Place, Columns> {
  * The limits are written out. Drizzle would send them as parameters, and on large tables PostgreSQL
  * then plans the statement afresh for every call. A row is JSON, which is much quicker to take in.
  */
-export function selectCardsAt<Place, Columns extends Record<string, AnyColumn | SQL>>(
+export function selectCardsAt<Place, Columns extends Fields>(
   db: Db,
   { places, columns, where, orderBy, count }: Lookup<Place, Columns>,
 ) {
@@ -32,7 +29,7 @@ export function selectCardsAt<Place, Columns extends Record<string, AnyColumn | 
   );
   return db.select({
     place: sql<AsJson<Place>>`page.place`,
-    card: sql<AsJson<SelectResultFields<Columns>>>`page.card`,
+    card: sql<JsonOf<Columns>>`page.card`,
   }).from(sql`(
     select to_json(place) as place, to_json(card) as card
     from (${places}) as place cross join lateral (

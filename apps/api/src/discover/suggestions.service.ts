@@ -1,12 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { DAY_MS, idSchema, utcDateOf } from '@turnabout/shared';
-import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { isOwnedBy } from '../apps/app.visibility';
+import { OwnApps } from '../apps/own-apps';
 import { Clock } from '../clock/clock';
 import { Database } from '../db/database';
-import { apps } from '../db/schema';
-import { ApiError } from '../http/api.error';
 import { decodeCursor, toPage } from '../http/cursor';
 import { RING_LEGS, selectCandidates } from './candidates';
 import { lastActiveOf, WEEK_DAYS } from './last-active';
@@ -21,25 +18,19 @@ const ringPlace = z.object({ leg: z.int(), personId: idSchema });
 
 @Injectable()
 export class SuggestionsService {
-  private readonly ownApp;
   private readonly candidates;
 
   constructor(
     { db }: Database,
     private readonly clock: Clock,
+    private readonly ownApps: OwnApps,
   ) {
-    this.ownApp = db
-      .select({ id: apps.id })
-      .from(apps)
-      .where(and(eq(apps.id, sql.placeholder('appId')), isOwnedBy(sql.placeholder('askerId'))))
-      .prepare('app_to_suggest_for');
     this.candidates = selectCandidates(db, PAGE_SIZE + 1).prepare('suggested_partners');
   }
 
   async list(askerId: string, appId: string, cursor?: string) {
     const after = decodeCursor(cursor, ringPlace) ?? { leg: 0, personId: LOWEST_ID };
-    const [app] = await this.ownApp.execute({ askerId, appId });
-    if (!app) throw ApiError.notFound();
+    await this.ownApps.require(askerId, appId);
 
     const now = this.clock.now();
     const startOf = (leg: number) => {

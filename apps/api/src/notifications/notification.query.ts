@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db/driver';
-import { apps, evidence, messages, notifications, partnerships, users } from '../db/schema';
+import { apps, evidence, fixes, messages, notifications, partnerships, users } from '../db/schema';
 
 const iAsked = eq(partnerships.requesterId, notifications.userId);
 const { requesterAppId, recipientAppId } = partnerships;
@@ -13,6 +13,13 @@ const nameOfApp = (id: SQL) => sql<string | null>`(
 
 const excerpt = sql<string | null>`case
   when ${notifications.type} = 'evidence_rejected' then ${evidence.rejectReason}
+  when ${notifications.type} = 'feedback_fixed' then (
+    select ${fixes.version} || ': ' || coalesce(
+      (select said.text from ${messages} said where said.id = ${fixes.feedbackId}),
+      (select proof.note from ${evidence} proof where proof.id = ${fixes.feedbackId})
+    )
+    from ${fixes} where ${fixes.feedbackId} = ${notifications.feedbackId}
+  )
   when ${notifications.type} = 'message' then (
     select ${messages.text} from ${messages}
     where ${messages.partnershipId} = ${notifications.partnershipId}

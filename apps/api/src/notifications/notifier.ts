@@ -16,6 +16,8 @@ export interface Notice {
   partnershipId?: string;
   evidenceId?: string;
   appId?: string;
+  feedbackId?: string;
+  count?: number;
 }
 
 export const notified = defineEvent('notified', z.object({ userId: z.string(), id: z.string() }));
@@ -27,10 +29,12 @@ export const notified = defineEvent('notified', z.object({ userId: z.string(), i
  */
 export const notifying = (notices: SQL, now: Date | Placeholder) => sql`
   insert into ${notifications}
-    (user_id, type, actor_id, partnership_id, evidence_id, app_id, created_at)
-  select "userId", type, "actorId", "partnershipId", "evidenceId", "appId", ${now}
+    (user_id, type, actor_id, partnership_id, evidence_id, app_id, feedback_id, count, created_at)
+  select "userId", type, "actorId", "partnershipId", "evidenceId", "appId", "feedbackId",
+    coalesce(notice.count, 1), ${now}
   from json_to_recordset(${notices}) as notice("userId" uuid, type text,
-    toggle text, "actorId" uuid, "partnershipId" uuid, "evidenceId" uuid, "appId" uuid)
+    toggle text, "actorId" uuid, "partnershipId" uuid, "evidenceId" uuid, "appId" uuid,
+    "feedbackId" uuid, count int)
   where (
     select ${users.status} = 'active' and (${users.notifyPrefs} ->> toggle)::boolean
     from ${users} where ${users.id} = "userId"

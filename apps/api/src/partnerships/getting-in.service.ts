@@ -3,13 +3,14 @@ import { isDue, type NotificationType, type Obstacle, wasNudgedToday } from '@tu
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
+import { isAmong } from '../db/is-among';
 import { apps, sides, users } from '../db/schema';
 import { Changes } from '../events/changes';
 import { ApiError } from '../http/api.error';
 import { Notifier } from '../notifications/notifier';
 import { daysView } from './partnership.view';
 import { notActive, PartnershipsService } from './partnerships.service';
-import { isAmong, type Side } from './swap';
+import type { Side } from './swap';
 import { noSuchPartnership, Swaps, type Turn } from './swaps';
 
 /** A tester's way into their partner's closed test, and the nudge that keeps them there. */

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { NotificationsModule } from '../notifications/notifications.module';
+import { TestersModule } from '../testers/testers.module';
 import { GettingInController } from './getting-in.controller';
 import { GettingInService } from './getting-in.service';
 import { PartnershipsController } from './partnerships.controller';
@@ -8,7 +9,7 @@ import { Settler } from './settler';
 import { Swaps } from './swaps';
 
 @Module({
-  imports: [NotificationsModule],
+  imports: [TestersModule, NotificationsModule],
   controllers: [PartnershipsController, GettingInController],
   providers: [PartnershipsService, GettingInService, Settler, Swaps],
   exports: [PartnershipsService, Settler, Swaps],

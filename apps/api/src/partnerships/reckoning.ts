@@ -8,6 +8,7 @@ import {
   requestExpiresAt,
   reviewClosesAt,
   tallyDays,
+  testingSinceOf,
   todayEndsAt,
   type TrackRecord,
 } from '@turnabout/shared';
@@ -24,7 +25,7 @@ export interface Reckoning {
   partnership: PartnershipRow;
   stored: PartnershipRow;
   /** What each side should now add to its user's totals. */
-  records: { side: Side; record: TrackRecord }[];
+  records: { side: Side; record: TrackRecord; testingSince: Date | null }[];
   hasOverdueReviews: boolean;
   /** Those to warn that the day is ending. */
   stillDue: Side[];
@@ -78,6 +79,7 @@ export function reckon({ partnership: stored, sides }: Swap, now: Date): Reckoni
     records: testers.map(({ side, days }) => ({
       side,
       record: { ...tallyDays(days), ...outcomeFor(side, current), ...reviewsBy(side, sides) },
+      testingSince: testingSinceOf(side),
     })),
     hasOverdueReviews: reviewable.length < unreviewed.length,
     stillDue: hasJustPassedWarning ? due : [],

@@ -8,11 +8,13 @@ import { partnerships } from '../db/schema';
 import { Changes } from '../events/changes';
 import { Jobs } from '../jobs/jobs';
 import { type Notice, Notifier } from '../notifications/notifier';
+import { TesterCounter } from '../testers/tester-counter';
 import { reckon, type Reckoning } from './reckoning';
 import {
   approveOverdue,
   claimWarnings,
   hasChanged,
+  movesCount,
   savePartnerships,
   saveRecords,
 } from './settling.statements';
@@ -40,6 +42,7 @@ export class Settler implements OnModuleDestroy {
     private readonly clock: Clock,
     private readonly notifier: Notifier,
     private readonly changes: Changes,
+    private readonly testers: TesterCounter,
     jobs: Jobs,
   ) {
     jobs.register('settle partnerships', () => this.settleAllDue());
@@ -71,6 +74,8 @@ export class Settler implements OnModuleDestroy {
     );
     await this.notifier.notify(tx, ...closed.flatMap(closingNotices), ...warned.map(warning));
     await saveRecords(tx, recounted);
+    const testedAppIds = recounted.filter(movesCount).map(({ side }) => side.testedAppId);
+    await this.testers.recount(tx, testedAppIds);
 
     this.changes.tell(tx, closed.flatMap(membersOf), STATUS_TOPICS);
     this.changes.tell(tx, overdue.flatMap(membersOf), ['evidence']);

@@ -1,10 +1,11 @@
 import { REVIEW_WINDOW_MS, trackRecordSchema, utcDateOf } from '@turnabout/shared';
 import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
 import type { Tx } from '../db/database';
+import { isAmong } from '../db/is-among';
 import { dayWarnings, evidence, partnerships, sides, users } from '../db/schema';
 import { rerankApps } from '../directory/directory';
 import type { Reckoning } from './reckoning';
-import { isAmong, lockUsers, type PartnershipRow, type Side } from './swap';
+import { lockUsers, type PartnershipRow, type Side } from './swap';
 
 // Each of these writes a whole batch in a fixed number of statements, and none for an empty one.
 
@@ -63,23 +64,34 @@ export async function approveOverdue(tx: Tx, partnershipIds: string[], now: Date
     );
 }
 
-export const hasChanged = ({ side, record }: Reckoning['records'][number]): boolean =>
-  COUNTERS.some((counter) => side[counter] !== record[counter]);
+type SideRecord = Reckoning['records'][number];
+
+/** Whether the tested app's count may be different now. */
+export const movesCount = ({ side, record, testingSince }: SideRecord): boolean =>
+  side.activeCount !== record.activeCount ||
+  side.testingSince?.getTime() !== testingSince?.getTime();
+
+export const hasChanged = (fresh: SideRecord): boolean =>
+  movesCount(fresh) || COUNTERS.some((counter) => fresh.side[counter] !== fresh.record[counter]);
 
 /** Stores each side's new count, and adds the difference to its user's totals. */
 export async function saveRecords(tx: Tx, records: Reckoning['records']): Promise<void> {
   if (records.length === 0) return;
-  const counts = records.map(({ side: { partnershipId, userId }, record }) => ({
+  const counts = records.map(({ side: { partnershipId, userId }, record, testingSince }) => ({
     partnershipId,
     userId,
+    testingSince,
     ...record,
   }));
   await tx
     .update(sides)
-    .set(eachCounter((counter) => sql`fresh.${sql.identifier(counter)}`))
+    .set({
+      ...eachCounter((counter) => sql`fresh.${sql.identifier(counter)}`),
+      testingSince: sql`fresh."testingSince"`,
+    })
     .from(
       sql`json_to_recordset(${JSON.stringify(counts)}::text::json)
-        as fresh("partnershipId" uuid, "userId" uuid, ${counterColumns})`,
+        as fresh("partnershipId" uuid, "userId" uuid, "testingSince" timestamptz, ${counterColumns})`,
     )
     .where(
       sql`(${sides.partnershipId}, ${sides.userId}) = (fresh."partnershipId", fresh."userId")`,

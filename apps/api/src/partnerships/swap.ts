@@ -1,20 +1,23 @@
 import type { Attempt, EvidenceState } from '@turnabout/shared';
 import { type AnyColumn, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import type { Tx } from '../db/database';
+import { isAmong } from '../db/is-among';
 import { evidence, partnerships, sides, users } from '../db/schema';
 
 export type PartnershipRow = typeof partnerships.$inferSelect;
-export type SideAttempt = Attempt & { autoApproved: boolean };
+export type SideAttempt = Attempt & { autoApproved: boolean; showsObstacle: boolean };
 export type Side = typeof sides.$inferSelect & { attempts: SideAttempt[] };
 
 /** A partnership with everything that its record is counted from. A request has no sides. */
 export type Swap = { partnership: PartnershipRow; sides: Side[] };
 
-type PackedAttempt = [dayNumber: number, state: EvidenceState, sentMs: number, auto: boolean];
-
-/** One parameter however many ids there are, where `inArray` sends one for each. */
-export const isAmong = (column: AnyColumn, ids: string[]): SQL =>
-  sql`${column} = any(${sql.param(ids)}::uuid[])`;
+type PackedAttempt = [
+  dayNumber: number,
+  state: EvidenceState,
+  sentMs: number,
+  auto: boolean,
+  obstacle: boolean,
+];
 
 export const membersOf = ({ requesterId, recipientId }: PartnershipRow) => [
   requesterId,
@@ -32,10 +35,11 @@ export const spanOf = (row: Pick<PartnershipRow, 'status' | 'startDate' | 'close
 
 /** Selects one side's attempts, oldest first. */
 export function attemptsOf(side: Record<'partnershipId' | 'userId', AnyColumn>) {
-  const { dayNumber, state, submittedAt, autoApproved } = evidence;
+  const { dayNumber, state, submittedAt, autoApproved, showsObstacle } = evidence;
   const packed = sql`
     select coalesce(json_agg(
-      json_build_array(${dayNumber}, ${state}, round(date_part('epoch', ${submittedAt}) * 1000), ${autoApproved})
+      json_build_array(${dayNumber}, ${state}, round(date_part('epoch', ${submittedAt}) * 1000),
+        ${autoApproved}, ${showsObstacle})
       order by ${dayNumber}, ${evidence.attempt}), '[]')
     from ${evidence}
     where ${evidence.partnershipId} = ${side.partnershipId} and ${evidence.testerId} = ${side.userId}`;
@@ -43,11 +47,12 @@ export function attemptsOf(side: Record<'partnershipId' | 'userId', AnyColumn>) 
 }
 
 function unpack(attempts: PackedAttempt[]): SideAttempt[] {
-  return attempts.map(([dayNumber, state, submittedAt, autoApproved]) => ({
+  return attempts.map(([dayNumber, state, submittedAt, autoApproved, showsObstacle]) => ({
     dayNumber,
     state,
     submittedAt,
     autoApproved,
+    showsObstacle,
   }));
 }
 

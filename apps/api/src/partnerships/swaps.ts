@@ -3,6 +3,7 @@ import { type CloseCause, excuseForLeaving } from '@turnabout/shared';
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
+import { isAmong } from '../db/is-among';
 import { onlyRow } from '../db/only-row';
 import { apps, partnerships, sides, users } from '../db/schema';
 import { Changes } from '../events/changes';
@@ -12,7 +13,6 @@ import { hasMember, isOpenAt } from './conditions';
 import { daysView, obstacleOf } from './partnership.view';
 import { Settler, STATUS_TOPICS } from './settler';
 import {
-  isAmong,
   lockPartnerships,
   lockUsers,
   membersOf,
@@ -93,6 +93,22 @@ export class Swaps {
         { existingId: turn.partnership.id },
       );
     });
+  }
+
+  /** Has an app's testers opt in and install anew. Lock the app's row first. */
+  async restartTest(tx: Tx, appId: string): Promise<void> {
+    const testsIt = eq(sides.testedAppId, appId);
+    const swapIds = tx.select({ id: sides.partnershipId }).from(sides).where(testsIt);
+    await lockPartnerships(tx, inArray(partnerships.id, swapIds));
+    await tx
+      .update(sides)
+      .set({
+        restartedAt: this.clock.now(),
+        testingSince: null,
+        optedInAt: null,
+        installedAt: null,
+      })
+      .where(testsIt);
   }
 
   /** Cancels the requests and ends the swaps of someone whose account is being deleted. */

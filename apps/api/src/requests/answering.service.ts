@@ -3,12 +3,13 @@ import { MAX_ACTIVE_PARTNERSHIPS, type NotificationType, utcDateOf } from '@turn
 import { and, eq, or } from 'drizzle-orm';
 import { Conversations } from '../chat/conversations';
 import type { Tx } from '../db/database';
+import { isAmong } from '../db/is-among';
 import { partnerships, sides, users } from '../db/schema';
 import { ApiError } from '../http/api.error';
 import { Notifier } from '../notifications/notifier';
 import { hasMember } from '../partnerships/conditions';
 import { Settler } from '../partnerships/settler';
-import { isAmong, lockUsers, type PartnershipRow } from '../partnerships/swap';
+import { lockUsers, type PartnershipRow } from '../partnerships/swap';
 import { Swaps, type Turn } from '../partnerships/swaps';
 import { inGoodStanding } from '../users/users.service';
 import { requirePending } from './request.errors';

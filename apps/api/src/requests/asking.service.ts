@@ -5,6 +5,7 @@ import type { z } from 'zod';
 import { isFindableBy } from '../apps/app.visibility';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
+import { isAmong } from '../db/is-among';
 import { onlyRow } from '../db/only-row';
 import { apps, partnerships, users } from '../db/schema';
 import { Changes } from '../events/changes';
@@ -12,7 +13,7 @@ import { ApiError } from '../http/api.error';
 import { Notifier } from '../notifications/notifier';
 import { isPendingAt, joinsApps } from '../partnerships/conditions';
 import { Settler, STATUS_TOPICS } from '../partnerships/settler';
-import { isAmong, lockUsers } from '../partnerships/swap';
+import { lockUsers } from '../partnerships/swap';
 import { Swaps } from '../partnerships/swaps';
 import { pairIsTaken, requirePending } from './request.errors';
 

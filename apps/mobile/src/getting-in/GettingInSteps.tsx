@@ -11,6 +11,7 @@ import { Button, Column } from '@/components/atoms';
 import { Step } from '@/components/organisms/getting-in';
 import { openLink } from '@/handoff';
 import { makeMove } from '@/partnerships/makeMove';
+import { optInAndPromise } from '@/stays/queries';
 import { icons } from '@/theme';
 import { EmailStep } from './EmailStep';
 
@@ -80,13 +81,19 @@ export const GettingInSteps = ({ swap }: Props) => {
       <Step
         {...place(2)}
         title="Opt in to the test"
-        detail="Accept the invitation with that same account."
+        detail="Accept the invitation with that same account. Google needs you for longer than this swap, so please stay opted in until your partner releases you. That takes no extra screenshots."
       >
         <Errand
           link={testLink}
           goLabel="Open invitation"
-          doneLabel="I opted in"
-          onDone={() => makeMove(api.optIn, swap)}
+          doneLabel="I opted in, and I’ll stay"
+          onDone={() => makeMove(optInAndPromise, swap)}
+        />
+        <Button
+          label="I opted in, but can’t promise"
+          size="pill"
+          variant="text"
+          onPress={() => makeMove(api.optIn, swap)}
         />
       </Step>
       <Step

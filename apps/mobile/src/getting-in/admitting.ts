@@ -1,14 +1,17 @@
-import { countOf, type Partnership } from '@turnabout/shared';
+import { countOf, type Partnership, playEmailList, sortPlayEmails } from '@turnabout/shared';
 import { api, messageOf } from '@/api';
 import { showToast } from '@/components/molecules';
 import { copyText } from '@/handoff';
 import { refreshTopics } from '@/offline';
 
-/** Joined by commas, which is how the Play Console takes a pasted list. */
-export const copyEmails = (swaps: Partnership[]): Promise<boolean> => {
-  const emails = new Set(swaps.flatMap(({ partnerProgress }) => partnerProgress.playEmail ?? []));
-  return copyText([...emails].join(', '), `${countOf(emails.size, 'email')} copied.`);
+export const copyPlayEmails = (addresses: string[]): Promise<boolean> => {
+  const { usable, heldBack } = sortPlayEmails(addresses);
+  const rest = heldBack.length > 0 ? ` Type in ${heldBack.join(', ')} yourself.` : '';
+  return copyText(playEmailList(usable), `${countOf(usable.length, 'email')} copied.${rest}`);
 };
+
+export const copyEmails = (swaps: Partnership[]): Promise<boolean> =>
+  copyPlayEmails(swaps.flatMap(({ partnerProgress }) => partnerProgress.playEmail ?? []));
 
 export const markAdded = async (swaps: Partnership[]): Promise<void> => {
   try {

@@ -1,5 +1,4 @@
 import type { OwnApp } from '@turnabout/shared';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { Card, Column } from '@/components/atoms';
 import { Section } from '@/components/molecules';
@@ -9,6 +8,7 @@ import { ConsoleChecklist } from './ConsoleChecklist';
 import { dismissConsoleReminder, useConsoleReminder } from './consoleReminder';
 import { OwnAppMenu } from './OwnAppMenu';
 import { shareRecruitingPost } from './recruitingPost';
+import { openAppPage } from './routes';
 import { setListed } from './setListed';
 
 type Props = { app: OwnApp; receipt: ReceiptState | undefined };
@@ -16,16 +16,16 @@ type Props = { app: OwnApp; receipt: ReceiptState | undefined };
 export const MyApp = ({ app, receipt }: Props) => {
   const [isMenuOpen, setMenuOpen] = useState(false);
   const isReminding = useConsoleReminder(({ appId }) => appId === app.id);
-  const opens = (page: string) => () => router.navigate(`/apps/${app.id}/${page}`);
+
   return (
     <Column gap="md">
       <OwnAppCard
         app={app}
         now={useNow()}
         receipt={receipt}
-        onFindPartners={opens('testers')}
-        onEdit={opens('edit')}
-        onBoost={opens('boost')}
+        onFindPartners={() => openAppPage(app.id, 'testers')}
+        onEdit={() => openAppPage(app.id, 'edit')}
+        onBoost={() => openAppPage(app.id, 'boost')}
         onShare={() => shareRecruitingPost(app)}
         onList={() => setListed(app, true)}
         onMore={() => setMenuOpen(true)}

@@ -1,3 +1,3 @@
 export { updateApp, useMyApp, useMyApps } from './queries';
-export { addAppRoute, MY_APPS_ROUTE } from './routes';
+export { addAppRoute, MY_APPS_ROUTE, openAppPage } from './routes';
 export { setListed } from './setListed';

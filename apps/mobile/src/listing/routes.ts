@@ -1,4 +1,10 @@
+import { router } from 'expo-router';
+
 export const MY_APPS_ROUTE = '/my-apps';
+
+type AppPage = 'testers' | 'roster' | 'feedback' | 'record' | 'edit' | 'boost';
+
+export const openAppPage = (id: string, page: AppPage) => router.navigate(`/apps/${id}/${page}`);
 
 /** Add app. Saving leads back to `returnTo`, or else to My Apps. */
 export const addAppRoute = (returnTo?: string): string =>

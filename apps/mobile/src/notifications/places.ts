@@ -16,9 +16,11 @@ const placesOf = (notification: AppNotification): [opens: string, ...others: str
     case 'request_expired':
       return ['/requests?tab=outgoing'];
     case 'request_accepted':
+    case 'stay_asked':
       return [swap, '/tests'];
     case 'partner_left':
     case 'partnership_completed':
+    case 'released':
     case 'nudge':
     case 'cannot_install':
     case 'link_changed':
@@ -30,6 +32,12 @@ const placesOf = (notification: AppNotification): [opens: string, ...others: str
     case 'evidence_rejected':
     case 'second_look_asked':
       return [day];
+    case 'testers_dropped':
+    case 'ready_to_apply':
+      return [`/apps/${notification.appId ?? ''}/testers`];
+    case 'feedback_fixed':
+      // An open chat does not show this news, so only one that the tap opened counts as seeing it.
+      return [`/chat/${id}?from=fix`];
     case 'day_ending':
       return ['/tests'];
     case 'message':

@@ -4,6 +4,7 @@ import { SideCard } from '@/components/organisms/partnerships';
 import { GettingInSteps, needsSteps } from '@/getting-in/GettingInSteps';
 import { MyAccess } from '@/getting-in/MyAccess';
 import { openLink } from '@/handoff';
+import { MyPromise } from '@/stays/MyPromise';
 import { openDay } from './routes';
 import { TodaysEvidence } from './TodaysEvidence';
 
@@ -40,6 +41,7 @@ export const MySide = ({ swap }: Props) => {
     >
       {isActive && !isGettingIn ? <MyAccess swap={swap} /> : null}
       {isActive ? <TodaysEvidence swap={swap} isMainAction={!isGettingIn} /> : null}
+      {isGettingIn ? null : <MyPromise swap={swap} />}
     </SideCard>
   );
 };

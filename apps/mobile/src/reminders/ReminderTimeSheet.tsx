@@ -1,8 +1,7 @@
 import { HOUR_MS, todayEndsAt } from '@turnabout/shared';
 import { useState } from 'react';
 import { Button } from '@/components/atoms';
-import { FactRow, Note, RowGroup, Sheet } from '@/components/molecules';
-import { TimeField } from '@/components/organisms/reminders/TimeField';
+import { FactRow, MomentField, Note, RowGroup, Sheet } from '@/components/molecules';
 import { clockTime, timeLeft, useNow } from '@/time';
 import { choose, useChoices } from './choices';
 import { dailyReminderAt, lastCallAt } from './times';
@@ -31,7 +30,8 @@ export const ReminderTimeSheet = ({ onClose }: Props) => {
       onClose={onClose}
       footer={<Button label="Save" onPress={save} />}
     >
-      <TimeField
+      <MomentField
+        mode="time"
         label="Remind me at"
         hint={`That leaves you ${left} to send your evidence.`}
         warning={dayEnd - at <= SAFE_MARGIN_MS ? tooLate : undefined}

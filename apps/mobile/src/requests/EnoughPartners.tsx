@@ -1,4 +1,4 @@
-import { countOf, TESTERS_NEEDED, type OwnApp } from '@turnabout/shared';
+import { countOf, type OwnApp, SPARE_TESTERS, TESTERS_NEEDED } from '@turnabout/shared';
 import { useState } from 'react';
 import { Callout, ConfirmSheet } from '@/components/molecules';
 import { updateApp } from '@/listing';
@@ -6,8 +6,7 @@ import { icons } from '@/theme';
 import { cancelRequest } from './queuedMove';
 import { peopleWho, type Tie } from './ties';
 
-/** The twelve that Google asks for, and two to spare. */
-const ENOUGH_PARTNERS = TESTERS_NEEDED + 2;
+const ENOUGH_PARTNERS = TESTERS_NEEDED + SPARE_TESTERS;
 
 type Props = { app: OwnApp; ties: Tie[] };
 

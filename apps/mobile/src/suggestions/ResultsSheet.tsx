@@ -1,11 +1,10 @@
-import { countOf, type Suggestion } from '@turnabout/shared';
+import { countOf } from '@turnabout/shared';
 import { Button, Text } from '@/components/atoms';
 import { RowGroup, Sheet } from '@/components/molecules';
 import { ResultRow } from '@/components/organisms/suggestions';
 import { outbox, useOutboxEntries } from '@/offline';
 import { queuedMove } from '@/requests/queuedMove';
-
-export type Asked = { suggestion: Suggestion; entryId: string };
+import type { Asked } from './askAll';
 
 type Props = { asked: Asked[]; onClose: () => void };
 
@@ -38,10 +37,10 @@ export const ResultsSheet = ({ asked, onClose }: Props) => {
           : 'They have 7 days to answer. Each swap starts on the day it is accepted.'}
       </Text>
       <RowGroup>
-        {[...new Set([...refused, ...results])].map(({ suggestion, entry }) => (
+        {[...new Set([...refused, ...results])].map(({ listing, entry }) => (
           <ResultRow
-            key={suggestion.id}
-            suggestion={suggestion}
+            key={listing.id}
+            listing={listing}
             isWaiting={entry !== undefined}
             refusal={entry?.refusal?.message}
           />

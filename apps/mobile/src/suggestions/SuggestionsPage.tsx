@@ -1,7 +1,6 @@
 import { countOf, type OwnApp } from '@turnabout/shared';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/atoms';
 import { Callout, EmptyState, PlayNotice, Section } from '@/components/molecules';
 import { SuggestionRow } from '@/components/organisms/suggestions';
 import { ListBody, StackPage } from '@/components/templates';
@@ -10,16 +9,17 @@ import { shareInvitation } from '@/discover/shareInvitation';
 import { goBack } from '@/navigation';
 import { ConnectionBanner, refreshTopics } from '@/offline';
 import { EnoughPartners } from '@/requests/EnoughPartners';
-import { sendRequest } from '@/requests/queuedMove';
 import { peopleWho } from '@/requests/ties';
 import { useTies } from '@/requests/useTies';
 import { icons } from '@/theme';
-import { ResultsSheet, type Asked } from './ResultsSheet';
+import { askAll, type Asked } from './askAll';
+import { ResultsSheet } from './ResultsSheet';
 import { SendBar } from './SendBar';
 import { useSuggestions } from './useSuggestions';
 
 type Props = {
   app: OwnApp;
+  toFindCount: number;
   /** Scrolls away above the suggestions. */
   header: ReactNode;
   /** Icon buttons beside the title. */
@@ -29,19 +29,15 @@ type Props = {
 const openApp = (id: string) => router.push(`/apps/${id}`);
 
 /** An owner's page for one app: a header, then people to tick and ask together. */
-export const SuggestionsPage = ({ app, header, actions }: Props) => {
+export const SuggestionsPage = ({ app, toFindCount, header, actions }: Props) => {
   const ties = useTies();
-  const suggestions = useSuggestions(app, ties);
+  const suggestions = useSuggestions(app, ties, toFindCount);
   const { list, ticked } = suggestions;
   const [asked, setAsked] = useState<Asked[]>();
   const offerCount = peopleWho(ties, app.id, 'incoming').size;
 
   const send = async () => {
-    const queued = ticked.map(async (suggestion) => ({
-      suggestion,
-      entryId: await sendRequest({ myApp: app, partnerApp: suggestion, partner: suggestion.owner }),
-    }));
-    setAsked(await Promise.all(queued));
+    setAsked(await askAll(app, ticked));
     suggestions.clear();
   };
 

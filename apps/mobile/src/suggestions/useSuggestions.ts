@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { TESTERS_NEEDED, type OwnApp } from '@turnabout/shared';
+import type { OwnApp } from '@turnabout/shared';
 import { useCallback, useMemo, useState } from 'react';
 import { onceEach } from '@/discover/onceEach';
 import { usePagedListState } from '@/offline';
@@ -7,7 +7,7 @@ import { peopleWho, roomToAsk, type Tie } from '@/requests/ties';
 import { suggestionsQuery } from './queries';
 
 /** The people to ask for one app, and which of them are ticked. */
-export const useSuggestions = (app: OwnApp, ties: Tie[]) => {
+export const useSuggestions = (app: OwnApp, ties: Tie[], toFindCount: number) => {
   const query = useInfiniteQuery(suggestionsQuery(app.id));
   const list = usePagedListState(query);
   const [tickedPeople, setTickedPeople] = useState<string[]>([]);
@@ -18,8 +18,7 @@ export const useSuggestions = (app: OwnApp, ties: Tie[]) => {
   }, [list.items, ties, app.id]);
   const people = items ?? [];
 
-  const found = Math.max(app.testerCount, peopleWho(ties, app.id, 'partners').size);
-  const missing = TESTERS_NEEDED - found - peopleWho(ties, app.id, 'requested').size;
+  const missing = toFindCount - peopleWho(ties, app.id, 'requested').size;
   const room = roomToAsk(ties);
   const needed = people.slice(0, Math.max(0, Math.min(missing, room)));
 

@@ -78,7 +78,8 @@ it('leads through a Google Group, opting in and installing', async () => {
       body: { admission: 'google_group', groupLink: 'https://groups.google.com/g/tide' },
     }),
   );
-  for (const step of ['I joined', 'I opted in', 'I installed it']) await press(step);
+  for (const step of ['I joined', 'I opted in, and I’ll stay', 'I installed it']) await press(step);
+  await screen.findByText(/^You promised to stay opted in/);
 
   await waitFor(() => expect(screen.queryByText('Install the app')).toBeNull());
   expect((await asPartnerSeesIt()).partnerProgress.installedAt).not.toBeNull();

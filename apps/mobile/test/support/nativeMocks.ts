@@ -11,6 +11,9 @@ Object.assign(globalThis, {
 jest.mock('@react-native-async-storage/async-storage', () => {
   return require('./androidStorage').androidStorage;
 });
+jest.mock('@react-native-community/datetimepicker', () => ({
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('@react-native-community/netinfo', () => require('./network').netInfo);
 jest.mock('expo-notifications', () => require('./systemNotifications').expoNotifications);
 jest.mock('expo-secure-store', () => require('./secureStore').secureStore);

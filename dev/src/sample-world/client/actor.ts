@@ -47,6 +47,10 @@ export class Actor {
     await this.api.confirmInstall({ params: { id } });
   }
 
+  async promiseToStay(id: string): Promise<void> {
+    await this.api.promiseToStay({ params: { id }, body: { neverOptedOut: true } });
+  }
+
   async sendProof({ id, partnerApp }: Partnership, dayNumber: number, quirks: Quirks) {
     const { isSecondTry, showsLauncher, reused } = quirks;
     const key = appKeyOf(partnerApp.packageName);

@@ -4,7 +4,7 @@ import type { SwapScript } from './swap-script';
 /** The nine swaps that the guest account is in the middle of. */
 export const GUEST_SWAPS: SwapScript[] = [
   {
-    asker: { app: 'fernlog', days: 'aaaaa-' },
+    asker: { app: 'fernlog', days: 'aaaaa-', isUnsure: true },
     asked: { app: 'tideclock', days: 'aaaaas' },
     startedDaysAgo: 5,
     sitting: at(22, 40),
@@ -47,7 +47,7 @@ export const GUEST_SWAPS: SwapScript[] = [
     ],
   },
   {
-    asker: { app: 'pocketledger', days: 'aaaaac' },
+    asker: { app: 'pocketledger', days: 'aaaaac', isUnsure: true },
     asked: { app: 'fernlog', days: 'aafaas' },
     startedDaysAgo: 5,
     sitting: at(9, 15),
@@ -68,7 +68,7 @@ export const GUEST_SWAPS: SwapScript[] = [
     ],
   },
   {
-    asker: { app: 'stridenotes', days: 'a-ars' },
+    asker: { app: 'stridenotes', days: 'a-ars', isUnsure: true },
     asked: { app: 'fernlog', days: 'aaaa-' },
     startedDaysAgo: 4,
     sitting: at(20, 30),
@@ -85,7 +85,7 @@ export const GUEST_SWAPS: SwapScript[] = [
   },
   {
     asker: { app: 'fernlog', days: 'aaaas' },
-    asked: { app: 'tinyorbit', days: 'aa---' },
+    asked: { app: 'tinyorbit', days: 'aa---', isUnsure: true },
     startedDaysAgo: 4,
     sitting: at(9, 15),
     talk: [

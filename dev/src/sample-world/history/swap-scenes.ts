@@ -35,6 +35,7 @@ export function swapScenes(props: Props, script: SwapScript): Scene[] {
         if (swap.partnerApp.admission === 'email_list') await owner.addTester(swap);
       }
       await tester.install(swap);
+      if (!part.isUnsure) await tester.promiseToStay(swap.id);
     });
 
     const days = part.days.split('').flatMap((mark, index) => {

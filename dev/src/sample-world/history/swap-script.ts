@@ -14,6 +14,8 @@ export interface Part {
    * - `-` nothing sent
    */
   days: string;
+  /** They opt in without a promise to stay. */
+  isUnsure?: true;
 }
 
 export interface Remark {

@@ -42,6 +42,8 @@ async function keepUp(actor: Actor, swap: Partnership, facts: Facts): Promise<vo
   if (!swap.myProgress.installedAt) {
     await actor.askToBeLetIn(swap);
     await actor.install(swap);
+    // Whoever skips days has to be asked, so that a visitor can try asking.
+    if (!('skips' in PEOPLE[actor.handle])) await actor.promiseToStay(swap.id);
   }
   await sendTodaysProof(actor, swap, facts);
   if (countDays(swap.partnerDays, 'rejected') > 0) await lookAgain(actor, swap);
@@ -74,6 +76,9 @@ export async function doChores(actor: Actor, facts: Facts): Promise<boolean> {
     if (!facts.isNew(proof.submittedAt) || facts.isPlayed(proof.testerId)) continue;
     const reason = ASKS_FOR_REJECTION.test(proof.note ?? '') ? REJECTION : undefined;
     await actor.review(proof.id, reason).catch(unlessOvertaken);
+  }
+  for (const { state, partnershipId } of (await api.listStays()).items) {
+    if (state === 'asked') await actor.promiseToStay(partnershipId).catch(unlessOvertaken);
   }
   return isInSwap;
 }

@@ -18,6 +18,10 @@ export const NOTIFICATION_TOGGLES = {
   request_expired: 'requests',
   partner_left: 'requests',
   partnership_completed: 'requests',
+  stay_asked: 'requests',
+  released: 'requests',
+  testers_dropped: 'requests',
+  ready_to_apply: 'requests',
   evidence_submitted: 'evidence',
   evidence_approved: 'evidence',
   evidence_rejected: 'evidence',
@@ -27,6 +31,7 @@ export const NOTIFICATION_TOGGLES = {
   link_changed: 'evidence',
   day_ending: 'evidence',
   message: 'chat',
+  feedback_fixed: 'chat',
 } as const satisfies Record<string, keyof NotifyPrefs>;
 
 export type NotificationType = keyof typeof NOTIFICATION_TOGGLES;
@@ -41,8 +46,11 @@ export const notificationSchema = z.object({
   myAppName: z.string().nullable(),
   partnerAppName: z.string().nullable(),
   dayNumber: z.int().nullable().describe('The day of the evidence that this is about.'),
-  excerpt: z.string().nullable().describe('A rejection’s reason, or the last message of a run.'),
-  count: countSchema.describe('How many events are folded into this one.'),
+  excerpt: z
+    .string()
+    .nullable()
+    .describe('A rejection’s reason, the last message of a run, or a version and what it fixed.'),
+  count: countSchema.describe('How many messages are folded into this one, or testers are left.'),
   createdAt: instantSchema,
   seenAt: instantSchema.nullable(),
 });

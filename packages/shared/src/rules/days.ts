@@ -30,6 +30,9 @@ export const requestExpiresAt = (createdAt: Instant): Date => after(createdAt, R
 /** Evidence that is still unreviewed after this instant counts as approved. */
 export const reviewClosesAt = (submittedAt: Instant): Date => after(submittedAt, REVIEW_WINDOW_MS);
 
+export const isSameUtcDay = (moment: Instant | null, now: Instant): boolean =>
+  moment !== null && utcDateOf(moment) === utcDateOf(now);
+
 /** A tester gets at most one nudge a day from each partner. */
 export const wasNudgedToday = ({ nudgedAt }: { nudgedAt: Instant | null }, now: Instant): boolean =>
-  nudgedAt !== null && utcDateOf(nudgedAt) === utcDateOf(now);
+  isSameUtcDay(nudgedAt, now);

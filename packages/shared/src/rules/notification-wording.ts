@@ -2,7 +2,7 @@ import { DELETED_APP_NAME } from '../contracts/apps';
 import type { AppNotification, NotificationType } from '../contracts/notifications';
 import { DELETED_USER_NAME } from '../contracts/users';
 import { countOf } from '../count-of';
-import { TEST_DAYS } from '../limits';
+import { TEST_DAYS, TESTERS_NEEDED } from '../limits';
 
 export type Wording = { title: string; body: string };
 
@@ -40,9 +40,28 @@ const WORDING: Record<NotificationType, (words: Words) => Wording> = {
     title: `${who} left your partnership`,
     body: `They no longer test ${myApp}.`,
   }),
-  partnership_completed: ({ who, myApp, theirApp }) => ({
+  partnership_completed: ({ who, theirApp }) => ({
     title: `Your test with ${who} is complete`,
-    body: `${myApp} and ${theirApp} have had their ${TEST_DAYS} days.`,
+    body: `No more screenshots are due. Stay opted in to ${theirApp} until they release you.`,
+  }),
+  stay_asked: ({ who, theirApp }) => ({
+    title: `${who} asks you to stay opted in`,
+    body: `${theirApp} needs you beyond your swap. You would owe no more screenshots.`,
+  }),
+  released: ({ who, theirApp }) => ({
+    title: `${who} has released you, with thanks`,
+    body: `You needn’t stay opted in to ${theirApp} beyond your swap.`,
+  }),
+  testers_dropped: ({ myApp, count }) => ({
+    title: `${myApp} is down to ${countOf(count, 'tester')}`,
+    body:
+      count < TESTERS_NEEDED
+        ? `Google Play asks for ${TESTERS_NEEDED} at the same time. See who to ask.`
+        : 'That is still enough, but check your day to apply.',
+  }),
+  ready_to_apply: ({ myApp }) => ({
+    title: `${myApp} may be ready to apply`,
+    body: `By our estimate, ${TESTERS_NEEDED} testers have done ${TEST_DAYS} days. The Play Console decides.`,
   }),
   evidence_submitted: ({ who, myApp, proof }) => ({
     title: `${who} sent ${proof}`,
@@ -79,6 +98,10 @@ const WORDING: Record<NotificationType, (words: Words) => Wording> = {
   message: ({ who, myApp, theirApp, count, excerpt }) => ({
     title: `${who} sent ${count === 1 ? 'a message' : countOf(count, 'message')}`,
     body: excerpt ?? `About ${theirApp} and ${myApp}.`,
+  }),
+  feedback_fixed: ({ who, theirApp, excerpt }) => ({
+    title: `${who} acted on your feedback`,
+    body: excerpt ? `Fixed in ${theirApp} ${excerpt}` : `It was about ${theirApp}.`,
   }),
 };
 

@@ -31,8 +31,6 @@ export const apps = pgTable(
     boostUntil: instant(),
     /** The latest purchase, which orders boosted apps among themselves. */
     boostedAt: instant(),
-    /** When the package name last changed. Google Play counts testers for each package afresh. */
-    testRestartedAt: instant(),
     createdAt: instant().notNull(),
     deletedAt: instant(),
 

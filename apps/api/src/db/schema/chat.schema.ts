@@ -1,8 +1,10 @@
 import { MESSAGE_TAGS } from '@turnabout/shared';
 import { sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   boolean,
   check,
+  index,
   integer,
   pgEnum,
   pgTable,
@@ -10,7 +12,6 @@ import {
   text,
   uniqueIndex,
   uuid,
-  type AnyPgColumn,
 } from 'drizzle-orm/pg-core';
 import { counter, id, instant } from './columns';
 import { evidenceRef } from './evidence.schema';
@@ -48,6 +49,9 @@ export const messages = pgTable(
   (message) => [
     uniqueIndex('messages_in_order').on(message.partnershipId, message.seq),
     uniqueIndex('messages_client_id').on(message.senderId, message.clientId),
+    index('messages_tagged')
+      .on(message.partnershipId, message.senderId)
+      .where(sql`${message.tag} is not null`),
   ],
 );
 

@@ -7,5 +7,6 @@ export * from './evidence.schema';
 export * from './images.schema';
 export * from './notifications.schema';
 export * from './partnerships.schema';
+export * from './readiness.schema';
 export * from './reports.schema';
 export * from './users.schema';

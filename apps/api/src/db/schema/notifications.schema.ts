@@ -1,10 +1,11 @@
 import type { NotificationType } from '@turnabout/shared';
 import { type AnyColumn, sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { appRef } from './apps.schema';
 import { id, instant } from './columns';
 import { evidenceRef } from './evidence.schema';
 import { partnershipRef } from './partnerships.schema';
+import { fixes } from './readiness.schema';
 import { userRef } from './users.schema';
 
 /** Of a kind that goes by mail if it is missed, and neither seen nor dealt with by a digest. */
@@ -22,6 +23,8 @@ export const notifications = pgTable(
     partnershipId: partnershipRef(),
     evidenceId: evidenceRef(),
     appId: appRef(),
+    /** Reopening the feedback takes back the news that it was fixed. */
+    feedbackId: uuid().references(() => fixes.feedbackId, { onDelete: 'cascade' }),
     count: integer().notNull().default(1),
     createdAt: instant().notNull(),
     seenAt: instant(),
@@ -36,6 +39,9 @@ export const notifications = pgTable(
     index('notifications_to_mail')
       .on(notification.userId, notification.createdAt)
       .where(awaitsDigest(notification)),
+    index('notifications_by_feedback')
+      .on(notification.feedbackId)
+      .where(sql`${notification.feedbackId} is not null`),
     uniqueIndex('notifications_one_run_of_messages')
       .on(notification.userId, notification.partnershipId)
       .where(sql`${notification.type} = 'message' and ${notification.seenAt} is null`),

@@ -84,6 +84,10 @@ export const sides = pgTable(
     obstacleReportedAt: instant(),
     obstacleClearedAt: instant(),
     nudgedAt: instant(),
+    /** When the tested app last got a new package name, which starts its test again. */
+    restartedAt: instant(),
+    /** From when this swap counts its tester toward the twelve. Settling keeps it. */
+    testingSince: instant(),
 
     // What this side has added to the user's totals, so that a recount adds only the difference.
     completedCount: counter(),

@@ -1,12 +1,21 @@
+import type { ReactNode } from 'react';
 import { Column } from '../atoms';
 import { MenuRow, type MenuItem } from './MenuRow';
 import { Sheet } from './Sheet';
 
-type Props = { visible: boolean; title: string; items: readonly MenuItem[]; onClose: () => void };
+type Props = {
+  visible: boolean;
+  title: string;
+  items: readonly MenuItem[];
+  onClose: () => void;
+  /** Comes before the items. */
+  children?: ReactNode;
+};
 
 /** Closes before the chosen item runs, so that the item may open another sheet. */
-export const MenuSheet = ({ items, ...sheet }: Props) => (
+export const MenuSheet = ({ items, children, ...sheet }: Props) => (
   <Sheet {...sheet}>
+    {children}
     <Column>
       {items.map((item) => (
         <MenuRow

@@ -23,6 +23,7 @@ export { FormField } from './FormField';
 export { ListSkeleton } from './ListSkeleton';
 export { type MenuItem, MenuRow } from './MenuRow';
 export { MenuSheet } from './MenuSheet';
+export { MomentField } from './MomentField';
 export { NameRow } from './NameRow';
 export { Note } from './Note';
 export { OfflineBanner } from './OfflineBanner';

@@ -80,7 +80,7 @@ export const ListingEditor = ({ title, app, next = MY_APPS_ROUTE, aside }: Props
       <ConfirmSheet
         visible={isAskingToRestart}
         title="Start the test again?"
-        message={`To Google Play, a new package name is a new app. Your testers must opt in again, and their ${TEST_DAYS} days start over. Active partners will be told.`}
+        message={`To Google Play, a new package name is a new app. Your testers must opt in again, and their ${TEST_DAYS} days start over. Promises to stay and outside testers are cleared. Active partners will be told.`}
         confirmLabel="Start again"
         danger
         onConfirm={() =>

@@ -8,6 +8,10 @@ export const NOTIFICATION_LOOKS: Record<NotificationType, { icon: Glyph; tone: T
   request_expired: { icon: icons.hourglass, tone: 'neutral' },
   partner_left: { icon: icons.doorOpen, tone: 'warning' },
   partnership_completed: { icon: icons.partyPopper, tone: 'good' },
+  stay_asked: { icon: icons.handshake, tone: 'accent' },
+  released: { icon: icons.heart, tone: 'good' },
+  testers_dropped: { icon: icons.userMinus, tone: 'warning' },
+  ready_to_apply: { icon: icons.flag, tone: 'good' },
   evidence_submitted: { icon: icons.images, tone: 'accent' },
   evidence_approved: { icon: icons.check, tone: 'good' },
   evidence_rejected: { icon: icons.imageOff, tone: 'danger' },
@@ -17,4 +21,5 @@ export const NOTIFICATION_LOOKS: Record<NotificationType, { icon: Glyph; tone: T
   link_changed: { icon: icons.link, tone: 'accent' },
   day_ending: { icon: icons.alarmClock, tone: 'warning' },
   message: { icon: icons.messageCircle, tone: 'accent' },
+  feedback_fixed: { icon: icons.circleCheck, tone: 'good' },
 };

@@ -60,7 +60,7 @@ export const MessageFrame = ({
             pull.set(withTiming(0, { duration: durations.quick }));
           }),
       ),
-    [isSelecting, onReply, onToggle, pull],
+    [isSelecting, label, onReply, onToggle, pull],
   );
 
   return (

@@ -14,8 +14,7 @@ export const SwapOutcome = ({ swap, onFindReplacement }: Props) => {
         icon={icons.partyPopper}
         title={`${countDays(swap.myDays, 'approved')} of your ${TEST_DAYS} days were approved`}
       >
-        No more screenshots are due. Stay opted in and keep the app installed: Google counts you
-        only while you remain in the test.
+        No more screenshots are due, but Google counts you only while you stay opted in.
       </Callout>
     );
   }

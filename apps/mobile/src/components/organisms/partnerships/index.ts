@@ -5,4 +5,4 @@ export { SwapCard } from './SwapCard';
 export { SwapOutcome } from './SwapOutcome';
 export { TodayBadge } from './TodayBadge';
 export { TodayCard, type TodayCounts } from './TodayCard';
-export { datesOf } from './wording';
+export { datesOf, isolated } from './wording';

@@ -1,3 +1,2 @@
 export { ResultRow } from './ResultRow';
 export { SuggestionRow } from './SuggestionRow';
-export { TesterTally } from './TesterTally';

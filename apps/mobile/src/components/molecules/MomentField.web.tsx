@@ -1,22 +1,29 @@
 import dayjs from 'dayjs';
 import { radius, sizes, space, typography, useTheme } from '@/theme';
-import { Field } from '../../molecules';
-import type { TimeFieldProps } from './TimeField';
+import { Field } from './Field';
+import type { MomentFieldProps } from './MomentField';
 
-/** The browser's own time input. It reports nothing while a time is half typed. */
-export const TimeField = ({ value, onChange, ...field }: TimeFieldProps) => {
+const FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
+
+/** The browser's own date or time input. It reports nothing while one is half typed. */
+export const MomentField = ({ mode, value, latest, onChange, ...field }: MomentFieldProps) => {
   const { colors, scheme } = useTheme();
-  const text = dayjs(value).format('HH:mm');
+  const parts = {
+    date: dayjs(value).format(FORMATS.date),
+    time: dayjs(value).format(FORMATS.time),
+  };
+  const text = parts[mode];
   return (
     <Field {...field}>
       <input
-        type="time"
+        type={mode}
+        max={latest ? dayjs(latest).format(FORMATS[mode]) : undefined}
         required
         aria-label={field.label}
         defaultValue={text}
         onChange={({ target }) => {
-          if (target.value)
-            onChange(new Date(`${dayjs(value).format('YYYY-MM-DD')}T${target.value}`));
+          const typed = { ...parts, [mode]: target.value };
+          if (target.value) onChange(new Date(`${typed.date}T${typed.time}`));
         }}
         onBlur={({ target }) => {
           target.value = text;

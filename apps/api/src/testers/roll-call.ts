@@ -1,0 +1,63 @@
+import {
+  awaitsRelease,
+  completesAt,
+  isRunning,
+  runsOf,
+  type TesterStanding,
+} from '@turnabout/shared';
+import type { TestFacts } from './test-facts';
+
+const dateOf = (text?: string | null) => (text ? new Date(text) : null);
+
+function partnerOf(facts: TestFacts, id: string, latestSwapId: string, now: Date) {
+  const isTheirs = ({ testerId }: { testerId: string }) => testerId === id;
+  const swaps = facts.swaps.filter(isTheirs);
+  const promises = facts.promises.filter(isTheirs);
+  const mark = facts.marks.find(isTheirs);
+
+  const kept = swaps.findLast(({ endedAt }) => endedAt === null);
+  const isInSwap = kept !== undefined && completesAt(kept.startDate) > now;
+  const runs = runsOf(swaps, promises);
+  const releasedAt = dateOf(mark?.releasedAt);
+  const isBackSinceRelease = releasedAt && kept && new Date(kept.acceptedAt) > releasedAt;
+
+  const standingNow = (): TesterStanding => {
+    if (mark?.isCounted === false) return 'uncounted';
+    if (isRunning(runs.at(-1), now)) return 'counting';
+    if (isInSwap) return 'joining';
+    return kept ? 'finished' : 'left';
+  };
+
+  return {
+    id,
+    partnershipId: kept?.id ?? latestSwapId,
+    standing: standingNow(),
+    runs,
+    isInSwap,
+    isPromised: promises.some(({ endedAt }) => endedAt === null),
+    askedToStayAt: dateOf(mark?.askedToStayAt),
+    releasedAt: isBackSinceRelease ? null : releasedAt,
+  };
+}
+
+export type CalledPartner = ReturnType<typeof partnerOf>;
+
+/** Where each of an app's testers stands, and the opt-in times of those who count. */
+export function callRoll(facts: TestFacts, now: Date) {
+  const latestSwaps = new Map(facts.swaps.map(({ testerId, id }) => [testerId, id]));
+  const partners = [...latestSwaps].map(([id, swapId]) => partnerOf(facts, id, swapId, now));
+  const outsiders = facts.outsiders.map((one) => ({ ...one, optedInAt: new Date(one.optedInAt) }));
+  const counting = partners.filter(({ standing }) => standing === 'counting');
+  return {
+    partners,
+    outsiders,
+    /** Null again as soon as anyone is taken on or asked back. */
+    releasedAt: partners.some(awaitsRelease)
+      ? null
+      : (partners.findLast(({ releasedAt }) => releasedAt)?.releasedAt ?? null),
+    optIns: [
+      ...counting.flatMap(({ runs }) => runs.at(-1)?.from ?? []),
+      ...outsiders.map(({ optedInAt }) => optedInAt),
+    ],
+  };
+}

@@ -1,0 +1,72 @@
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/components/atoms';
+import { ButtonRow, EmptyState, PlayNotice } from '@/components/molecules';
+import { TesterRow, testersOf } from '@/components/organisms/readiness';
+import { ListBody, StackPage } from '@/components/templates';
+import { useMyApp } from '@/listing';
+import { PagePlaceholder } from '@/listing/PagePlaceholder';
+import { goBack } from '@/navigation';
+import { ConnectionBanner } from '@/offline';
+import { OwnerSheets, type OwnerSheet } from '@/readiness/OwnerSheets';
+import { readinessQuery } from '@/readiness/queries';
+import { TesterSheet } from '@/readiness/TesterSheet';
+import { icons } from '@/theme';
+import { useNow } from '@/time';
+
+export default function RosterScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { app, query } = useMyApp(id);
+  const { data: readiness, error, refetch, dataUpdatedAt } = useQuery(readinessQuery(id));
+  const [testerId, setTesterId] = useState<string>();
+  const [sheet, setSheet] = useState<OwnerSheet>();
+  const now = useNow();
+  if (!app) return <PagePlaceholder title="Testers" query={query} />;
+
+  return (
+    <StackPage
+      title="Testers"
+      subtitle={app.name}
+      onBack={goBack}
+      scroll={false}
+      banner={<ConnectionBanner updatedAt={dataUpdatedAt} />}
+      footer={
+        readiness ? (
+          <ButtonRow>
+            <Button label="Play emails" variant="outline" onPress={() => setSheet('emails')} />
+            <Button label="Add outside tester" onPress={() => setSheet('outsider')} />
+          </ButtonRow>
+        ) : null
+      }
+    >
+      <ListBody
+        items={readiness ? testersOf(readiness) : undefined}
+        error={error}
+        onRefresh={refetch}
+        separator="line"
+        keyExtractor={(tester) => tester.id}
+        renderItem={({ item }) => <TesterRow tester={item} now={now} onOpen={setTesterId} />}
+        empty={
+          <EmptyState
+            icon={icons.users}
+            title="No testers yet"
+            message="Partners appear here once you have agreed a swap."
+          />
+        }
+        footer={<PlayNotice />}
+      />
+      {readiness ? (
+        <>
+          <TesterSheet
+            appId={id}
+            readiness={readiness}
+            testerId={testerId}
+            onClose={() => setTesterId(undefined)}
+          />
+          <OwnerSheets app={app} readiness={readiness} open={sheet} onChange={setSheet} />
+        </>
+      ) : null}
+    </StackPage>
+  );
+}

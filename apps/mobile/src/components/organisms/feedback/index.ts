@@ -1,0 +1,1 @@
+export { FEEDBACK_LOOKS, FeedbackCard } from './FeedbackCard';

@@ -1,0 +1,5 @@
+export { AtRiskCallout } from './AtRiskCallout';
+export { ReadinessCard } from './ReadinessCard';
+export { TesterRow } from './TesterRow';
+export { describeTester, hasDayCome, isWoundUp, testersOf, type Tester } from './testers';
+export { ToolTiles } from './ToolTiles';
