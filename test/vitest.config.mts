@@ -23,9 +23,12 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000, interval: 25 } },
-    projects: ['api', 'browser', 'android'].map((name) => ({
-      extends: true,
-      test: { name, include: [`${name}/**/*.spec.ts`] },
-    })),
+    projects: [
+      { extends: true, test: { name: 'screens', include: ['browser/screens/*.shots.ts'] } },
+      ...['api', 'browser', 'android'].map((name) => ({
+        extends: true,
+        test: { name, include: [`${name}/**/*.spec.ts`] },
+      })),
+    ],
   },
 });

@@ -1,7 +1,11 @@
 import type { BrowserContext } from 'playwright-core';
 
-// The browser logs these itself, and the app meets both in ordinary use.
-const ORDINARY = [/ERR_INTERNET_DISCONNECTED/, /responded with a status of 401/];
+// The browser logs these itself, and the app meets them all in ordinary use.
+const ORDINARY = [
+  /ERR_INTERNET_DISCONNECTED/,
+  /responded with a status of 401/,
+  /WebSocket is closed before the connection is established/,
+];
 
 /** Gathers the errors and warnings of every tab in a context. */
 export function watchConsole(context: BrowserContext) {

@@ -11,6 +11,7 @@ export const LOOKS = {
   light: {},
   dark: { dark: true },
   narrow: { width: 320 },
+  wide: { width: 900, height: 700 },
   'doubled text': { width: 320, doubledText: true },
 } satisfies Record<string, Look>;
 

@@ -120,7 +120,8 @@ it('leaves nothing of a user behind at sign-out, even offline', async () => {
   await press('Sign out');
 
   await waitFor(() => expect(clearImages).toHaveBeenCalled());
-  await waitFor(() => expect([...storedKeys(), ...keystore.keys()]).toEqual([]));
+  const ofTheDevice = ['local-push-token'];
+  await waitFor(() => expect([...storedKeys(), ...keystore.keys()]).toEqual(ofTheDevice));
   network.goOnline();
   await signInAs((await createDeveloper('Imani Okoro')).email);
   expect(await findHeading('Discover')).toBeOnTheScreen();

@@ -1,0 +1,69 @@
+import { readdirSync } from 'node:fs';
+import { AxeBuilder } from '@axe-core/playwright';
+import { inRoot } from '../../scripts/lib/paths.mjs';
+import { SCREENS } from './screens/catalogue';
+import { pathOf, phoneFor, takeSteps, untilLoaded } from './screens/visit';
+import { worldOfScreens } from './screens/world';
+import { button, expect, test } from './support';
+
+const world = await worldOfScreens();
+
+async function seriousFaults(axe: AxeBuilder) {
+  const { violations } = await axe.setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+    );
+}
+
+test('the catalogue has every route', () => {
+  const paths = SCREENS.map((screen) => pathOf(screen, world).split('?')[0]);
+  const routes = readdirSync(inRoot('apps/mobile/app'), { recursive: true })
+    .filter((file) => file.endsWith('.tsx') && !/_layout|\+not-found/.test(file))
+    .map(
+      (file) =>
+        `/${file.replaceAll('\\', '/')}`.replace(/\/\([^)]+\)|(\/index)?\.tsx$/g, '') || '/',
+    );
+  const isCovered = (route) =>
+    paths.some((path) => path.match(`^${route.replace(/\[\w+\]/g, '[^/]+')}$`));
+  // That one is reached only by asking for a code, as "Sign in: code" does.
+  expect(routes.filter((route) => !isCovered(route))).toEqual(['/code']);
+});
+
+test.for(SCREENS)(
+  '$name is accessible, and has a way back',
+  async (screen, { browser, onTestFinished }) => {
+    const phone = await phoneFor(screen, world, browser);
+    onTestFinished(() => phone.context().close());
+    // A sheet that is still fading in would fail on contrast.
+    await phone.emulateMedia({ reducedMotion: 'reduce' });
+    await takeSteps(phone, screen);
+    expect(await seriousFaults(new AxeBuilder({ page: phone }))).toEqual([]);
+    await phone.setLook({ dark: true });
+    expect(
+      await seriousFaults(new AxeBuilder({ page: phone }).withRules('color-contrast')),
+    ).toEqual([]);
+
+    if (screen.steps.length === 0) {
+      const address = phone.url();
+      await phone.reload();
+      await untilLoaded(phone);
+      expect(phone.url()).toBe(address);
+
+      const back = button(phone, /^(Back|Close)$/);
+      if (await back.count()) {
+        await back.click();
+        await expect(phone).not.toHaveURL(address);
+        await untilLoaded(phone);
+      }
+    } else if (await phone.getByRole('dialog').count()) {
+      const title = await phone.getByRole('dialog').getByRole('heading').first().textContent();
+      await phone.keyboard.press('Escape');
+      await expect(
+        phone.getByRole('dialog').getByRole('heading', { name: title, exact: true }),
+      ).toHaveCount(0);
+    }
+    expect(phone.consoleComplaints()).toEqual([]);
+  },
+);
