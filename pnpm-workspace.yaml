@@ -3,6 +3,7 @@ packages:
   - packages/*
   - bench
   - dev
+  - infra
   - test
   - tooling
 

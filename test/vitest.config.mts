@@ -25,7 +25,7 @@ export default defineConfig({
     expect: { poll: { timeout: 60_000, interval: 25 } },
     projects: [
       { extends: true, test: { name: 'screens', include: ['browser/screens/*.shots.ts'] } },
-      ...['api', 'browser', 'android'].map((name) => ({
+      ...['api', 'browser', 'android', 'release'].map((name) => ({
         extends: true,
         test: { name, include: [`${name}/**/*.spec.ts`] },
       })),

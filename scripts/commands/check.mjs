@@ -1,4 +1,3 @@
-import { buildWeb } from '../lib/build.mjs';
 import { install } from '../lib/install.mjs';
 import { secondsSince } from '../lib/output.mjs';
 import { capture } from '../lib/processes.mjs';
@@ -41,12 +40,10 @@ export async function main() {
     'npm run format -- --check',
     'npm run test:android',
     'npm run test:postgres',
+    'npm run test:browser',
+    'npm run test:release',
   ];
-  const lanes = [lane(queue), lane(queue)];
-  // The lane that ends first gets the app ready. If that fails, the browser check says why.
-  const built = Promise.race(lanes).then(buildWeb);
-  await Promise.allSettled([built]);
-  const tallies = [...(await Promise.all(lanes)).flat(), await check('npm run test:browser')];
+  const tallies = (await Promise.all([lane(queue), lane(queue)])).flat();
 
   for (const { command, failed } of tallies) if (failed > 0) console.log(`FAILED: ${command}`);
   return conclude(tallies);

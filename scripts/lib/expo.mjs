@@ -12,6 +12,12 @@ export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 /** The settings that put the adapters in dev/ into a bundle. */
 export const devAdapters = () => readJson(inRoot('dev/app/settings.json'));
 
+/** A release takes the local push gateway, the only one there is, and nothing else from dev/. */
+export const releaseAdapters = () => ({
+  APP_PUSH_ADAPTER: devAdapters().APP_PUSH_ADAPTER,
+  APP_BILLING_ADAPTER: '',
+});
+
 // Each worker loads its own Babel, and past four they cost more memory than they save time.
 const METRO_WORKERS = ['--max-workers', String(Math.min(availableParallelism(), 4))];
 

@@ -8,9 +8,7 @@ const PNPM = 'pnpm@10.34.11';
 const INSTALL = [
   'install',
   '--frozen-lockfile',
-  '--prefer-offline',
   '--prod=false',
-  '--reporter=append-only',
   '--config.confirmModulesPurge=false',
 ];
 
@@ -32,9 +30,12 @@ const isIntact = () =>
   existsSync(inRoot('node_modules', '.modules.yaml')) &&
   workspaceFolders().every(hasItsDependencies);
 
-/** @param {(detail: string) => void} showDetail */
-function runPnpm(showDetail) {
-  const args = ['--yes', PNPM, ...INSTALL];
+/**
+ * @param {string[]} command
+ * @param {(detail: string) => void} showDetail
+ */
+export function runPnpm(command, showDetail) {
+  const args = ['--yes', PNPM, ...command, '--prefer-offline', '--reporter=append-only'];
   /** @param {string} text */
   const onOutput = (text) => {
     const [, total, added] = /resolved (\d+),.* added (\d+)/.exec(text) ?? [];
@@ -53,10 +54,10 @@ export const install = () =>
     isIntact,
     make: () =>
       step('Installing packages', async (showDetail) => {
-        await runPnpm(showDetail);
+        await runPnpm(INSTALL, showDetail);
         if (isIntact()) return;
         // pnpm trusts its own records, so it does not notice files that went missing.
         rmSync(inRoot('node_modules'), { recursive: true, force: true });
-        await runPnpm(showDetail);
+        await runPnpm(INSTALL, showDetail);
       }),
   });

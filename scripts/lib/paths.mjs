@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 
 export const root = resolve(import.meta.dirname, '../..');
@@ -8,6 +9,13 @@ export const inRoot = (...parts) => join(root, ...parts);
 
 /** @param {string[]} parts */
 export const inCache = (...parts) => join(root, '.cache', ...parts);
+
+/** @param {string} purpose */
+export function folderUntilExit(purpose) {
+  const folder = mkdtempSync(join(tmpdir(), `turnabout-${purpose}-`));
+  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
 
 /** @param {string} file */
 export const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));

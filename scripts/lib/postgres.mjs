@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import * as fs from 'node:fs';
-import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { Failure } from './output.mjs';
+import { folderUntilExit } from './paths.mjs';
 import { tryPort } from './ports.mjs';
 import { launch, runQuietly } from './processes.mjs';
 
@@ -28,13 +28,11 @@ async function unprivilegedOwner() {
 }
 
 /**
- * Runs `work` beside the PostgreSQL cluster in `home`, which is made if it is missing and is kept.
- * @template T
+ * Starts the PostgreSQL cluster in `home`, which is made if it is missing and is kept.
  * @param {string} home
  * @param {Record<string, string>} settings
- * @param {(url: string) => Promise<T>} work
  */
-export async function withCluster(home, settings, work) {
+export async function startCluster(home, settings) {
   const programs = findPrograms();
   const owner = await unprivilegedOwner();
   const [data, passwordFile] = [join(home, 'data'), join(home, 'password')];
@@ -49,7 +47,7 @@ export async function withCluster(home, settings, work) {
     await runQuietly(join(programs, 'initdb'), args, { ...owner, cwd: home });
   }
 
-  const port = await tryPort(0, '127.0.0.1');
+  const port = settings.port ?? (await tryPort(0, '127.0.0.1'));
   const flags = Object.entries({
     port,
     listen_addresses: '127.0.0.1',
@@ -71,14 +69,26 @@ export async function withCluster(home, settings, work) {
       if (log.includes('ready to accept connections')) markReady();
     },
   });
+  if ((await Promise.race([ready, server.exitCode])) !== 'ready') {
+    throw new Failure(`PostgreSQL did not start:\n${log}`);
+  }
+  const password = fs.readFileSync(passwordFile, 'utf8');
+  return { ...server, url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres` };
+}
+
+/**
+ * Runs `work` beside the cluster in `home`.
+ * @template T
+ * @param {string} home
+ * @param {Record<string, string>} settings
+ * @param {(url: string) => Promise<T>} work
+ */
+export async function withCluster(home, settings, work) {
+  const { url, stop } = await startCluster(home, settings);
   try {
-    if ((await Promise.race([ready, server.exitCode])) !== 'ready') {
-      throw new Failure(`PostgreSQL did not start:\n${log}`);
-    }
-    const password = fs.readFileSync(passwordFile, 'utf8');
-    return await work(`postgres://postgres:${password}@127.0.0.1:${port}/postgres`);
+    return await work(url);
   } finally {
-    await server.stop();
+    await stop();
   }
 }
 
@@ -88,7 +98,5 @@ export async function withCluster(home, settings, work) {
  * @param {(url: string) => Promise<T>} work
  */
 export function withPostgres(work) {
-  const home = fs.mkdtempSync(join(tmpdir(), 'turnabout-postgres-'));
-  process.once('exit', () => fs.rmSync(home, { recursive: true, force: true }));
-  return withCluster(home, THROWAWAY, work);
+  return withCluster(folderUntilExit('postgres'), THROWAWAY, work);
 }

@@ -30,6 +30,7 @@ export const suites = {
   rules: vitestSuite('Shared rules', 'packages/shared'),
   api: vitestSuite('API', 'test', 'api'),
   browser: vitestSuite('Browser', 'test', 'browser'),
+  release: vitestSuite('Release', 'test', 'release'),
   screens: vitestSuite('Screens', 'test', 'screens'),
   android: vitestSuite('Android', 'test', 'android'),
   app: {

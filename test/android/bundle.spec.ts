@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { APP, exportApp } from '../../scripts/lib/expo.mjs';
+import { APP, exportApp, releaseAdapters } from '../../scripts/lib/expo.mjs';
 import { inRoot, readJson } from '../../scripts/lib/paths.mjs';
+import { DEVELOPMENT_TRACES } from '../support/development-traces';
 
 const COLD_BUILD_TIMEOUT_MS = 20 * 60_000;
 const HERMES_MAGIC = 'c61fbc03c103191f';
@@ -15,7 +16,7 @@ describe('the Android release bundle', () => {
     const folder = inRoot(APP, '.expo/android-export');
     await exportApp('android', folder, {
       flags: hasHermesCompiler ? [] : ['--no-bytecode'],
-      env: { EXPO_PUBLIC_SERVER_URL: 'https://turnabout.example' },
+      env: { ...releaseAdapters(), EXPO_PUBLIC_SERVER_URL: 'https://turnabout.example' },
     });
     const { fileMetadata } = readJson(join(folder, 'metadata.json'));
     bundle = readFileSync(join(folder, fileMetadata.android.bundle));
@@ -30,8 +31,8 @@ describe('the Android release bundle', () => {
     expect(bundle.length).toBeLessThan(8e6);
   });
 
-  it('names no development route', () => {
-    const routes = ['/dev/outbox', '/dev/clock', '/dev/receipts'];
-    expect(routes.filter((route) => bundle.includes(route))).toEqual([]);
+  it('holds no fake billing, sample data or development route', () => {
+    expect(bundle.includes('Request partnership')).toBe(true);
+    expect(DEVELOPMENT_TRACES.filter((trace) => bundle.includes(trace))).toEqual([]);
   });
 });

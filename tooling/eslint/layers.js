@@ -3,7 +3,7 @@
 const server = {
   base: 'apps/api/src',
   layers: [
-    ['health', 'meta'],
+    ['metrics', 'health', 'meta'],
     'account',
     'app-changes',
     'feedback',

@@ -394,6 +394,7 @@ CREATE INDEX "images_to_discard" ON "images" USING btree ("discard_at") WHERE "i
 CREATE INDEX "notifications_newest" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unseen" ON "notifications" USING btree ("user_id","created_at","id") WHERE "notifications"."seen_at" is null;--> statement-breakpoint
 CREATE INDEX "notifications_to_mail" ON "notifications" USING btree ("user_id","created_at") WHERE "notifications"."type" in ('request_received', 'request_accepted', 'evidence_rejected', 'nudge') and "notifications"."seen_at" is null and "notifications"."digested_at" is null;--> statement-breakpoint
+CREATE INDEX "notifications_oldest" ON "notifications" USING btree ("created_at") WHERE ("notifications"."type" <> 'message' or "notifications"."seen_at" is not null);--> statement-breakpoint
 CREATE INDEX "notifications_by_feedback" ON "notifications" USING btree ("feedback_id") WHERE "notifications"."feedback_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_one_run_of_messages" ON "notifications" USING btree ("user_id","partnership_id") WHERE "notifications"."type" = 'message' and "notifications"."seen_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "partnerships_one_open_per_pair" ON "partnerships" USING btree (least("requester_app_id", "recipient_app_id"),greatest("requester_app_id", "recipient_app_id")) WHERE "partnerships"."status" in ('pending', 'active');--> statement-breakpoint

@@ -11,6 +11,7 @@ import { EvidenceModule } from './evidence/evidence.module';
 import { FeedbackModule } from './feedback/feedback.module';
 import { HealthModule } from './health/health.module';
 import { MetaModule } from './meta/meta.module';
+import { MetricsModule } from './metrics/metrics.module';
 import { NotificationsModule } from './notifications/notifications.module';
 import { PartnershipsModule } from './partnerships/partnerships.module';
 import { ReadinessModule } from './readiness/readiness.module';
@@ -42,6 +43,7 @@ import { UsersModule } from './users/users.module';
     AuthModule,
     UsersModule,
     MetaModule,
+    MetricsModule,
     HealthModule,
   ],
 })

@@ -4,7 +4,7 @@ import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { DestinationStream } from 'pino';
 import { AppModule } from './app.module';
-import { type Adapters, loadAdapters } from './config/adapters';
+import { type Adapters, completeAdapters } from './config/adapters';
 import type { Settings } from './config/settings';
 import { CoreModule } from './core.module';
 import type { DatabaseDriver } from './db/driver';
@@ -27,7 +27,7 @@ export async function createApp({
   modules = [],
 }: AppOptions): Promise<NestFastifyApplication> {
   const log = new Log(settings.LOG_LEVEL, given.logStream);
-  const adapters = await loadAdapters(settings, given);
+  const adapters = await completeAdapters(settings, given);
   const http = await createAdapter(settings, adapters.clock, log);
   const database = await openDatabase(settings, log, given.database);
   const core = CoreModule.with({ ...adapters, settings, database, log });

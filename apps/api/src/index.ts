@@ -1,6 +1,8 @@
 export { type Payment, ReceiptChecker } from './billing/receipt-checker';
 export { Clock } from './clock/clock';
-export { type Environment, readSettings, SETTINGS, type Settings } from './config/settings';
+export { configure } from './config/configure';
+export { type Environment, parseEnvironment, setting, withoutBlanks } from './config/environment';
+export { readSettings, SETTINGS, type Settings } from './config/settings';
 export { StartupError } from './config/startup.error';
 export { createApp } from './create-app';
 export { Database } from './db/database';

@@ -8,6 +8,7 @@ import { appFields } from '../apps/fields';
 /** Needs no token. */
 export const PUBLIC = [
   'health',
+  'liveness',
   'serviceInfo',
   'requestCode',
   'signIn',

@@ -1,21 +1,9 @@
-import { resolve } from 'node:path';
 import { z } from 'zod';
-import { StartupError } from './startup.error';
+import { type Environment, parseEnvironment, setting, withoutBlanks } from './environment';
 
 export const SETTINGS = Symbol('SETTINGS');
 
-export type Environment = Record<string, string | undefined>;
-
-const text = z.string('is required');
-const path = text.transform((value) => resolve(value));
-
-function wholeNumber(min: number, max = Number.MAX_SAFE_INTEGER) {
-  return z.coerce
-    .number('must be a number')
-    .int('must be a whole number')
-    .min(min, `must be at least ${min}`)
-    .max(max, `must be at most ${max}`);
-}
+const { path, text, webAddress, wholeNumber } = setting;
 
 const proxyAddress = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
@@ -29,12 +17,11 @@ const settingsSchema = z.object({
   HOST: text.default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(3000),
   /** Where people reach this server. Links in mail start with it. */
-  PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'must be an address such as https://turnabout.example' })
+  PUBLIC_URL: webAddress('https://turnabout.example')
     .transform((address) => new URL(address).origin)
     .optional(),
   /** Holds the images, unless an image adapter is set, and the embedded database. */
-  DATA_DIR: path,
+  DATA_DIR: path.prefault('.data'),
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' })
     .optional(),
@@ -57,6 +44,8 @@ const settingsSchema = z.object({
   CODES_PER_CLIENT_PER_HOUR: wholeNumber(1).default(60),
   /** At 0 jobs run only when they are asked to, which suits a test. */
   JOB_INTERVAL_MS: wholeNumber(0, 30_000).default(5000),
+  METRICS_PORT: wholeNumber(1, 65_535).optional(),
+  METRICS_HOST: text.default('127.0.0.1'),
   LOG_LEVEL: z
     .enum(
       ['debug', 'info', 'warn', 'error', 'silent'],
@@ -75,24 +64,19 @@ export type Settings = z.infer<typeof settingsSchema> & {
 
 /** Checks the settings, and names every bad one in a single error. A blank one counts as unset. */
 export function readSettings(source: Environment): Settings {
-  const environment = Object.fromEntries(
-    Object.entries(source).filter(([, value]) => value?.trim()),
-  );
-  const { data, error } = settingsSchema.safeParse(environment);
-  const problems = new Set([
-    ...(error?.issues ?? []).map((issue) => `${String(issue.path[0])} ${issue.message}`),
-    ...productionProblems(environment),
-  ]);
-  if (!data || problems.size > 0) throw StartupError.listing([...problems]);
-  return { ...data, environment };
+  const environment = withoutBlanks(source);
+  const problems = environment.APP_MODE === 'development' ? [] : productionProblems(environment);
+  return { ...parseEnvironment(settingsSchema, environment, problems), environment };
 }
 
-function productionProblems(environment: Environment): string[] {
-  if (environment.APP_MODE === 'development') return [];
+function productionProblems(environment: Environment) {
   return [
     !environment.DATABASE_URL && 'DATABASE_URL is required in production',
-    !environment.MAIL_ADAPTER && 'MAIL_ADAPTER is required in production',
+    !environment.DATA_DIR &&
+      !environment.IMAGE_ADAPTER &&
+      'DATA_DIR is required in production, unless the images go to S3',
+    !environment.MAIL_ADAPTER && 'MAIL_ADAPTER is required',
     !environment.PUBLIC_URL && 'PUBLIC_URL is required in production',
     Number(environment.JOB_INTERVAL_MS) === 0 && 'JOB_INTERVAL_MS must be above 0 in production',
-  ].filter((problem) => problem !== false);
+  ];
 }

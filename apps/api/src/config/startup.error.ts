@@ -2,8 +2,29 @@
 export class StartupError extends Error {
   override readonly name = 'StartupError';
 
-  static listing(problems: string[]): StartupError {
-    const lines = problems.map((problem) => `  - ${problem}`);
-    return new StartupError(['Turnabout cannot start with these settings:', ...lines].join('\n'));
+  constructor(
+    message: string,
+    readonly problems = [message],
+  ) {
+    super(message);
   }
+
+  static listing(problems: string[]): StartupError {
+    const lines = [...new Set(problems)].map((problem) => `  - ${problem}`);
+    const message = ['Turnabout cannot start with these settings:', ...lines].join('\n');
+    return new StartupError(message, problems);
+  }
+}
+
+/** Like `Promise.all`, but its one error names the problems that every step found. */
+export async function allOrEveryProblem<const Steps extends readonly Promise<unknown>[]>(
+  steps: Steps,
+) {
+  const problems = (await Promise.allSettled(steps)).flatMap((outcome) => {
+    if (outcome.status === 'fulfilled') return [];
+    if (outcome.reason instanceof StartupError) return outcome.reason.problems;
+    throw outcome.reason;
+  });
+  if (problems.length > 0) throw StartupError.listing(problems);
+  return Promise.all(steps);
 }

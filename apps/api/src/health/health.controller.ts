@@ -9,6 +9,12 @@ import { HealthService } from './health.service';
 export class HealthController {
   constructor(private readonly health: HealthService) {}
 
+  @Route(endpoints.liveness)
+  @RouteConfig({ rateLimit: false })
+  live() {
+    return { status: 'alive' } as const;
+  }
+
   @Route(endpoints.health)
   @RouteConfig({ rateLimit: false })
   async check() {

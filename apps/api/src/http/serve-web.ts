@@ -22,7 +22,7 @@ const POLICY = [
 
 /** Any other path is a screen of the app. */
 const FILE_PATH = /^(_expo\/|assets\/|[^/]+\.\w+$)/;
-const HASHED_NAME = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
+const HASHED_NAME = /[.-][\da-f]{32}(@\dx)?(\.\w+)+$/;
 
 export async function serveWeb(fastify: FastifyInstance, folder: string): Promise<void> {
   if (!existsSync(join(folder, 'index.html'))) {
@@ -34,8 +34,9 @@ export async function serveWeb(fastify: FastifyInstance, folder: string): Promis
     // Fonts and icons are exported under their path in node_modules/.pnpm.
     dotfiles: 'allow',
     cacheControl: false,
+    preCompressed: true,
     setHeaders(reply, path) {
-      reply.header('content-security-policy', POLICY);
+      reply.header('content-security-policy', POLICY).header('vary', 'Accept-Encoding');
       reply.header(
         'cache-control',
         HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',

@@ -1,5 +1,6 @@
 import { HttpException } from '@nestjs/common';
 import { isUnavailable, isUnstorableText } from '../db/database.errors';
+import { StorageError } from '../images/storage.error';
 import type { Log } from '../logging/log';
 import { ApiError } from './api.error';
 
@@ -16,6 +17,9 @@ export function toApiError(error: unknown, log: Log, facts: object): ApiError {
   if (status < 500) return ApiError.badInput('The request could not be read.');
 
   log.error('A call failed', error, facts);
+  if (error instanceof StorageError) {
+    return ApiError.unavailable('Images can’t be stored or shown just now. Try again shortly.');
+  }
   return isUnavailable(error) ? ApiError.unavailable() : ApiError.unexpected();
 }
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { HOUR_MS } from '@turnabout/shared';
-import { and, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
+import { and, gt, inArray, isNotNull, lte, type SQL } from 'drizzle-orm';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
 import { images } from '../db/schema';
@@ -11,6 +11,7 @@ import { Log } from '../logging/log';
 import { fileKey, IMAGE_SIZES } from './image.files';
 import { ImageStore } from './image.store';
 import type { PreparedImage } from './prepare-image';
+import { blameStorage } from './storage.error';
 
 const UNCLAIMED_LIFETIME_MS = HOUR_MS;
 const SWEEP_BATCH = 50;
@@ -85,38 +86,41 @@ export class ImageLibrary {
     );
     // A write that finished after the clean-up would leave its file behind.
     await Promise.allSettled(writes);
-    await Promise.all(writes);
+    await Promise.all(writes).catch(blameStorage);
   }
 
   private async claim(tx: Tx, ids: string[]): Promise<void> {
+    // Well clear of the sweep, which takes no lock.
+    const safelyAhead = new Date(this.clock.now().getTime() + UNCLAIMED_LIFETIME_MS / 2);
     const claimed = await tx
       .update(images)
       .set({ discardAt: null })
-      .where(inArray(images.id, ids))
+      .where(and(inArray(images.id, ids), gt(images.discardAt, safelyAhead)))
       .returning({ id: images.id });
     if (claimed.length < ids.length) throw ApiError.unavailable('That took too long. Try again.');
   }
 
   private async sweep(which: SQL): Promise<void> {
     let swept: number;
-    do swept = await this.database.transaction((tx) => this.sweepBatch(tx, which));
+    do swept = await this.sweepBatch(which);
     while (swept === SWEEP_BATCH);
   }
 
-  private async sweepBatch(tx: Tx, which: SQL): Promise<number> {
-    const rows = await tx
+  /** In no transaction, or a store that hangs would hold every connection to the database. */
+  private async sweepBatch(which: SQL): Promise<number> {
+    const { db } = this.database;
+    const rows = await db
       .select({ id: images.id })
       .from(images)
       .where(and(isNotNull(images.discardAt), which))
-      .limit(SWEEP_BATCH)
-      .for('update', { skipLocked: true });
+      .limit(SWEEP_BATCH);
     const ids = rows.map(({ id }) => id);
     if (ids.length === 0) return 0;
 
-    await tx.delete(images).where(inArray(images.id, ids));
     await Promise.all(
       ids.flatMap((id) => IMAGE_SIZES.map((size) => this.files.remove(fileKey(id, size)))),
     );
+    await db.delete(images).where(inArray(images.id, ids));
     return ids.length;
   }
 }

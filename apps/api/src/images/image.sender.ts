@@ -3,6 +3,7 @@ import type { FastifyReply } from 'fastify';
 import { ApiError } from '../http/api.error';
 import { fileKey, type ImageKind, type ImageSize } from './image.files';
 import { ImageStore } from './image.store';
+import { blameStorage } from './storage.error';
 
 const HEADERS = {
   icon: {
@@ -24,7 +25,7 @@ export class ImageSender {
 
   /** The caller has checked who may see it. */
   async send(reply: FastifyReply, kind: ImageKind, id: string, size: ImageSize = 'full') {
-    const file = await this.files.read(fileKey(id, size));
+    const file = await this.files.read(fileKey(id, size)).catch(blameStorage);
     if (!file) throw ApiError.notFound();
     await reply.headers(HEADERS[kind]).header('content-length', file.size).send(file.stream);
   }

@@ -3,6 +3,7 @@ import { type Endpoint, MAX_IMAGE_BYTES } from '@turnabout/shared';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../http/api.error';
 import type { Spool } from './spool';
+import { StorageError } from './storage.error';
 
 export type FileRule = NonNullable<Endpoint['files']>;
 
@@ -41,7 +42,8 @@ export async function readForm(
   } catch (error) {
     // Most clients hear no answer until they have finished sending.
     request.raw.unpipe().resume();
-    throw error instanceof ApiError || isDiskFault(error) ? error : brokenForm();
+    if (error instanceof ApiError) throw error;
+    throw isDiskFault(error) ? new StorageError(error) : brokenForm();
   }
   return form;
 }

@@ -5,6 +5,8 @@ import { errorCode } from './error-code';
 
 /** The server's log. Nothing that a user sent belongs in it: no body, query string or header. */
 export class Log {
+  /** Told each error's message, which is always a fixed text. */
+  onError?: (message: string) => void;
   private readonly logger: Logger;
 
   constructor(level: string, stream: DestinationStream = pino.destination({ sync: false })) {
@@ -17,6 +19,7 @@ export class Log {
 
   error(message: string, error: unknown, facts: object = {}): void {
     this.logger.error({ ...facts, err: error }, message);
+    this.onError?.(message);
   }
 
   /** Nest announces every module and route at start, which only a debug log wants. */

@@ -3,10 +3,14 @@ import { endpoints, type InputOf } from '@turnabout/shared';
 import { Caller, type SignedIn } from '../http/caller.decorator';
 import { Input, Route } from '../http/route.decorator';
 import { NotificationsService } from './notifications.service';
+import { Notifier } from './notifier';
 
 @Controller()
 export class NotificationsController {
-  constructor(private readonly notifications: NotificationsService) {}
+  constructor(
+    private readonly notifications: NotificationsService,
+    private readonly notifier: Notifier,
+  ) {}
 
   @Route(endpoints.listNotifications)
   list(
@@ -21,6 +25,6 @@ export class NotificationsController {
     @Caller() { userId }: SignedIn,
     @Input() { body }: InputOf<typeof endpoints.markNotificationsSeen>,
   ) {
-    return this.notifications.markSeen(userId, body.ids);
+    return this.notifier.markSeen(userId, body.ids);
   }
 }

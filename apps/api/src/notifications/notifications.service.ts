@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { DAY_MS, type endpoints, type InputOf, UNSEEN_PAGE_SIZE } from '@turnabout/shared';
-import { and, eq, isNull, lt, type SQL, sql } from 'drizzle-orm';
-import { Clock } from '../clock/clock';
+import { type endpoints, type InputOf, UNSEEN_PAGE_SIZE } from '@turnabout/shared';
+import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../db/database';
 import type { Db } from '../db/driver';
 import { notifications } from '../db/schema';
@@ -10,10 +9,9 @@ import { inBatches } from '../events/in-batches';
 import { decodeCursor, timeAndId, toPage } from '../http/cursor';
 import { Sockets } from '../socket/sockets';
 import { selectNotifications } from './notification.query';
-import { notified, Notifier } from './notifier';
+import { notified } from './notifier';
 
 const PAGE_SIZE = 50;
-const KEPT_ONCE_SEEN_MS = 30 * DAY_MS;
 
 const { placeholder } = sql;
 const isMine = eq(notifications.userId, placeholder('userId'));
@@ -43,13 +41,10 @@ export class NotificationsService {
   private readonly byId;
 
   constructor(
-    private readonly database: Database,
-    private readonly clock: Clock,
-    private readonly notifier: Notifier,
+    { db }: Database,
     private readonly sockets: Sockets,
     events: Events,
   ) {
-    const { db } = database;
     this.lists = {
       all: prepareList(db, 'notifications', PAGE_SIZE),
       unseen: prepareList(
@@ -73,16 +68,6 @@ export class NotificationsService {
       ? older.execute({ userId, createdAt: after[0], id: after[1] })
       : newest.execute({ userId }));
     return toPage(rows, size, ({ createdAt, id }) => [createdAt, id]);
-  }
-
-  /** Also drops what this user saw long ago, which keeps the table small without a sweep. */
-  async markSeen(userId: string, ids: string[]): Promise<void> {
-    const longAgo = new Date(this.clock.now().getTime() - KEPT_ONCE_SEEN_MS);
-    const isOld = and(lt(notifications.createdAt, longAgo), lt(notifications.seenAt, longAgo));
-    await this.database.db
-      .delete(notifications)
-      .where(and(eq(notifications.userId, userId), isOld));
-    await this.notifier.markSeen(userId, ids);
   }
 
   private async sendFrames(ids: string[]): Promise<void> {

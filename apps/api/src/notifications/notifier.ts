@@ -1,12 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import { NOTIFICATION_TOGGLES, type NotificationType } from '@turnabout/shared';
-import { and, eq, inArray, isNull, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { DAY_MS, NOTIFICATION_TOGGLES, type NotificationType } from '@turnabout/shared';
+import { and, eq, inArray, isNull, lt, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
-import { notifications, users } from '../db/schema';
+import { canGrowOld, notifications, users } from '../db/schema';
 import { Changes } from '../events/changes';
 import { defineEvent, publishing } from '../events/events';
+import { Jobs } from '../jobs/jobs';
+
+const KEPT_MS = 60 * DAY_MS;
+const FORGOTTEN_AT_ONCE = 5000;
 
 export interface Notice {
   /** Who is told. */
@@ -51,7 +55,10 @@ export class Notifier {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly changes: Changes,
-  ) {}
+    jobs: Jobs,
+  ) {
+    jobs.register('forget old notifications', () => this.forgetOld());
+  }
 
   async notify(tx: Tx, ...notices: Notice[]): Promise<void> {
     if (notices.length === 0) return;
@@ -77,6 +84,18 @@ export class Notifier {
       .update(notifications)
       .set({ digestedAt: this.clock.now() })
       .where(and(eq(notifications.userId, userId), which));
+  }
+
+  private async forgetOld(): Promise<void> {
+    const { db } = this.database;
+    const longAgo = new Date(this.clock.now().getTime() - KEPT_MS);
+    const old = db
+      .select({ id: notifications.id })
+      .from(notifications)
+      .where(and(canGrowOld(notifications), lt(notifications.createdAt, longAgo)))
+      .limit(FORGOTTEN_AT_ONCE)
+      .for('update', { skipLocked: true });
+    await db.delete(notifications).where(sql`${notifications.id} = any(array${old})`);
   }
 
   private async see(tx: Tx, userId: string, which?: SQL): Promise<void> {

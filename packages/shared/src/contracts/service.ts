@@ -19,6 +19,13 @@ export const serviceEndpoints = {
     access: 'public',
     reply: z.object({ status: z.literal('ready') }),
   }),
+  liveness: endpoint({
+    method: 'GET',
+    path: '/live',
+    summary: 'Answer 200 for as long as the process runs, whatever else is down',
+    access: 'public',
+    reply: z.object({ status: z.literal('alive') }),
+  }),
   serviceInfo: endpoint({
     method: 'GET',
     path: '/meta',

@@ -12,6 +12,10 @@ import { userRef } from './users.schema';
 export const awaitsDigest = (row: Record<'type' | 'seenAt' | 'digestedAt', AnyColumn>) =>
   sql`${row.type} in ('request_received', 'request_accepted', 'evidence_rejected', 'nudge') and ${row.seenAt} is null and ${row.digestedAt} is null`;
 
+/** A run of unseen messages is kept. Leaving it out also spares each send an index entry. */
+export const canGrowOld = (row: Record<'type' | 'seenAt', AnyColumn>) =>
+  sql`(${row.type} <> 'message' or ${row.seenAt} is not null)`;
+
 /** A notification points at what happened and copies no text, so erasing the source erases it. */
 export const notifications = pgTable(
   'notifications',
@@ -39,6 +43,7 @@ export const notifications = pgTable(
     index('notifications_to_mail')
       .on(notification.userId, notification.createdAt)
       .where(awaitsDigest(notification)),
+    index('notifications_oldest').on(notification.createdAt).where(canGrowOld(notification)),
     index('notifications_by_feedback')
       .on(notification.feedbackId)
       .where(sql`${notification.feedbackId} is not null`),

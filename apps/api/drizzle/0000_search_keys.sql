@@ -1,5 +1,3 @@
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
---> statement-breakpoint
 -- The keys under which search finds an app: up to six letters from each position in its words;
 -- behind a space, each word of its names, whole and with each letter in turn replaced by a dot;
 -- and, behind two, its category.
