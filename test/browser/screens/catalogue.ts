@@ -170,7 +170,7 @@ const PAGES: Record<string, Page> = {
   'Owner’s page': {
     path: myApp('testers'),
     then: {
-      tester: [/Gone quiet$/],
+      tester: [/, gone quiet/],
       menu: ['More'],
       'outside tester': ['More', /^Add an outside/],
       'tell all': ['Tell all'],

@@ -19,12 +19,12 @@ export class StartupError extends Error {
 /** Like `Promise.all`, but its one error names the problems that every step found. */
 export async function allOrEveryProblem<const Steps extends readonly Promise<unknown>[]>(
   steps: Steps,
-) {
+): Promise<{ -readonly [At in keyof Steps]: Awaited<Steps[At]> }> {
   const problems = (await Promise.allSettled(steps)).flatMap((outcome) => {
     if (outcome.status === 'fulfilled') return [];
     if (outcome.reason instanceof StartupError) return outcome.reason.problems;
     throw outcome.reason;
   });
   if (problems.length > 0) throw StartupError.listing(problems);
-  return Promise.all(steps);
+  return Promise.all<Steps>(steps);
 }

@@ -30,13 +30,12 @@ export const SeatGrid = ({ testers, now, onOpen, onFill }: Props) => {
         const { text, tone } = captionOf(tester, now);
         const isQuiet = tester.partner?.isQuiet;
         return (
-          <Touchable
-            key={tester.id}
-            aria-label={`${tester.name}, ${text}. ${describeTester(tester, now)}${isQuiet ? '. Gone quiet' : ''}`}
-            onPress={() => onOpen(tester.id)}
-            style={seat}
-          >
-            <View style={tester.standing === 'joining' ? styles.faded : null}>
+          <Touchable key={tester.id} onPress={() => onOpen(tester.id)} style={seat}>
+            <View
+              role="img"
+              aria-label={`${tester.name}${isQuiet ? ', gone quiet' : ''}. ${describeTester(tester, now)}.`}
+              style={tester.standing === 'joining' ? styles.faded : null}
+            >
               <Avatar name={tester.name} size={SEAT} />
               {isQuiet ? (
                 <View style={styles.flag}>
