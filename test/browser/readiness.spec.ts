@@ -44,7 +44,7 @@ test('an app goes from no testers to its day to apply, and its record is exporte
   await button(owner, 'Ask to stay').click();
   const asked = await open({ as: unsure.tester, path: '/tests' });
   await button(asked, 'I’ll stay').click();
-  await expect(owner.getByText(/may leave before then/)).toHaveCount(0);
+  await expect(owner.getByText(/may leave early/)).toHaveCount(0);
 
   await fernlog.goTo(17, 1);
   await asked.visit('/tests');

@@ -13,10 +13,11 @@ export class DeletedPartners {
 
   constructor({ db }: Database) {
     const { requesterId, recipientId } = partnerships;
+    const partnerId = sql`case ${requesterId} when ${sql.placeholder('userId')} then ${recipientId} else ${requesterId} end`;
     this.latest = db
       .select({ partnerId: users.id, partnershipId: partnerships.id })
       .from(partnerships)
-      .innerJoin(users, sql`${users.id} in (${requesterId}, ${recipientId})`)
+      .innerJoin(users, eq(users.id, partnerId))
       .where(and(hasMember(sql.placeholder('userId')), eq(users.status, 'deleted')))
       .orderBy(desc(users.deletedAt))
       .limit(LATEST)

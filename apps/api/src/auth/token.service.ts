@@ -8,6 +8,8 @@ import type { SignedIn } from '../http/caller.decorator';
 
 const ACCESS_LIFETIME_SECONDS = 15 * 60;
 
+const SIGNATURES_REMEMBERED = 5000;
+
 const claimsSchema = z.object({ sub: z.string(), sid: z.string(), exp: z.number() });
 
 /** What a valid access token says. Its sign-in may have ended since. */
@@ -26,8 +28,13 @@ export class TokenService {
   ) {
     const key = this.hash('key', 'access tokens');
     this.sign = createSigner({ key, algorithm: 'HS256' });
-    // Expiry is checked below, by our clock.
-    this.verify = createVerifier({ key, algorithms: ['HS256'], ignoreExpiration: true });
+    // Expiry is checked below, by our clock. So all that is cached is that a signature is right.
+    this.verify = createVerifier({
+      key,
+      algorithms: ['HS256'],
+      ignoreExpiration: true,
+      cache: SIGNATURES_REMEMBERED,
+    });
   }
 
   /** Keyed, so that a copy of the database is not enough to try every code or address. */

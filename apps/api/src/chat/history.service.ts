@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { DELETED_MESSAGE_TEXT, MESSAGE_PAGE_SIZE, type Quote, seqSchema } from '@turnabout/shared';
-import { and, desc, eq, exists, lte, sql } from 'drizzle-orm';
+import { and, desc, eq, exists, sql } from 'drizzle-orm';
 import { Database } from '../db/database';
-import { evidence, messages, sides, users } from '../db/schema';
+import { given } from '../db/given';
+import { conversations, evidence, messages, sides, users } from '../db/schema';
 import { decodeCursor, toPage } from '../http/cursor';
 import { InboxService } from './inbox.service';
 import { messageColumns } from './message.columns';
@@ -45,19 +46,25 @@ export class HistoryService {
       .from(sides)
       .where(and(eq(sides.partnershipId, partnershipId), eq(sides.userId, userId)));
 
+    const newestWanted = sql`(
+      select least(${conversations.lastSeq}, ${sql.placeholder('upToSeq')}) from ${conversations}
+      where ${conversations.partnershipId} = ${partnershipId}
+    )`;
+
     this.page = select()
       .where(
         and(
           exists(mySide),
           eq(messages.partnershipId, partnershipId),
-          lte(messages.seq, sql.placeholder('upToSeq')),
+          // Numbers have no gaps, so a range is a page. The extra one shows that there are more.
+          sql`${messages.seq} between ${newestWanted} - ${sql.raw(String(MESSAGE_PAGE_SIZE))} and ${newestWanted}`,
         ),
       )
       .orderBy(desc(messages.seq))
-      .limit(MESSAGE_PAGE_SIZE + 1)
+
       .prepare('message_history');
     this.byId = select()
-      .where(sql`${messages.id} = any(${sql.placeholder('ids')}::uuid[])`)
+      .where(sql`${messages.id} = any(${given('ids', 'uuid[]')})`)
       .prepare('messages_by_id');
     this.byClientId = select()
       .where(and(eq(messages.senderId, userId), eq(messages.clientId, sql.placeholder('clientId'))))

@@ -4,6 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { appLabelColumns } from '../apps/app.columns';
 import { Database } from '../db/database';
 import type { Db } from '../db/driver';
+import { fixedLimit } from '../db/fixed-limit';
 import { apps, conversations, messages, readMarkers, sides, users } from '../db/schema';
 import { decodeCursor, timeAndId, toPage } from '../http/cursor';
 import { messageColumns } from './message.columns';
@@ -20,14 +21,13 @@ const latestFirst = [desc(conversations.lastActivityAt), desc(conversations.part
 
 function selectMine(db: Db, which?: SQL) {
   // The page is chosen first, so that a long past adds no rows to the joins.
-  const page = db
-    .select({ id: conversations.partnershipId })
-    .from(readMarkers)
-    .innerJoin(conversations, eq(conversations.partnershipId, readMarkers.partnershipId))
-    .where(and(eq(readMarkers.userId, userId), which))
-    .orderBy(...latestFirst)
-    .limit(PAGE_SIZE + 1)
-    .as('page');
+  const page = sql`(
+    select ${conversations.partnershipId} as id from ${readMarkers}
+    join ${conversations} on ${conversations.partnershipId} = ${readMarkers.partnershipId}
+    where ${and(eq(readMarkers.userId, userId), which)}
+    order by ${sql.join(latestFirst, sql`, `)} ${fixedLimit(PAGE_SIZE + 1)}
+  ) as page`;
+  const pageId = sql`page.id`;
 
   return db
     .select({
@@ -45,22 +45,22 @@ function selectMine(db: Db, which?: SQL) {
       totalUnread: totalUnread(userId),
     })
     .from(page)
-    .innerJoin(conversations, eq(conversations.partnershipId, page.id))
-    .innerJoin(sides, and(eq(sides.partnershipId, page.id), eq(sides.userId, userId)))
+    .innerJoin(conversations, eq(conversations.partnershipId, pageId))
+    .innerJoin(sides, and(eq(sides.partnershipId, pageId), eq(sides.userId, userId)))
     .innerJoin(
       readMarkers,
-      and(eq(readMarkers.partnershipId, page.id), eq(readMarkers.userId, sides.userId)),
+      and(eq(readMarkers.partnershipId, pageId), eq(readMarkers.userId, sides.userId)),
     )
     .innerJoin(
       partnerMarkers,
-      and(eq(partnerMarkers.partnershipId, page.id), eq(partnerMarkers.userId, sides.partnerId)),
+      and(eq(partnerMarkers.partnershipId, pageId), eq(partnerMarkers.userId, sides.partnerId)),
     )
     .innerJoin(users, eq(users.id, sides.partnerId))
     .innerJoin(myApps, eq(myApps.id, sides.ownAppId))
     .innerJoin(partnerApps, eq(partnerApps.id, sides.testedAppId))
     .leftJoin(
       messages,
-      and(eq(messages.partnershipId, page.id), eq(messages.seq, conversations.lastSeq)),
+      and(eq(messages.partnershipId, pageId), eq(messages.seq, conversations.lastSeq)),
     )
     .orderBy(...latestFirst);
 }

@@ -1,5 +1,6 @@
 import { type SQLWrapper, sql } from 'drizzle-orm';
 import type { Db } from '../db/driver';
+import { given } from '../db/given';
 import { readMarkers } from '../db/schema';
 
 export const totalUnread = (userId: SQLWrapper) => sql<number>`(
@@ -21,7 +22,7 @@ export function prepareUnreadTotals(db: Db) {
     .from(readMarkers)
     .where(
       sql`(${userId}, ${partnershipId}) in (select * from unnest(
-        ${sql.placeholder('userIds')}::uuid[], ${sql.placeholder('partnershipIds')}::uuid[]
+        ${given('userIds', 'uuid[]')}, ${given('partnershipIds', 'uuid[]')}
       ))`,
     )
     .prepare('unread_totals');

@@ -17,7 +17,8 @@ export function openPostgres(url: string, poolSize: number, log: Log): DatabaseD
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     application_name: 'turnabout',
-    options: '-c TimeZone=UTC',
+    // Compiling a statement takes far longer than running any of ours.
+    options: '-c TimeZone=UTC -c jit=off',
   };
   const pool = new Pool({
     ...connection,

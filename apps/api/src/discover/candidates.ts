@@ -3,10 +3,10 @@ import { and, type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import { testerCount } from '../apps/app.counts';
 import { isFindableBy, isOwnedBy } from '../apps/app.visibility';
 import type { Db } from '../db/driver';
+import { EXPECT_FEW, given } from '../db/given';
 import { apps, partnerships, users } from '../db/schema';
 import { hasMember, isOpenAt } from '../partnerships/conditions';
 import { selectCardsAt } from './cards-at';
-import { EXPECT_FEW, given } from './given';
 import { cardColumns } from './listing.columns';
 
 const askerId = given('askerId', 'uuid');

@@ -1,5 +1,6 @@
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db/driver';
+import { fixedLimit } from '../db/fixed-limit';
 import type { AsJson, Fields, JsonOf } from '../db/json';
 import { apps, users } from '../db/schema';
 
@@ -16,9 +17,7 @@ interface Lookup<Place, Columns> {
 
 /**
  * Looks up an app for each place in turn, skipping those that have none, until it has `count`.
- *
- * The limits are written out. Drizzle would send them as parameters, and on large tables PostgreSQL
- * then plans the statement afresh for every call. A row is JSON, which is much quicker to take in.
+ * A row is JSON, which is much quicker to take in.
  */
 export function selectCardsAt<Place, Columns extends Fields>(
   db: Db,
@@ -38,6 +37,6 @@ export function selectCardsAt<Place, Columns extends Fields>(
       where ${where} ${orderBy && sql`order by ${orderBy}`}
       limit 1
     ) as card
-    limit ${sql.raw(String(count))}
+    ${fixedLimit(count)}
   ) as page`);
 }

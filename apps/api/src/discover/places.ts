@@ -1,9 +1,9 @@
 import { type DiscoverSort, idSchema } from '@turnabout/shared';
 import { type AnyColumn, type SQL, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { EXPECT_FEW, given } from '../db/given';
 import { appRanks, apps } from '../db/schema';
 import { cursorInstant } from '../http/cursor';
-import { EXPECT_FEW, given } from './given';
 import { hasSearchKeys, type Match, MATCHES } from './search';
 
 /** Where an app stands in Discover, which runs from the highest place to the lowest. */

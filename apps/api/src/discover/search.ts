@@ -1,8 +1,8 @@
 import type { Category } from '@turnabout/shared';
 import { sql } from 'drizzle-orm';
 import { containing } from '../db/containing';
+import { given } from '../db/given';
 import { apps, searchKeysOf } from '../db/schema';
-import { given } from './given';
 
 // These follow `search_keys` in the first migration, which makes the keys that are asked for here.
 const KEY_LENGTH = 6;

@@ -1,6 +1,7 @@
 import type { FeedbackKind } from '@turnabout/shared';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../db/driver';
+import { fixedLimit } from '../db/fixed-limit';
 import { evidence, fixes, messages, sides, users } from '../db/schema';
 
 /** Nothing is copied, so untagging a message or erasing its author takes it out of the log. */
@@ -41,7 +42,7 @@ export function selectFeedback(db: Db, which: SQL | undefined, count: number | '
         select given.*, version, fixed_at
         from (${given}) as given left join ${fixes} on ${fixes.feedbackId} = given.id
         where ${which}
-        order by given_at desc, id desc limit ${sql.raw(String(count))}
+        order by given_at desc, id desc ${fixedLimit(count)}
       ) as log`,
       sql`${users.id} = log.author_id`,
     )

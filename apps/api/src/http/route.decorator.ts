@@ -8,6 +8,7 @@ import {
 import { Reflector } from '@nestjs/core';
 import { type Endpoint, type ResultOf, successStatus } from '@turnabout/shared';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { ApiError } from './api.error';
 import { notJson } from './body-parsers';
 import { parseInput } from './parse-input';
@@ -44,8 +45,9 @@ function parseReplies(
 ): void {
   const handler = descriptor.value;
   if (!reply || !handler) return;
+  const compiled = z.compile(reply);
   descriptor.value = async function (...inputs) {
-    return reply.parse(await handler.apply(this, inputs));
+    return compiled.parse(await handler.apply(this, inputs));
   };
   // Decorators written below @Route, a guard among them, have left their marks on the handler.
   for (const key of Reflect.getOwnMetadataKeys(handler)) {

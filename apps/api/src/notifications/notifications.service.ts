@@ -3,6 +3,8 @@ import { type endpoints, type InputOf, UNSEEN_PAGE_SIZE } from '@turnabout/share
 import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
 import { Database } from '../db/database';
 import type { Db } from '../db/driver';
+import { fixedLimit } from '../db/fixed-limit';
+import { given } from '../db/given';
 import { notifications } from '../db/schema';
 import { Events } from '../events/events';
 import { inBatches } from '../events/in-batches';
@@ -19,11 +21,10 @@ const isOlder = sql`(${notifications.createdAt}, ${notifications.id})
   < (${placeholder('createdAt')}, ${placeholder('id')})`;
 
 function prepareList(db: Db, name: string, size: number, which?: SQL) {
-  // The limit is written out: as a parameter, it has PostgreSQL plan every call afresh.
   const idsAfter = (after?: SQL) => sql`array(
     select ${notifications.id} from ${notifications} where ${and(isMine, which, after)}
     order by ${notifications.createdAt} desc, ${notifications.id} desc
-    limit ${sql.raw(String(size + 1))}
+    ${fixedLimit(size + 1)}
   )`;
   const page = (after?: SQL) =>
     selectNotifications(db, sql`${notifications.id} = any(${idsAfter(after)})`);
@@ -54,7 +55,7 @@ export class NotificationsService {
         isNull(notifications.seenAt),
       ),
     };
-    const isWanted = sql`${notifications.id} = any(${placeholder('ids')}::uuid[])`;
+    const isWanted = sql`${notifications.id} = any(${given('ids', 'uuid[]')})`;
     this.byId = selectNotifications(db, isWanted).prepare('notifications_by_id');
 
     const enqueue = inBatches((ids: string[]) => this.sendFrames(ids));

@@ -2,6 +2,7 @@ import { and, type AnyColumn, desc, eq, getTableColumns, type SQL, sql } from 'd
 import { alias } from 'drizzle-orm/pg-core';
 import { appLabelColumns } from '../apps/app.columns';
 import type { Db } from '../db/driver';
+import { fixedLimit } from '../db/fixed-limit';
 import { apps, partnerships, sides, users } from '../db/schema';
 import { hasMember } from './conditions';
 import { attemptsOf } from './swap';
@@ -28,12 +29,10 @@ const progressOf = (side: typeof mine | typeof theirs) => ({
 /** One statement for the newest of the partnerships of the user in the `userId` placeholder. */
 export function selectAsMember(db: Db, which: SQL | undefined, limit: number) {
   const userId = sql.placeholder('userId');
-  const page = db
-    .select({ id: partnerships.id })
-    .from(partnerships)
-    .where(and(hasMember(userId), which))
-    .orderBy(desc(partnerships.createdAt), desc(partnerships.id))
-    .limit(limit);
+  const page = sql`(
+    select ${partnerships.id} from ${partnerships} where ${and(hasMember(userId), which)}
+    order by ${partnerships.createdAt} desc, ${partnerships.id} desc ${fixedLimit(limit)}
+  )`;
   const { requesterId, recipientId, requesterAppId, recipientAppId } = partnerships;
   const byRole = (ifIAsked: AnyColumn, otherwise: AnyColumn) =>
     sql`case when ${requesterId} = ${userId} then ${ifIAsked} else ${otherwise} end`;

@@ -46,16 +46,22 @@ function progressOf(side: Progress, playEmail: string | null) {
 /** A partnership as one member sees it now, whether or not it has been settled yet. */
 export function toView(row: MemberRow, now: Date) {
   const { partner, myApp, partnerApp } = row;
-  const partnership = { ...row.partnership, ...closingByClock(row.partnership, now) };
-  return {
-    ...partnership,
-    ...daysView(partnership, row.myAttempts, row.partnerAttempts, now),
-    direction: partnership.requesterId === partner.id ? 'incoming' : 'outgoing',
-    partner,
-    myApp,
-    partnerApp:
-      partnership.status === 'active' ? partnerApp : { ...partnerApp, instructions: null },
-    myProgress: progressOf(row.mine, row.myPlayEmail),
-    partnerProgress: progressOf(row.theirs, partner.playEmail),
-  } as const;
+  // Added to the row in place: copying it took a twentieth of the time of a whole list.
+  const partnership: PartnershipRow = Object.assign(
+    row.partnership,
+    closingByClock(row.partnership, now),
+  );
+  return Object.assign(
+    partnership,
+    daysView(partnership, row.myAttempts, row.partnerAttempts, now),
+    {
+      direction: partnership.requesterId === partner.id ? 'incoming' : 'outgoing',
+      partner,
+      myApp,
+      partnerApp:
+        partnership.status === 'active' ? partnerApp : { ...partnerApp, instructions: null },
+      myProgress: progressOf(row.mine, row.myPlayEmail),
+      partnerProgress: progressOf(row.theirs, partner.playEmail),
+    } as const,
+  );
 }

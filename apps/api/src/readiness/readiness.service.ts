@@ -16,7 +16,7 @@ import type { Db } from '../db/driver';
 import { jsonRows } from '../db/json';
 import { apps, evidence, partnerships, sides, users } from '../db/schema';
 import { isActiveAt } from '../partnerships/conditions';
-import { type CalledPartner, callRoll } from '../testers/roll-call';
+import { byTester, type CalledPartner, callRoll } from '../testers/roll-call';
 import { isInCurrentTest, testFacts } from '../testers/test-facts';
 import { inGoodStanding } from '../users/users.service';
 
@@ -91,10 +91,8 @@ export class ReadinessService {
 
     const { optIns, outsiders, releasedAt, ...roll } = callRoll(test, now);
     const applyAt = projectedApplyAt(optIns, now);
-    const partners = roll.partners.map((partner) => {
-      const seen = test.sightings.filter(({ testerId }) => testerId === partner.id);
-      return describe(partner, seen, applyAt, now);
-    });
+    const seen = byTester(test.sightings);
+    const partners = roll.partners.map((one) => describe(one, seen[one.id] ?? [], applyAt, now));
     const count = (test: (partner: (typeof partners)[number]) => boolean) =>
       partners.filter(test).length;
     const quietCount = count(({ standing, isQuiet }) => standing === 'counting' && isQuiet);

@@ -1,3 +1,4 @@
+import type { Writable } from 'node:stream';
 import { SOCKET_UNAUTHORIZED } from '@turnabout/shared';
 import type { WebSocket } from 'ws';
 import type { Bearer } from '../auth/token.service';
@@ -22,6 +23,7 @@ export class Connection {
 
   constructor(
     private readonly socket: WebSocket,
+    private readonly wire: Writable,
     private readonly clock: Clock,
     readonly bearer: Bearer,
     public isNamed: boolean,
@@ -44,6 +46,11 @@ export class Connection {
   send(text: string): void {
     this.closeIfExpired();
     if (this.socket.readyState !== this.socket.OPEN) return;
+    if (this.wire.writableCorked === 0) {
+      // One message causes several frames, which then leave in one write.
+      this.wire.cork();
+      setImmediate(() => this.wire.uncork());
+    }
     this.socket.send(text);
     this.dropIfNotReading();
   }

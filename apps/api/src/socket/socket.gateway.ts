@@ -53,10 +53,12 @@ export class SocketGateway implements OnModuleInit, OnModuleDestroy {
     stream.on('error', () => stream.destroy());
     const token = new URLSearchParams(request.url?.split('?')[1]).get('token');
     const verdict = await this.guard.judge(token ?? '');
-    this.server.handleUpgrade(request, stream, head, (socket) => this.open(socket, verdict));
+    this.server.handleUpgrade(request, stream, head, (socket) =>
+      this.open(socket, stream, verdict),
+    );
   }
 
-  private open(socket: WebSocket, verdict: Verdict): void {
+  private open(socket: WebSocket, wire: Duplex, verdict: Verdict): void {
     // After a fault in the protocol, ws itself closes the socket with the fitting code.
     socket.on('error', () => undefined);
     if ('closeCode' in verdict) {
@@ -64,7 +66,7 @@ export class SocketGateway implements OnModuleInit, OnModuleDestroy {
       return;
     }
 
-    const connection = new Connection(socket, this.clock, verdict.bearer, verdict.isNamed);
+    const connection = new Connection(socket, wire, this.clock, verdict.bearer, verdict.isNamed);
     this.sockets.add(connection);
     socket.on('close', () => this.sockets.remove(connection));
     socket.on('message', (data: Buffer) => {

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { serverFrameSchema } from '@turnabout/shared';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { topicsChanged } from '../events/changes';
 import { Events } from '../events/events';
 import { CLOSE, type Connection } from './connection';
@@ -9,8 +9,10 @@ const MAX_SOCKETS_PER_USER = 20;
 
 export type OutgoingFrame = z.input<typeof serverFrameSchema>;
 
+const outgoingSchema = z.compile(serverFrameSchema);
+
 /** Like a reply, a frame goes out only through its schema. */
-export const encodeFrame = (frame: OutgoingFrame) => JSON.stringify(serverFrameSchema.parse(frame));
+export const encodeFrame = (frame: OutgoingFrame) => JSON.stringify(outgoingSchema.parse(frame));
 
 /** The sockets that are open on this instance. To reach a user on any, send from an event. */
 @Injectable()

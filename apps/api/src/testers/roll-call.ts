@@ -5,15 +5,19 @@ import {
   runsOf,
   type TesterStanding,
 } from '@turnabout/shared';
+import { groupBy } from 'es-toolkit';
 import type { TestFacts } from './test-facts';
 
 const dateOf = (text?: string | null) => (text ? new Date(text) : null);
 
-function partnerOf(facts: TestFacts, id: string, latestSwapId: string, now: Date) {
-  const isTheirs = ({ testerId }: { testerId: string }) => testerId === id;
-  const swaps = facts.swaps.filter(isTheirs);
-  const promises = facts.promises.filter(isTheirs);
-  const mark = facts.marks.find(isTheirs);
+export const byTester = <Fact extends { testerId: string }>(
+  facts: Fact[],
+): Partial<Record<string, Fact[]>> => groupBy(facts, ({ testerId }) => testerId);
+
+type Theirs = Partial<Pick<TestFacts, 'swaps' | 'promises' | 'marks'>>;
+
+function partnerOf(id: string, latestSwapId: string, theirs: Theirs, now: Date) {
+  const { swaps = [], promises = [], marks: [mark] = [] } = theirs;
 
   const kept = swaps.findLast(({ endedAt }) => endedAt === null);
   const isInSwap = kept !== undefined && completesAt(kept.startDate) > now;
@@ -45,7 +49,14 @@ export type CalledPartner = ReturnType<typeof partnerOf>;
 /** Where each of an app's testers stands, and the opt-in times of those who count. */
 export function callRoll(facts: TestFacts, now: Date) {
   const latestSwaps = new Map(facts.swaps.map(({ testerId, id }) => [testerId, id]));
-  const partners = [...latestSwaps].map(([id, swapId]) => partnerOf(facts, id, swapId, now));
+  const [swaps, promises, marks] = [
+    byTester(facts.swaps),
+    byTester(facts.promises),
+    byTester(facts.marks),
+  ];
+  const partners = [...latestSwaps].map(([id, swapId]) =>
+    partnerOf(id, swapId, { swaps: swaps[id], promises: promises[id], marks: marks[id] }, now),
+  );
   const outsiders = facts.outsiders.map((one) => ({ ...one, optedInAt: new Date(one.optedInAt) }));
   const counting = partners.filter(({ standing }) => standing === 'counting');
   return {

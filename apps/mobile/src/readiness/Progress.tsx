@@ -1,7 +1,7 @@
 import { type OwnApp, PLAY_CONSOLE_LINK, type Readiness } from '@turnabout/shared';
 import { useState } from 'react';
 import { Button } from '@/components/atoms';
-import { Callout } from '@/components/molecules';
+import { Callout, PlayNotice } from '@/components/molecules';
 import { Prompt } from '@/components/organisms/partnerships';
 import {
   AtRiskCallout,
@@ -90,6 +90,7 @@ export const Progress = (props: Props) => {
           ]}
         />
       ) : null}
+      <PlayNotice />
       <TesterSheet
         appId={app.id}
         readiness={readiness}

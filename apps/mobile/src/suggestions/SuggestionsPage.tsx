@@ -1,7 +1,7 @@
 import { countOf, type OwnApp } from '@turnabout/shared';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Callout, EmptyState, PlayNotice, Section } from '@/components/molecules';
+import { Callout, EmptyState, Section } from '@/components/molecules';
 import { SuggestionRow } from '@/components/organisms/suggestions';
 import { ListBody, StackPage } from '@/components/templates';
 import { Invitation } from '@/discover/Invitation';
@@ -101,12 +101,7 @@ export const SuggestionsPage = ({ app, toFindCount, header, actions }: Props) =>
             action={{ label: 'Invite developers', icon: icons.share, onPress: shareInvitation }}
           />
         }
-        footer={
-          <>
-            {suggestions.runsShort ? <Invitation /> : null}
-            <PlayNotice />
-          </>
-        }
+        footer={suggestions.runsShort ? <Invitation /> : null}
       />
       {asked ? <ResultsSheet asked={asked} onClose={() => setAsked(undefined)} /> : null}
     </StackPage>

@@ -10,11 +10,11 @@ export type Instant = Date | string | number;
 const after = (at: Instant, ms: number): Date => new Date(new Date(at).getTime() + ms);
 
 /** The UTC date of an instant, as `YYYY-MM-DD`. */
-export const utcDateOf = (at: Instant): string => dayjs.utc(at).format('YYYY-MM-DD');
+export const utcDateOf = (at: Instant): string => new Date(at).toISOString().slice(0, 10);
 
 /** Day 1 is the start date. The count runs on past 14. */
 export const dayNumberAt = (startDate: string, at: Instant): number =>
-  dayjs.utc(at).diff(dayjs.utc(startDate), 'day') + 1;
+  dayjs.utc(at).diff(dayjs.utc(Date.parse(startDate)), 'day') + 1;
 
 export const dayEndsAt = (startDate: string, dayNumber: number): Date =>
   after(startDate, dayNumber * DAY_MS);

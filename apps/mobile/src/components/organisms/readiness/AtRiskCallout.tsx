@@ -24,7 +24,7 @@ export const AtRiskCallout = ({ partners, now, onAsk }: Props) => {
     <Callout
       tone="warning"
       icon={icons.hourglass}
-      title={`${countOf(atRisk.length, 'tester')} may leave before then`}
+      title={`${countOf(atRisk.length, 'tester')} may leave early`}
       action={canAsk ? { label: 'Ask to stay', onPress: onAsk } : undefined}
     >
       {canAsk
