@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { schema } from '@turnabout/api';
 import { DAY_MS } from '@turnabout/shared';
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { joinChat, numbered, openChat, textsOf } from '../../support/chat';
+import { onPostgres } from '../../support/databases.mjs';
 import { serverForFile, serverForTest } from '../../support/server';
 import { pendingRequest } from '../../support/swaps';
 
@@ -203,5 +205,42 @@ describe('typing', () => {
     const typingFrames = ({ socket }) => socket.frames.filter(({ type }) => type === 'typing');
     expect(typingFrames(ben)).toEqual([{ type: 'typing', partnershipId: id }]);
     expect(typingFrames(ada)).toEqual([]);
+  });
+});
+
+describe('messages that share a commit', () => {
+  it('are each stored or refused on their own', async () => {
+    const [open, other, ended] = [
+      await openChat(server),
+      await openChat(server),
+      await openChat(server),
+    ];
+    await ended.ben.post(`/partnerships/${ended.id}/leave`);
+    const [refusal] = await Promise.all([
+      ended.ada.failToSay('Too late'),
+      ...[open.ada, open.ben, other.ada].map((member) => member.sayAll(numbered(20))),
+    ]);
+
+    expect(refusal.code).toBe('read_only');
+    expect((await open.ada.history()).items.map(({ seq }) => seq)).toEqual(
+      numbered(40).map((_, at) => 40 - at),
+    );
+    for (const reader of [open.ada, open.ben, other.ben]) {
+      expect(await reader.conversation()).toMatchObject({ unreadCount: 20 });
+      expect((await reader.get('/notifications')).body.items[0]).toMatchObject({ count: 20 });
+    }
+  });
+
+  it.runIf(onPostgres)('do not wait for a conversation that is locked', async () => {
+    const [locked, free] = [await openChat(server), await openChat(server)];
+    let held;
+    await server.db.transaction(async (tx) => {
+      await tx.execute(
+        sql`select from conversations where partnership_id = ${locked.id} for update`,
+      );
+      held = locked.ada.say('Held up');
+      await free.ada.sayAll(numbered(3));
+    });
+    expect(await held).toMatchObject({ seq: 1 });
   });
 });

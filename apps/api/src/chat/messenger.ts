@@ -3,17 +3,19 @@ import { Injectable } from '@nestjs/common';
 import { foldForSearch, type NewMessage } from '@turnabout/shared';
 import { Clock } from '../clock/clock';
 import { Database } from '../db/database';
-import { violates } from '../db/database.errors';
+import { isDeadlock, violates } from '../db/database.errors';
+import { inBatches } from '../events/in-batches';
 import { ApiError } from '../http/api.error';
 import { HistoryService } from './history.service';
 import { InboxService } from './inbox.service';
 import { readOnlyError } from './read-only';
-import { prepareSend } from './send.statement';
+import { prepareSend, type Send } from './send.statement';
 
 /** The one way in which a message enters a conversation. */
 @Injectable()
 export class Messenger {
-  private readonly statement;
+  private readonly alone;
+  private readonly together;
 
   constructor(
     { db }: Database,
@@ -21,7 +23,15 @@ export class Messenger {
     private readonly history: HistoryService,
     private readonly inbox: InboxService,
   ) {
-    this.statement = prepareSend(db);
+    const storing = (statement: ReturnType<typeof prepareSend>) => async (sends: Send[]) => {
+      const texts = sends.map((send) => JSON.stringify(send));
+      const stored = await statement
+        .execute({ sends: texts, now: this.clock.now() })
+        .catch(unlessRaced);
+      return new Set(stored.map(({ id }) => id));
+    };
+    this.alone = storing(prepareSend(db, 'wait'));
+    this.together = inBatches(storing(prepareSend(db, 'skip')));
   }
 
   /**
@@ -44,22 +54,25 @@ export class Messenger {
     throw ApiError.unavailable();
   }
 
-  private async store(userId: string, { replyTo, tag = null, ...message }: NewMessage) {
-    try {
-      const [stored] = await this.statement.execute({
-        ...message,
-        id: randomUUID(),
-        userId,
-        tag,
-        searchText: foldForSearch(message.text),
-        quotedMessageId: replyTo?.kind === 'message' ? replyTo.id : null,
-        quotedEvidenceId: replyTo?.kind === 'evidence' ? replyTo.id : null,
-        now: this.clock.now(),
-      });
-      return stored;
-    } catch (error) {
-      if (violates(error, 'messages_client_id')) return undefined;
-      throw error;
-    }
+  /**
+   * Commits that announce something take turns, so messages that arrive together share one. It
+   * passes over a conversation that is locked, whose message then waits by itself.
+   */
+  private async store(userId: string, { replyTo, ...message }: NewMessage): Promise<boolean> {
+    const send: Send = {
+      ...message,
+      id: randomUUID(),
+      userId,
+      searchText: foldForSearch(message.text),
+      quotedMessageId: replyTo?.kind === 'message' ? replyTo.id : undefined,
+      quotedEvidenceId: replyTo?.kind === 'evidence' ? replyTo.id : undefined,
+    };
+    return (await this.together(send)).has(send.id) || (await this.alone([send])).has(send.id);
   }
+}
+
+/** Nothing was stored if a message was being sent twice at once, or the statement lost a deadlock. */
+function unlessRaced(error: unknown): [] {
+  if (violates(error, 'messages_client_id') || isDeadlock(error)) return [];
+  throw error;
 }

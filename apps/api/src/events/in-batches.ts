@@ -1,12 +1,12 @@
 /**
  * Runs `work` on one batch at a time. Items keep their order, and those that come while a batch
- * runs share the next, so a busy server reads once for many events and a quiet one never waits.
+ * runs share the next, so a busy server runs once for many items and a quiet one never waits.
  */
-export function inBatches<Item>(work: (items: Item[]) => Promise<void>) {
+export function inBatches<Item, Result>(work: (items: Item[]) => Promise<Result>) {
   let last: Promise<unknown> = Promise.resolve();
-  let next: { items: Item[]; done: Promise<void> } | undefined;
+  let next: { items: Item[]; done: Promise<Result> } | undefined;
 
-  return (item: Item): Promise<void> => {
+  return (item: Item): Promise<Result> => {
     if (!next) {
       const items: Item[] = [];
       const done = last.then(() => {

@@ -44,7 +44,7 @@ export const notifying = (notices: SQL, now: Date | Placeholder) => sql`
     from ${users} where ${users.id} = "userId"
   )
   on conflict (user_id, partnership_id) where type = 'message' and seen_at is null
-  do update set count = ${notifications.count} + 1, created_at = excluded.created_at
+  do update set count = ${notifications.count} + excluded.count, created_at = excluded.created_at
   returning ${publishing(notified, { userId: notifications.userId, id: notifications.id })}
 `;
 
