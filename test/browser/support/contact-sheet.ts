@@ -14,7 +14,7 @@ const CAPTION = 32;
 const slug = (text: string) => text.toLowerCase().replace(/[^a-z\d]+/g, '-');
 
 /** Waits for the picture to stop changing. A spinner never does, so the wait has an end. */
-async function stillShot(phone: Phone) {
+export async function stillShot(phone: Phone) {
   await phone.evaluate(async () => void (await document.fonts.ready));
   let shot = await phone.screenshot();
   for (let tries = 0; tries < 15; tries++) {
