@@ -117,6 +117,20 @@ describe('a partner', () => {
   });
 
   it.each([
+    ['overlaps the first', 10, 'counting', 'day 24, 0:00'],
+    ['touches the first', 15, 'counting', 'day 29, 0:00'],
+    ['comes after a break', 16, 'joining', 'day 15, 0:00'],
+  ])('who opted in once, with a second swap that %s on day %i, is %s', async (_, day, ...want) => {
+    const test = await closedTest(server);
+    const [first] = await test.optedIn(1, { promising: false });
+    await test.goTo(day, 12);
+    await test.swapWith(first.tester);
+    await test.goTo(17, 12);
+    const { standing, since, until } = await test.entryOf(first);
+    expect([test.tell(since), standing, test.tell(until)]).toEqual(['day 1, 1:00', ...want]);
+  });
+
+  it.each([
     ['keeps day 1 through a second round that starts on day 15', 15, false, 'day 1, 1:00'],
     ['starts again on day 16 after a day between two rounds', 16, false, 'day 16, 12:00'],
     ['keeps day 1 when a promise bridges the week before a second round', 22, true, 'day 1, 1:00'],
@@ -193,6 +207,15 @@ it('starts again on day 4 with a new package name, but not with a new link', asy
   expect(test.tell((await test.entryOf(swap)).since)).toBe('day 5, 10:00');
 });
 
+it('leaves those who finished with the old package name out of the new test', async () => {
+  const test = await closedTest(server);
+  const [{ tester, id }] = await test.optedIn(1);
+  await test.goTo(16, 1);
+  await test.owner.patch(test.path, { packageName: 'com.example.renamed' });
+  expect((await tester.post(`/partnerships/${id}/stay`)).body.code).toBe('test_over');
+  expect(await test.readiness()).toMatchObject({ testerCount: 0, partners: [] });
+});
+
 it('refuses an outside tester from the future, with no name, or twice', async () => {
   const test = await closedTest(server);
   const add = async (label, optedInAt) => {
@@ -208,4 +231,12 @@ it('refuses an outside tester from the future, with no name, or twice', async ()
   expect(await add(' \u200b', test.timeOf(1, 0))).toEqual([400, 'label']);
   expect(await add('Zoë', test.timeOf(1, 0))).toEqual([201]);
   expect(await add(' ZOE ', test.timeOf(1, 0))).toEqual([409, 'label']);
+});
+
+it('takes 100 outside testers and no more', async () => {
+  const test = await closedTest(server);
+  await test.addFriends(100, 1, 0);
+  const oneMore = { label: 'One more', optedInAt: test.timeOf(1, 0) };
+  const { status, body } = await test.owner.post(`${test.path}/outside-testers`, oneMore);
+  expect([status, body.code]).toEqual([409, 'too_many_testers']);
 });

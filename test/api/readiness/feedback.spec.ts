@@ -64,6 +64,13 @@ it('tells the author of a fix once, and takes that back if it is reopened', asyn
   expect(await noticesOf('feedback_fixed', swap.tester)).toEqual([]);
 });
 
+it('tells nobody of a fix across a block', async () => {
+  const { owner, swap, bug, fixPath, noticesOf } = await testWithFeedback();
+  await swap.tester.put(`/me/blocks/${owner.id}`);
+  expect((await owner.put(fixPath(bug), { version: '1.3' })).body.fixedIn).toBe('1.3');
+  expect(await noticesOf('feedback_fixed', swap.tester)).toEqual([]);
+});
+
 it('marks as fixed only what is in this app’s log', async () => {
   const [{ owner, untagged, myOwn, note, fixPath }, other] = [
     await testWithFeedback(),

@@ -35,12 +35,14 @@ describe('a promise', () => {
   });
 
   it.each([
-    [{ neverOptedOut: true }, 'day 1, 1:00'],
-    [{}, 'day 17, 9:00'],
-  ])('made late, on day 17, with %j counts from %s', async (body, since) => {
+    [17, { neverOptedOut: true }, 'day 1, 1:00'],
+    [17, {}, 'day 17, 9:00'],
+    [15, { neverOptedOut: true }, 'day 1, 1:00'],
+    [15, { neverOptedOut: false }, 'day 15, 9:00'],
+  ])('made late, on day %i, with %j counts from %s', async (day, body, since) => {
     const test = await closedTest(server);
     const [swap] = await test.optedIn(1, { promising: false });
-    await test.goTo(17, 9);
+    await test.goTo(day, 9);
     await swap.promise(body);
     await test.goTo(18, 9);
     await swap.promise();
@@ -53,6 +55,44 @@ describe('a promise', () => {
     await (await test.swapWith()).promise();
     await test.goTo(16, 1);
     expect(await test.readiness()).toMatchObject({ testerCount: 0 });
+  });
+
+  it('that keeps nobody on the count can be asked for and given again', async () => {
+    const test = await closedTest(server);
+    const [first] = await test.optedIn(1, { promising: false });
+    await test.goTo(20, 9);
+    const second = await test.swapWith(first.tester);
+    await second.promise();
+    await second.leave();
+
+    await test.owner.post(`${test.path}/ask-to-stay`, { testerId: first.tester.id });
+    expect(await staysOf(first)).toMatchObject([{ state: 'asked' }]);
+    await test.goTo(21, 9);
+    await first.promise();
+    const { standing, since } = await test.entryOf(first);
+    expect([standing, test.tell(since)]).toEqual(['counting', 'day 21, 9:00']);
+  });
+
+  it('does not keep someone who has left every swap early', async () => {
+    const test = await closedTest(server);
+    const [first] = await test.optedIn(1, { promising: false });
+    await first.leave();
+    await test.goTo(3, 9);
+    const second = await test.swapWith(first.tester);
+    await second.promise({ neverOptedOut: true });
+    await second.leave();
+    expect(await test.readiness()).toMatchObject({ testerCount: 0 });
+  });
+
+  it('that meets a release is either ended by it or made after it', async () => {
+    const test = await closedTest(server);
+    const swaps = await test.optedIn(8, { promising: false });
+    await Promise.all([
+      test.owner.post(`${test.path}/release`),
+      ...swaps.map((swap) => swap.promise()),
+    ]);
+    const { partners } = await test.readiness();
+    expect(partners.filter((one) => one.isPromised === (one.releasedAt !== null))).toEqual([]);
   });
 
   it.each([
@@ -127,6 +167,15 @@ it('releases everyone once, and says nothing as the last swaps run out', async (
   await test.swapWith(early.tester, early.requesterApp);
   expect(await test.readiness()).toMatchObject({ testerCount: 0, releasedAt: null });
   expect(await staysOf(early)).toEqual([]);
+});
+
+it('stays released when a released tester deletes their account', async () => {
+  const test = await closedTest(server);
+  const [gone] = await test.optedIn(2);
+  await test.goTo(16, 1);
+  await test.owner.post(`${test.path}/release`);
+  await gone.tester.delete('/me');
+  expect(test.tell((await test.readiness()).releasedAt)).toBe('day 16, 1:00');
 });
 
 it('tells each partner who counts or is in a swap once, however often it is sent', async () => {

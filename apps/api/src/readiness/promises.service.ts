@@ -8,6 +8,7 @@ import { apps, promises, testerMarks } from '../db/schema';
 import { ApiError } from '../http/api.error';
 import { notActive } from '../partnerships/partnerships.service';
 import { Swaps } from '../partnerships/swaps';
+import { lockTests } from '../testers/lock-tests';
 import { type CalledPartner, callRoll } from '../testers/roll-call';
 import { testFacts } from '../testers/test-facts';
 import { TesterCounter } from '../testers/tester-counter';
@@ -25,6 +26,7 @@ export class PromisesService {
     return this.swaps.act(testerId, partnershipId, async (tx, { partnership, mine, now }) => {
       if (!mine || partnership.status === 'ended') throw notActive(partnership.status);
       const { testedAppId: appId, partnerId } = mine;
+      await lockTests(tx, [appId]);
       const [test] = await tx
         .select(testFacts)
         .from(apps)
@@ -37,7 +39,11 @@ export class PromisesService {
       await tx
         .insert(promises)
         .values({ appId, testerId, promisedAt: now, optedInSince })
-        .onConflictDoNothing();
+        .onConflictDoUpdate({
+          target: [promises.testerId, promises.appId],
+          targetWhere: isNull(promises.endedAt),
+          set: { optedInSince },
+        });
       await answer(tx, appId, testerId, { releasedAt: null });
       await this.counter.recount(tx, [appId]);
     });
@@ -46,6 +52,7 @@ export class PromisesService {
   takeBack(testerId: string, partnershipId: string): Promise<void> {
     return this.swaps.act(testerId, partnershipId, async (tx, { mine }) => {
       if (!mine) return;
+      await lockTests(tx, [mine.testedAppId]);
       await answer(tx, mine.testedAppId, testerId);
       await this.end(
         tx,
@@ -65,20 +72,20 @@ export class PromisesService {
   }
 
   private async end(tx: Tx, which: SQL | undefined): Promise<void> {
-    const ended = await tx
-      .update(promises)
-      .set({ endedAt: this.clock.now() })
-      .where(and(which, isNull(promises.endedAt)))
-      .returning({ appId: promises.appId });
-    const appIds = ended.map(({ appId }) => appId);
+    const isOpen = and(which, isNull(promises.endedAt));
+    const open = await tx.select({ appId: promises.appId }).from(promises).where(isOpen);
+    const appIds = open.map(({ appId }) => appId);
+    await lockTests(tx, appIds);
+    await tx.update(promises).set({ endedAt: this.clock.now() }).where(isOpen);
     await this.counter.recount(tx, appIds);
   }
 }
 
 /** A running swap speaks for itself. After one, the count starts now unless there was no break. */
-function vouchedSince({ runs, isInSwap }: CalledPartner, neverOptedOut: boolean, now: Date) {
+function vouchedSince(tester: CalledPartner, neverOptedOut: boolean, now: Date) {
+  const { runs, isInSwap, hasCompleted } = tester;
   const lapsed = runs.findLast((run) => !isRunning(run, now));
-  if (lapsed && neverOptedOut) return new Date(lapsed.from);
+  if (lapsed && hasCompleted && neverOptedOut) return new Date(lapsed.from);
   return isInSwap ? null : now;
 }
 

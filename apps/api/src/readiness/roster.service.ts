@@ -17,6 +17,7 @@ import { outsideTesters, promises, testerMarks } from '../db/schema';
 import { Changes } from '../events/changes';
 import { ApiError } from '../http/api.error';
 import { Notifier } from '../notifications/notifier';
+import { lockTests } from '../testers/lock-tests';
 import { TesterCounter } from '../testers/tester-counter';
 import { ReadinessService } from './readiness.service';
 
@@ -110,6 +111,7 @@ export class RosterService {
   ): Promise<Roster> {
     await this.database.transaction(async (tx) => {
       await this.ownApps.lock(tx, ownerId, appId);
+      await lockTests(tx, [appId]);
       await work(tx, await this.readiness.of(ownerId, appId, tx), this.clock.now());
       await this.counter.recount(tx, [appId], 'owner');
     });

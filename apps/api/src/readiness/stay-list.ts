@@ -25,9 +25,9 @@ const myApps = sql`array(
 )`;
 
 const state = sql<Stay['state'] | null>`case
+  when ${testerMarks.askedToStayAt} is not null and not ${testerMarks.hasAnswered} then 'asked'
   when ${promises.id} is not null then 'promised'
   when ${testerMarks.releasedAt} >= ${partnerships.acceptedAt} then 'released'
-  when ${testerMarks.askedToStayAt} is not null and not ${testerMarks.hasAnswered} then 'asked'
 end`;
 
 /** The tests that one person was asked to stay in, promised to, or was released from. */

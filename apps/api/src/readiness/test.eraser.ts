@@ -2,8 +2,9 @@ import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import type { Tx } from '../db/database';
 import { isAmong } from '../db/is-among';
-import { outsideTesters, promises, testerMarks } from '../db/schema';
+import { outsideTesters, promises, sides, testerMarks } from '../db/schema';
 import { Changes } from '../events/changes';
+import { lockTests } from '../testers/lock-tests';
 import { TesterCounter } from '../testers/tester-counter';
 
 @Injectable()
@@ -15,6 +16,7 @@ export class TestEraser {
 
   /** For apps that are deleted, or whose test starts again. */
   async eraseTestsOf(tx: Tx, appIds: string[]): Promise<void> {
+    await lockTests(tx, appIds);
     const concerned = [];
     for (const table of [promises, testerMarks]) {
       concerned.push(
@@ -32,9 +34,14 @@ export class TestEraser {
 
   /** For a deleted account: its part in other people's tests. */
   async eraseTester(tx: Tx, testerId: string): Promise<void> {
+    const tested = await tx
+      .selectDistinct({ appId: sides.testedAppId })
+      .from(sides)
+      .where(eq(sides.userId, testerId));
+    const appIds = tested.map(({ appId }) => appId);
+    await lockTests(tx, appIds);
     await tx.delete(testerMarks).where(eq(testerMarks.testerId, testerId));
-    const broken = await tx.delete(promises).where(eq(promises.testerId, testerId)).returning();
-    const appIds = broken.map(({ appId }) => appId);
+    await tx.delete(promises).where(eq(promises.testerId, testerId));
     await this.counter.recount(tx, appIds);
   }
 }

@@ -22,12 +22,13 @@ function partnerOf(id: string, latestSwapId: string, theirs: Theirs, now: Date) 
   const kept = swaps.findLast(({ endedAt }) => endedAt === null);
   const isInSwap = kept !== undefined && completesAt(kept.startDate) > now;
   const runs = runsOf(swaps, promises);
+  const isInTest = isRunning(runs.at(-1), now);
   const releasedAt = dateOf(mark?.releasedAt);
   const isBackSinceRelease = releasedAt && kept && new Date(kept.acceptedAt) > releasedAt;
 
   const standingNow = (): TesterStanding => {
     if (mark?.isCounted === false) return 'uncounted';
-    if (isRunning(runs.at(-1), now)) return 'counting';
+    if (isInTest) return 'counting';
     if (isInSwap) return 'joining';
     return kept ? 'finished' : 'left';
   };
@@ -38,7 +39,10 @@ function partnerOf(id: string, latestSwapId: string, theirs: Theirs, now: Date) 
     standing: standingNow(),
     runs,
     isInSwap,
-    isPromised: promises.some(({ endedAt }) => endedAt === null),
+    hasCompleted: swaps.some((swap) => swap.endedAt === null && completesAt(swap.startDate) <= now),
+    isDeleted: swaps.some(({ isTesterDeleted }) => isTesterDeleted),
+    // A promise with no run to keep and no swap to start one must not stand in the way of another.
+    isPromised: (isInTest || isInSwap) && promises.some(({ endedAt }) => endedAt === null),
     askedToStayAt: dateOf(mark?.askedToStayAt),
     releasedAt: isBackSinceRelease ? null : releasedAt,
   };

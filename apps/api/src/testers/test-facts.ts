@@ -1,10 +1,22 @@
 import { sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { jsonRows } from '../db/json';
-import { apps, outsideTesters, partnerships, promises, sides, testerMarks } from '../db/schema';
+import {
+  apps,
+  outsideTesters,
+  partnerships,
+  promises,
+  sides,
+  testerMarks,
+  users,
+} from '../db/schema';
 
 /** This side, of this partnership, was not over when its app's test last started again. */
 export const isInCurrentTest = sql`(${partnerships.closedAt} <= ${sides.restartedAt}) is not true`;
+
+// A deletion ends every running swap, so those need no look-up.
+const isTesterDeleted = sql<boolean>`${partnerships.closedAt} is not null
+  and (select ${users.status} = 'deleted' from ${users} where ${users.id} = ${sides.userId})`;
 
 /** Selects, beside a row of `apps`, everything that its testers are counted from. */
 export const testFacts = {
@@ -20,6 +32,7 @@ export const testFacts = {
         string | null
       >`case when ${partnerships.status} = 'ended' then ${partnerships.closedAt} end`,
       testingSince: sides.testingSince,
+      isTesterDeleted,
     },
     sql`${sides} join ${partnerships} on ${partnerships.id} = ${sides.partnershipId}
       where ${sides.testedAppId} = ${apps.id} and ${isInCurrentTest}

@@ -8,6 +8,7 @@ import { apps, testerCounts } from '../db/schema';
 import { Changes } from '../events/changes';
 import { Jobs } from '../jobs/jobs';
 import { type Notice, Notifier } from '../notifications/notifier';
+import { lockTests } from './lock-tests';
 import { callRoll } from './roll-call';
 import { testFacts } from './test-facts';
 
@@ -31,7 +32,7 @@ export class TesterCounter {
   /** Call it last in a transaction. An owner is not told of a drop that was their own choice. */
   async recount(tx: Tx, appIds: string[], cause?: 'owner'): Promise<void> {
     if (appIds.length === 0) return;
-    await lockCounts(tx, appIds);
+    await lockTests(tx, appIds);
     const now = this.clock.now();
     const tests = await tx
       .select({ ...testFacts, stored: testerCounts })
@@ -72,14 +73,6 @@ export class TesterCounter {
       return due.length === ARRIVALS_AT_ONCE;
     });
   }
-}
-
-/** Two changes to one test are then counted in turn, the second seeing the first. */
-async function lockCounts(tx: Tx, appIds: string[]): Promise<void> {
-  await tx.execute(sql`
-    insert into ${testerCounts} (app_id)
-    select distinct id from unnest(${sql.param(appIds)}::uuid[]) as id order by id
-    on conflict (app_id) do update set has_arrived = true where false`);
 }
 
 async function saveCounts(tx: Tx, counts: (typeof testerCounts.$inferSelect)[]): Promise<void> {

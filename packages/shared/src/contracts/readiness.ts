@@ -25,6 +25,7 @@ const partnerTesterSchema = developerSchema.pick({ id: true, displayName: true }
   isQuiet: z.boolean(),
   isAtRisk: z.boolean().describe('They count now, and their swap ends before the day to apply.'),
   isReachable: z.boolean().describe('False after a block, a suspension or a deletion.'),
+  isDeleted: z.boolean(),
   askedToStayAt: instantSchema.nullable(),
   releasedAt: instantSchema.nullable(),
   playEmail: z.string().nullable(),
@@ -32,7 +33,6 @@ const partnerTesterSchema = developerSchema.pick({ id: true, displayName: true }
 export type PartnerTester = z.output<typeof partnerTesterSchema>;
 
 const outsideTesterSchema = z.object({ id: idSchema, label: z.string(), optedInAt: instantSchema });
-export type OutsideTester = z.output<typeof outsideTesterSchema>;
 
 /** An estimate, from what people have confirmed here. Only the Play Console knows. */
 export const readinessSchema = z.object({

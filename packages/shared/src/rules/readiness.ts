@@ -41,41 +41,42 @@ export type StayPromise = {
 /** An unbroken time in one test, in milliseconds since 1970. Under a promise it never ends. */
 export type Run = { from: number; until: number };
 
-/** A run goes on into any other that opens before this one's `reach`. */
-type Stretch = Run & { opensAt: number; reach: number };
+/** A swap that opens by `reach` carries a stretch on. A promise has to open by `until`. */
+type Stretch = Run & { opensAt: number; reach: number; isSwap: boolean };
 
 const endOf = ({ endedAt }: StayPromise) => (endedAt === null ? Infinity : msOf(endedAt));
 
-const stretchOfSwap = (swap: TestedSwap, promises: readonly StayPromise[]): Stretch[] => {
-  if (swap.testingSince === null) return [];
-  const start = { opensAt: msOf(swap.acceptedAt), from: msOf(swap.testingSince) };
+const stretchOfSwap = (swap: TestedSwap, promises: readonly StayPromise[]): Stretch => {
+  // Nobody opts in twice, so a swap with no opt-in carries a run on, though it cannot start one.
+  const from = swap.testingSince === null ? Infinity : msOf(swap.testingSince);
+  const start = { opensAt: msOf(swap.acceptedAt), from, isSwap: true };
   if (swap.endedAt !== null) {
-    return [{ ...start, until: msOf(swap.endedAt), reach: msOf(swap.endedAt) }];
+    return { ...start, until: msOf(swap.endedAt), reach: msOf(swap.endedAt) };
   }
   const completion = completesAt(swap.startDate).getTime();
   const timely = promises.filter(({ promisedAt }) => msOf(promisedAt) < completion);
   const until = Math.max(completion, ...timely.map(endOf));
   // A swap whose day 1 follows this one's day 14 touches it.
-  return [{ ...start, until, reach: Math.max(until, completion + DAY_MS - 1) }];
+  return { ...start, until, reach: Math.max(until, completion + DAY_MS - 1) };
 };
 
 const stretchOfPromise = (promise: StayPromise): Stretch[] => {
   if (promise.optedInSince === null) return [];
   const [from, until] = [msOf(promise.optedInSince), endOf(promise)];
-  return [{ opensAt: from, from, until, reach: until }];
+  return [{ opensAt: from, from, until, reach: until, isSwap: false }];
 };
 
 /** One person's times in one app's test, oldest first. */
 export const runsOf = (swaps: readonly TestedSwap[], promises: readonly StayPromise[]): Run[] => {
   const stretches = [
-    ...swaps.flatMap((swap) => stretchOfSwap(swap, promises)),
+    ...swaps.map((swap) => stretchOfSwap(swap, promises)),
     ...promises.flatMap(stretchOfPromise),
   ].sort((one, other) => one.opensAt - other.opensAt);
 
   const joined: Stretch[] = [];
   for (const stretch of stretches) {
     const last = joined.at(-1);
-    if (last && stretch.opensAt <= last.reach) {
+    if (last && stretch.opensAt <= (stretch.isSwap ? last.reach : last.until)) {
       last.from = Math.min(last.from, stretch.from);
       last.until = Math.max(last.until, stretch.until);
       last.reach = Math.max(last.reach, stretch.reach);
@@ -83,7 +84,7 @@ export const runsOf = (swaps: readonly TestedSwap[], promises: readonly StayProm
       joined.push(stretch);
     }
   }
-  return joined.map(({ from, until }) => ({ from, until }));
+  return joined.flatMap(({ from, until }) => (from === Infinity ? [] : { from, until }));
 };
 
 export const isRunning = (run: Run | undefined, now: Instant): boolean =>

@@ -1,14 +1,15 @@
 import type { PartnerTester } from '../contracts/readiness';
 import type { Instant } from './days';
 
-type Standing<Fact extends keyof PartnerTester = never> = Pick<PartnerTester, 'standing' | Fact>;
+type Standing<Fact extends keyof PartnerTester> = Pick<PartnerTester, 'standing' | Fact>;
 
 /** Whether a promise of theirs would keep them on the count, or bring them back to it. */
 export const canBeAskedToStay = (tester: Standing<'isPromised' | 'isReachable'>): boolean =>
   tester.isReachable && !tester.isPromised && !['left', 'uncounted'].includes(tester.standing);
 
-export const awaitsRelease = (tester: Standing & { releasedAt: Instant | null }): boolean =>
-  tester.standing !== 'left' && tester.releasedAt === null;
+export const awaitsRelease = (
+  tester: Standing<'isDeleted'> & { releasedAt: Instant | null },
+): boolean => tester.standing !== 'left' && !tester.isDeleted && tester.releasedAt === null;
 
 export const hearsAnnouncements = ({ standing, isInSwap }: Standing<'isInSwap'>): boolean =>
   standing === 'counting' || isInSwap;
