@@ -15,6 +15,7 @@ it.each([
   ['cut-off JSON', '{"bio":', JSON_TYPE],
   ['a JSON list', '[]', JSON_TYPE],
   ['a JSON string', '"Ada"', JSON_TYPE],
+  ['a value of the wrong type', '{"notifyPrefs":true}', JSON_TYPE],
   ['a __proto__ key', '{"__proto__":{"bio":"x"}}', JSON_TYPE],
   ['an escaped NUL', '{"bio":"a\\u0000"}', JSON_TYPE],
   ['a raw NUL', '{"bio":"a\0"}', JSON_TYPE],
