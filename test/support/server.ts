@@ -35,8 +35,6 @@ export async function startServer(options?: Options) {
   };
 }
 
-export type TestServer = Awaited<ReturnType<typeof startServer>>;
-
 /** A server for a whole file. Await it at the top level. */
 export async function serverForFile(options?: Options) {
   const server = await startServer(options);

@@ -21,6 +21,12 @@ const ownAppColumns = {
   pendingCount: partnershipCount('pending'),
 };
 
+/** For a statement that is given an `appId` and an `ownerId`. */
+export const isOwnersApp = and(
+  eq(apps.id, sql.placeholder('appId')),
+  isOwnedBy(sql.placeholder('ownerId')),
+);
+
 export const noSuchApp = () => ApiError.notFound('That app could not be found.');
 
 /** Reads, locks and writes apps on behalf of their owner. */
@@ -42,7 +48,7 @@ export class OwnApps {
     this.owned = database.db
       .select({ id: apps.id })
       .from(apps)
-      .where(and(eq(apps.id, sql.placeholder('appId')), isOwnedBy(sql.placeholder('ownerId'))))
+      .where(isOwnersApp)
       .prepare('owned_app');
   }
 

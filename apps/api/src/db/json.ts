@@ -7,7 +7,7 @@ export type AsJson<Row> = { [Key in keyof Row]: DateAsText<Row[Key]> };
 export type Fields = Record<string, AnyColumn | SQL>;
 export type JsonOf<Selected extends Fields> = AsJson<SelectResultFields<Selected>>;
 
-export function jsonObject<Selected extends Fields>(fields: Selected): SQL<JsonOf<Selected>> {
+function jsonObject<Selected extends Fields>(fields: Selected): SQL<JsonOf<Selected>> {
   const pairs = Object.entries(fields).map(([key, value]) => sql`'${sql.raw(key)}', ${value}`);
   return sql`json_build_object(${sql.join(pairs, sql`, `)})`;
 }

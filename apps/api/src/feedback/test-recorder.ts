@@ -1,8 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { dayEndsAt, earliestApplyAt, evidenceStateAt, isRunning } from '@turnabout/shared';
-import { and, eq, sql } from 'drizzle-orm';
-import { isOwnedBy } from '../apps/app.visibility';
-import { noSuchApp } from '../apps/own-apps';
+import { sql } from 'drizzle-orm';
+import { isOwnersApp, noSuchApp } from '../apps/own-apps';
 import { Clock } from '../clock/clock';
 import { Database } from '../db/database';
 import { jsonRows } from '../db/json';
@@ -39,7 +38,7 @@ export class TestRecorder {
     this.test = db
       .select({ ...testFacts, proofs })
       .from(apps)
-      .where(and(eq(apps.id, sql.placeholder('appId')), isOwnedBy(sql.placeholder('ownerId'))))
+      .where(isOwnersApp)
       .prepare('test_to_record');
     this.feedback = selectFeedback(db, sql`is_current`, 'all').prepare('feedback_to_record');
   }

@@ -7,9 +7,9 @@ import {
   projectedApplyAt,
   TESTERS_NEEDED,
 } from '@turnabout/shared';
-import { and, eq, sql } from 'drizzle-orm';
-import { isOwnedBy, noBlockBetween } from '../apps/app.visibility';
-import { noSuchApp } from '../apps/own-apps';
+import { sql } from 'drizzle-orm';
+import { noBlockBetween } from '../apps/app.visibility';
+import { isOwnersApp, noSuchApp } from '../apps/own-apps';
 import { Clock } from '../clock/clock';
 import { Database, type Tx } from '../db/database';
 import type { Db } from '../db/driver';
@@ -50,7 +50,7 @@ const selectTest = (db: Db) =>
   db
     .select({ ...testFacts, sightings })
     .from(apps)
-    .where(and(eq(apps.id, sql.placeholder('appId')), isOwnedBy(sql.placeholder('ownerId'))));
+    .where(isOwnersApp);
 
 type Sighting = Awaited<ReturnType<typeof selectTest>>[number]['sightings'][number];
 

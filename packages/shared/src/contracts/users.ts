@@ -37,7 +37,6 @@ export const developerProfileSchema = developerSchema.extend({
   ...trackRecordSchema.shape,
   bio: z.string().nullable(),
 });
-export type DeveloperProfile = z.output<typeof developerProfileSchema>;
 
 export const notifyPrefsSchema = z.object({
   requests: z.boolean(),
