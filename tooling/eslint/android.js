@@ -5,6 +5,7 @@ const missing = (object, ...properties) =>
   properties.map((property) => ({ object, property, message: NOT_IN_HERMES }));
 
 const NO_CRYPTO = 'Android has no global crypto. Use expo-crypto.';
+const noCrypto = { name: 'crypto', message: NO_CRYPTO };
 const ITERATOR_HELPERS = 'map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray';
 
 const engineSyntax = [
@@ -20,7 +21,7 @@ const engineSyntax = [
 
 /** For all code that runs on the phone, the shared package included. */
 export const engineRules = {
-  'no-restricted-globals': ['error', { name: 'crypto', message: NO_CRYPTO }],
+  'no-restricted-globals': ['error', noCrypto],
   'no-restricted-properties': [
     'error',
     { property: 'toSorted', message: `${NOT_IN_HERMES} Sort a copy.` },
@@ -36,6 +37,18 @@ export const engineRules = {
     })),
   ],
   'no-restricted-syntax': ['error', ...engineSyntax],
+};
+
+/** For the same code, less the files that only the web build takes. */
+export const nativeRules = {
+  'no-restricted-globals': [
+    'error',
+    noCrypto,
+    { name: 'fetch', message: 'On Android it has no timeout and refuses file parts. Use `api`.' },
+    ...['window', 'document', 'navigator', 'location', 'localStorage', 'sessionStorage'].map(
+      (name) => ({ name, message: 'A phone has no page. Put this in a .web sibling.' }),
+    ),
+  ],
 };
 
 export const screenRules = {
@@ -54,7 +67,7 @@ export const screenRules = {
     },
     {
       selector: 'JSXAttribute[name.name="allowFontScaling"], Property[key.name="allowFontScaling"]',
-      message: 'Text follows the system size. Let it wrap, or cap it with maxFontSizeMultiplier.',
+      message: 'Text follows the system size. Let it wrap, or mark it `capped`.',
     },
     {
       selector: 'Identifier[name="isInternetReachable"]',
@@ -88,10 +101,29 @@ const importBans = {
     importNames: ['Modal'],
     message: 'Gestures and toasts are dead in a bare Modal. Use the component that wraps it.',
   },
+  text: {
+    name: 'react-native',
+    importNames: ['Text'],
+    allowTypeImports: true,
+    message: "It would be drawn in the system font. Use the app's Text.",
+  },
+  back: {
+    name: 'react-native',
+    importNames: ['BackHandler'],
+    message: 'A listener keeps taking Back under other screens. Use useAndroidBack.',
+  },
   image: {
     name: 'expo-image',
     message: 'One component owns image cache keys and tokens. Use that.',
   },
+};
+
+/** The one file that may use each banned import. */
+export const wrappers = {
+  modal: 'apps/mobile/src/components/*/Overlay.tsx',
+  image: 'apps/mobile/src/components/atoms/Picture.tsx',
+  text: 'apps/mobile/src/components/atoms/Text.tsx',
+  back: 'apps/mobile/src/components/templates/useAndroidBack.ts',
 };
 
 /** The import bans, less the one that a file exists to wrap. */

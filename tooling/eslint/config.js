@@ -1,16 +1,20 @@
+import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
+import imports from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
-import { bannedImports, engineRules, screenRules } from './android.js';
+import { bannedImports, engineRules, nativeRules, screenRules, wrappers } from './android.js';
 import { importDirection } from './import-direction.js';
 import { layers } from './layers.js';
 
 const TESTS = ['test/**', 'apps/mobile/test/**', '**/*.spec.{ts,tsx}'];
 const TOOL_SETTINGS = ['**/{app,drizzle,jest,metro,vitest}.config.*'];
 const APP_SOURCE = ['apps/mobile/{app,src}/**', 'dev/app/**'];
+const ON_THE_PHONE = ['packages/shared/src/**', ...APP_SOURCE];
+const ROOT = resolve(import.meta.dirname, '../..');
 
 const developmentOnly = {
   group: ['@turnabout/dev', '@turnabout/test', '@turnabout/bench'],
@@ -51,7 +55,7 @@ export const config = defineConfig(
     languageOptions: {
       parserOptions: {
         projectService: true,
-        tsconfigRootDir: resolve(import.meta.dirname, '../..'),
+        tsconfigRootDir: ROOT,
       },
     },
     rules: {
@@ -101,6 +105,23 @@ export const config = defineConfig(
     },
   },
   {
+    files: ['{apps,packages}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    // Expo's config has taken the plugin's usual name.
+    plugins: { imports },
+    settings: {
+      'import/extensions': ['.ts', '.tsx'],
+      'import/ignore': ['node_modules'],
+      'import/internal-regex': '^@/',
+      'import/resolver': {
+        [createRequire(import.meta.url).resolve('eslint-import-resolver-typescript')]: {
+          project: resolve(ROOT, 'apps/mobile/tsconfig.json'),
+        },
+      },
+    },
+    rules: { 'imports/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
     files: ['apps/api/src/**'],
     ignores: [...TESTS, 'apps/api/src/clock/**'],
     rules: {
@@ -123,14 +144,11 @@ export const config = defineConfig(
       ],
     },
   },
-  { files: ['packages/shared/src/**', ...APP_SOURCE], ignores: TESTS, rules: engineRules },
+  { files: ON_THE_PHONE, ignores: TESTS, rules: engineRules },
+  { files: ON_THE_PHONE, ignores: [...TESTS, '**/*.web.{ts,tsx}'], rules: nativeRules },
   { files: APP_SOURCE, rules: { ...screenRules, ...restrictImports(bannedImports()) } },
-  {
-    files: ['apps/mobile/src/components/*/Overlay.tsx'],
-    rules: restrictImports(bannedImports('modal')),
-  },
-  {
-    files: ['apps/mobile/src/components/atoms/Picture.tsx'],
-    rules: restrictImports(bannedImports('image')),
-  },
+  ...Object.entries(wrappers).map(([ban, file]) => ({
+    files: [file],
+    rules: restrictImports(bannedImports(ban)),
+  })),
 );
