@@ -1,6 +1,6 @@
 import { sendEvidence } from '../support/evidence';
 import { activeSwap, pendingRequest, toNextDay } from '../support/swaps';
-import { button, expect, openTab, test } from './support';
+import { button, expect, test } from './support';
 
 /** A phone whose calls and frames, after `stall`, neither fail nor are ever answered. */
 async function stallablePhone({ server, open }, path: (swapId: string) => string) {

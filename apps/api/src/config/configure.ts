@@ -5,8 +5,9 @@ import { allOrEveryProblem } from './startup.error';
 
 /** What `createApp` needs. One error names every bad setting, the adapters' own included. */
 export async function configure(environment: Environment) {
+  const settingsPromise = Promise.resolve(environment).then(readSettings);
   const [settings, adapters] = await allOrEveryProblem([
-    Promise.resolve(environment).then(readSettings),
+    settingsPromise,
     loadAdapters(withoutBlanks(environment)),
   ]);
   return { settings, adapters };
