@@ -152,6 +152,21 @@ test('accepting late in the day warns that day 1 is short', async ({ server, ope
   await expect(card(phone, 'Tide Clock')).toContainText('Day 1 would end in 3 h');
 });
 
+test('the short-day warning is removed once the last request is accepted', async ({
+  server,
+  open,
+}) => {
+  const [fernlog, tideClock] = await twoApps(server);
+  await pendingRequest(server, between(tideClock, fernlog));
+  await server.advance(19.5 * HOUR_MS);
+  const phone = await open({ as: fernlog.owner, path: '/requests' });
+
+  await button(phone, 'Accept Tide Clock').click();
+
+  await expect(button(phone, 'Open: Tide Clock')).toBeVisible();
+  await expect(phone.getByText('Day 1 would be short')).toBeHidden();
+});
+
 test('an app with 14 partners is offered an end to its search', async ({ server, open }) => {
   const [mine, tideClock] = await twoApps(server);
   const asMe = { requester: mine.owner, requesterApp: mine };

@@ -38,7 +38,8 @@ export const RequestList = ({ direction, ties }: Props) => {
   const { cards, recent } = useRequestRows(direction, ties);
   const { ask, sheet } = useRequestSheet();
   const menu = useSafetyMenu();
-  const canAccept = direction === 'incoming' && cards.length > 0;
+  const canAccept =
+    direction === 'incoming' && ties.some(({ standing }) => standing === 'incoming');
 
   const renderCard = (request: Tie | Partnership) => {
     const { id: partnershipId, partner, partnerApp } = request;
