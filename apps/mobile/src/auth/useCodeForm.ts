@@ -2,18 +2,27 @@ import { useMutation } from '@tanstack/react-query';
 import { SIGN_IN_CODE_DIGITS, signInCodeField, type SignInAddress } from '@turnabout/shared';
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
-import { messageOf } from '@/api';
+import { hasStatus, isOffline, messageOf } from '@/api';
 import { showToast } from '@/components/molecules';
 import { codeAfterEdit, findCode } from './codeText';
 import { sendCode, signInWithCode } from './pendingCode';
 
+const CODE_CONSUMED_MESSAGE =
+  'That code may have been used up when the connection dropped. Ask for a new one.';
+
 export const useCodeForm = (address: SignInAddress) => {
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
+  // A code works once, and the server consumes it even if its response is lost.
+  const [unansweredCode, setUnansweredCode] = useState<string>();
   const showFailure = (failure: unknown) => setError(messageOf(failure));
   const signIn = useMutation({
     mutationFn: (digits: string) => signInWithCode(address, digits),
-    onError: showFailure,
+    onError: (failure, digits) => {
+      if (isOffline(failure)) setUnansweredCode(digits);
+      if (digits === unansweredCode && hasStatus(failure, 401)) setError(CODE_CONSUMED_MESSAGE);
+      else showFailure(failure);
+    },
   });
   const isChecking = signIn.isPending || signIn.isSuccess;
 

@@ -82,6 +82,17 @@ it('opens a link that arrives while Welcome is showing', async () => {
   await waitFor(() => expect(currentRoute()).toBe('/linked/7?day=3'));
 });
 
+it('asks for a new code when the response to a correct one was lost', async () => {
+  renderApp();
+  network.loseNextReply(/POST \/auth\/signin/);
+  await signInAs(newEmail());
+  await screen.findByText(/Turnabout can’t be reached/);
+
+  await press('Sign in');
+
+  expect(await screen.findByText(/used up when the connection dropped/)).toBeOnTheScreen();
+});
+
 it('takes a phone number as people type it', async () => {
   const line = randomInt(100_000, 999_999);
   renderApp();
