@@ -28,7 +28,7 @@ const placesOf = (notification: AppNotification): [opens: string, ...others: str
     case 'evidence_submitted':
       return [`/review?partnershipId=${id}`, '/review?partnershipId=', swap];
     case 'evidence_approved':
-      return [day, swap];
+      return [day, swap, '/tests'];
     case 'evidence_rejected':
     case 'second_look_asked':
       return [day];

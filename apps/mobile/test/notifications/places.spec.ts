@@ -13,6 +13,8 @@ it.each([
   ['evidence_submitted', '/review?partnershipId=another', false],
   ['evidence_rejected', '/partnerships/P/day?evidenceId=E', true],
   ['evidence_rejected', '/partnerships/P/day?evidenceId=another', false],
+  ['evidence_rejected', '/tests', false],
+  ['evidence_approved', '/tests', true],
   ['day_ending', '/activity', true],
 ])('whether %s shows at %s is %s', (type, link, isShown) => {
   expect(isShownAt(link, { type, partnershipId: 'P', evidenceId: 'E' })).toBe(isShown);
