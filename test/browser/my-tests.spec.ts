@@ -48,7 +48,7 @@ test('a quiet partner is flagged, nudged once a day, and then offered a replacem
   const { me, partner, myApp } = await swapOnFreshDay(server);
   await toNextDay(server);
   const phone = await open({ as: me, path: '/tests' });
-  await phone.getByText('Gone quiet: missed the last day').click();
+  await phone.getByText('Gone quiet: missed the previous day').click();
   await button(phone, 'Nudge').click();
   await expect(phone.getByText(/You nudged them today/)).toBeVisible();
   await expect(button(phone, /Nudge|Find a replacement/)).toHaveCount(0);

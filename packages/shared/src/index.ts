@@ -39,3 +39,4 @@ export * from './rules/readiness';
 export * from './rules/reliability';
 export * from './rules/search';
 export * from './rules/tester-standing';
+export * from './text-direction';

@@ -3,6 +3,7 @@ import type { AppNotification, NotificationType } from '../contracts/notificatio
 import { DELETED_USER_NAME } from '../contracts/users';
 import { countOf } from '../count-of';
 import { TEST_DAYS, TESTERS_NEEDED } from '../limits';
+import { containsRightToLeft } from '../text-direction';
 
 export type Wording = { title: string; body: string };
 
@@ -111,11 +112,9 @@ const EXCERPT_LENGTH = 120;
 const plain = (text: string) =>
   text.replace(/\s+/g, ' ').replace(/[\u202a-\u202e\u2066-\u2069]/g, '');
 
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
-
 /** Left-to-right marks keep a name in Arabic or Hebrew from reversing the sentence around it. */
 const name = (text: string) =>
-  RIGHT_TO_LEFT.test(text) ? `\u200e${plain(text)}\u200e` : plain(text);
+  containsRightToLeft(text) ? `\u200e${plain(text)}\u200e` : plain(text);
 
 const shortened = (text: string) => {
   const letters = Array.from(text);

@@ -1,8 +1,12 @@
-import { completesAt, countOf, type Instant, type Partnership } from '@turnabout/shared';
+import {
+  completesAt,
+  containsRightToLeft,
+  countOf,
+  type Instant,
+  type Partnership,
+} from '@turnabout/shared';
 import dayjs from 'dayjs';
 import { calendarDate } from '@/time';
-
-const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
 
 /** "3 to 16 January" or "26 Jan to 8 Feb", by the phone's calendar. */
 export const datesOf = ({ startDate, acceptedAt, closedAt }: Partnership, now: Instant): string => {
@@ -16,7 +20,7 @@ export const datesOf = ({ startDate, acceptedAt, closedAt }: Partnership, now: I
 
 /** Keeps a right-to-left name from turning round the sentence that it opens. */
 export const isolated = (name: string): string =>
-  RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+  containsRightToLeft(name) ? `\u200e\u2068${name}\u2069` : name;
 
 /** Who ended a swap early, and when. */
 export const endingOf = ({ endedBy, closeCause, partner, dayNumber }: Partnership): string => {
@@ -28,4 +32,4 @@ export const endingOf = ({ endedBy, closeCause, partner, dayNumber }: Partnershi
 };
 
 export const silenceOf = (missedDays: number): string =>
-  missedDays === 1 ? 'missed the last day' : `missed ${countOf(missedDays, 'day')} in a row`;
+  missedDays === 1 ? 'missed the previous day' : `missed ${countOf(missedDays, 'day')} in a row`;
