@@ -11,5 +11,5 @@ export default function SubmitEvidenceScreen() {
 
   if (id === '') return <Redirect href="/tests" />;
   if (!query.swap) return <Unanswered title="Submit evidence" query={query} />;
-  return <SubmitStep key={id} partnership={query.swap} run={run} />;
+  return <SubmitStep key={id} partnership={query.swap} updatedAt={query.updatedAt} run={run} />;
 }

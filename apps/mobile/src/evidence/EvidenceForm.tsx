@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type Evidence,
+  isUnableToInstall,
   MAX_LENGTH,
   newEvidenceSchema,
   type Partnership,
@@ -16,7 +17,7 @@ import { UploadQuestions } from './UploadQuestions';
 import { useShots } from './useShots';
 import type { SubmitRun } from './useSubmitRun';
 import type { Upload } from './useUpload';
-import { useConnection } from '@/api';
+import { api, useConnection } from '@/api';
 import { Badge } from '@/components/atoms';
 import { Callout, ControlledField, Note, OfflineBanner } from '@/components/molecules';
 import { ShotPicker, TestBrief } from '@/components/organisms/evidence';
@@ -24,6 +25,7 @@ import { FormPage } from '@/components/templates';
 import { openLink } from '@/handoff';
 import { goBack, useLeaveGuard } from '@/navigation';
 import { clearDraft, useDraft } from '@/offline';
+import { makeMove } from '@/partnerships/makeMove';
 import { icons } from '@/theme';
 import { endsAt, useNow } from '@/time';
 
@@ -39,7 +41,7 @@ type Props = {
 
 export const EvidenceForm = ({ partnership, today, rejected, run, upload }: Props) => {
   const { id, partner, partnerApp: app, myProgress } = partnership;
-  const { showsObstacle } = run;
+  const showsObstacle = isUnableToInstall(partnership);
   const now = useNow();
   const isOffline = useConnection() === 'offline';
   const draft = useDraft(evidenceDraft, id);
@@ -84,6 +86,7 @@ export const EvidenceForm = ({ partnership, today, rejected, run, upload }: Prop
         app={app}
         ownerName={partner.displayName}
         isBlocked={showsObstacle}
+        onInstalled={() => makeMove(api.confirmInstall, partnership)}
         // Play's page for the app has an Open button, but only for those who have opted in.
         onOpen={() => openLink(myProgress.optedInAt ? storeLinkFor(app.packageName) : app.testLink)}
         onGetIn={

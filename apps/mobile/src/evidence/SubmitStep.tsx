@@ -1,5 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { dayNumberAt, type Partnership, TEST_DAYS, todayEndsAt } from '@turnabout/shared';
+import {
+  dayNumberAt,
+  isUnableToInstall,
+  type Partnership,
+  TEST_DAYS,
+  todayEndsAt,
+} from '@turnabout/shared';
 import { useEffect } from 'react';
 import { evidenceDraft, pickerVisit } from './drafts';
 import { EvidenceForm } from './EvidenceForm';
@@ -15,23 +21,34 @@ import { clearDraft } from '@/offline';
 import { icons } from '@/theme';
 import { clockTime, useNow } from '@/time';
 
-type Props = { partnership: Partnership; run: SubmitRun };
+type Props = {
+  partnership: Partnership;
+  /** The `dataUpdatedAt` of `partnership`. */
+  updatedAt: number;
+  run: SubmitRun;
+};
 
 /** The form while today's evidence is due, and otherwise the reason why it is not. */
-export const SubmitStep = ({ partnership, run }: Props) => {
+export const SubmitStep = ({ partnership, updatedAt, run }: Props) => {
   const { id, status, startDate, partner, partnerApp, myDays } = partnership;
   const now = useNow();
   const today = startDate ? dayNumberAt(startDate, now) : 0;
   const isRunning = status === 'active' && today <= TEST_DAYS;
 
-  const mine = (useQuery(evidenceQuery(id)).data ?? []).filter(
-    ({ testerId }) => testerId !== partner.id,
-  );
+  const evidence = useQuery(evidenceQuery(id));
+  const mine = (evidence.data ?? []).filter(({ testerId }) => testerId !== partner.id);
   const latest = mine.find(({ dayNumber }) => dayNumber === today);
-  const state = latest?.state ?? myDays[today - 1]?.state;
+  const dayState = myDays[today - 1]?.state;
+  // `evidence` refetches only while mounted, so its cache can predate a rejection in `myDays`.
+  const hasNewerRejection = dayState === 'rejected' && updatedAt > evidence.dataUpdatedAt;
+  const state = latest && !hasNewerRejection ? latest.state : dayState;
   const isDue = isRunning && state !== 'submitted' && state !== 'approved';
 
-  const upload = useUpload({ partnershipId: id, today, showsObstacle: run.showsObstacle });
+  const upload = useUpload({
+    partnershipId: id,
+    today,
+    showsObstacle: isUnableToInstall(partnership),
+  });
   // An upload that began on the last day still counts, so midnight must not cut it off.
   const isSending = upload.state.step === 'sending';
 

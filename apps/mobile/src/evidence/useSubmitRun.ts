@@ -3,22 +3,16 @@ import { goBack } from '@/navigation';
 
 /** A run through several partnerships. Its place is in the address, so a restart keeps it. */
 export const useSubmitRun = () => {
-  const params = useLocalSearchParams<{
-    ids?: string | string[];
-    at?: string;
-    obstacle?: string;
-  }>();
+  const params = useLocalSearchParams<{ ids?: string | string[]; at?: string }>();
   const ids = [...new Set(String(params.ids ?? '').split(','))].filter(Boolean);
   const index = Math.max(ids.indexOf(params.at ?? ''), 0);
   const [partnershipId, next] = ids.slice(index);
-  const showsObstacle = params.obstacle === '1';
 
   return {
     partnershipId,
-    showsObstacle,
     isLast: next === undefined,
     place: ids.length > 1 ? `App ${index + 1} of ${ids.length}` : undefined,
-    href: `/submit?ids=${ids.join()}&at=${partnershipId ?? ''}${showsObstacle ? '&obstacle=1' : ''}`,
+    href: `/submit?ids=${ids.join()}&at=${partnershipId ?? ''}`,
     advance: () => (next === undefined ? goBack() : router.setParams({ at: next })),
   };
 };

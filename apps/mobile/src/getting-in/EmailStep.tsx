@@ -4,7 +4,7 @@ import { api } from '@/api';
 import { Button } from '@/components/atoms';
 import { Step } from '@/components/organisms/getting-in';
 import { makeMove } from '@/partnerships/makeMove';
-import { openObstacleShot } from '@/partnerships/routes';
+import { openSubmit } from '@/partnerships/routes';
 import { useMe } from '@/profile';
 import { icons } from '@/theme';
 import { PlayEmailSheet } from './PlayEmailSheet';
@@ -49,7 +49,7 @@ export const EmailStep = ({ swap, ...place }: Props) => {
       detail={`Your partner has to put ${shared} on their list.${meanwhile}`}
     >
       {offersShot ? (
-        <Button label="Send a screenshot" size="pill" onPress={() => openObstacleShot(swap.id)} />
+        <Button label="Send a screenshot" size="pill" onPress={() => openSubmit([swap.id])} />
       ) : null}
       <Button label="Change email" size="pill" variant="tonal" onPress={ask} />
       {sheet}

@@ -5,7 +5,7 @@ import { Button, Row } from '@/components/atoms';
 import { OBSTACLE_WORDING, TesterStatus } from '@/components/organisms/getting-in';
 import { Prompt } from '@/components/organisms/partnerships';
 import { makeMove } from '@/partnerships/makeMove';
-import { openObstacleShot } from '@/partnerships/routes';
+import { openSubmit } from '@/partnerships/routes';
 import { icons } from '@/theme';
 import { timeAgo, useNow } from '@/time';
 import { ObstacleSheet } from './ObstacleSheet';
@@ -38,7 +38,7 @@ export const MyAccess = ({ swap }: Props) => {
               label="Send a screenshot"
               size="pill"
               variant="onTint"
-              onPress={() => openObstacleShot(swap.id)}
+              onPress={() => openSubmit([swap.id])}
             />
           ) : null}
           <Button label="Other cause" size="pill" variant="onTint" onPress={explain} />

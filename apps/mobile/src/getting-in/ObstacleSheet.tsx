@@ -5,7 +5,7 @@ import { Text } from '@/components/atoms';
 import { Callout, ConfirmSheet, MenuRow, RowGroup, Sheet, showToast } from '@/components/molecules';
 import { OBSTACLE_WORDING } from '@/components/organisms/getting-in';
 import { showPartnership } from '@/partnerships/queries';
-import { openObstacleShot } from '@/partnerships/routes';
+import { openSubmit } from '@/partnerships/routes';
 
 type Props = { swap: Partnership; onClose: () => void };
 
@@ -24,7 +24,7 @@ export const ObstacleSheet = ({ swap, onClose }: Props) => {
         confirmLabel="Send a screenshot"
         onConfirm={() => {
           onClose();
-          openObstacleShot(swap.id);
+          openSubmit([swap.id]);
         }}
         onClose={onClose}
       />

@@ -8,7 +8,5 @@ export const openDay = (id: string, side: 'mine' | 'partner', dayNumber: number)
 
 export const openSubmit = (ids: string[]) => router.navigate(`/submit?ids=${ids.join(',')}`);
 
-export const openObstacleShot = (id: string) => router.navigate(`/submit?ids=${id}&obstacle=1`);
-
 export const findReplacement = ({ myApp }: Partnership) =>
   router.navigate(`/apps/${myApp.id}/testers`);

@@ -19,3 +19,7 @@ export const awaitsAdding = ({ status, partnerProgress, myApp }: Partnership): b
 
 export const openObstacle = ({ obstacle }: TesterProgress): TesterProgress['obstacle'] =>
   obstacle?.clearedAt === null ? obstacle : null;
+
+/** Whether the viewer has an open obstacle, or is not yet on the partner's email list. */
+export const isUnableToInstall = ({ myProgress, partnerApp }: Partnership): boolean =>
+  openObstacle(myProgress) !== null || nextStepOf(myProgress, partnerApp.admission) === 'be_added';

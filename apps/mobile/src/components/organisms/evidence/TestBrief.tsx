@@ -8,13 +8,15 @@ type Props = {
   ownerName: string;
   /** The tester cannot install it. */
   isBlocked: boolean;
+  /** Offered while `isBlocked`. */
+  onInstalled: () => unknown;
   onOpen: () => void;
   /** Given while the tester has yet to opt in. */
   onGetIn?: () => void;
 };
 
 /** The app to test today, and what its owner would like tried. */
-export const TestBrief = ({ app, ownerName, isBlocked, onOpen, onGetIn }: Props) => (
+export const TestBrief = ({ app, ownerName, isBlocked, onInstalled, onOpen, onGetIn }: Props) => (
   <Card>
     <NameRow
       leading={<AppIcon name={app.name} uri={app.iconUrl} size={44} />}
@@ -43,6 +45,9 @@ export const TestBrief = ({ app, ownerName, isBlocked, onOpen, onGetIn }: Props)
         {app.instructions ?? 'Use it for a few minutes, and take a screenshot of what you did.'}
       </Callout>
     )}
+    {isBlocked ? (
+      <Button label="It’s installed now" variant="text" size="pill" onPress={onInstalled} />
+    ) : null}
     {onGetIn ? (
       <Button
         label="Not in the test yet? See the steps"
