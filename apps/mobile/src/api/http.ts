@@ -1,8 +1,15 @@
 import { errorReplySchema, SERVER_TIME_HEADER } from '@turnabout/shared';
-import { create, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import {
+  AxiosError,
+  create,
+  isAxiosError,
+  isCancel,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
 import { noteServerTime } from '@/time/serverClock';
 import { ApiError } from './ApiError';
-import { noteReachable } from './connection';
+import { noteReachable, useConnectionFacts } from './connection';
 import { serverUrl } from '@/platform/serverAddress';
 
 const TOO_LARGE = { code: 'too_large', message: 'This is too large to send.' };
@@ -22,10 +29,21 @@ const failureOf = ({ status, data }: AxiosResponse<unknown>): ApiError => {
   return new ApiError(passes ? 'retryable' : 'refused', reply, status);
 };
 
+/** Retries a GET once after a network error, so that one dropped request does not mean offline. */
+const sendWithRetry = (request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> =>
+  client.request<unknown>(request).catch((error: unknown) => {
+    const isNetworkError = isAxiosError(error) && error.code === AxiosError.ERR_NETWORK;
+    const { isReachable } = useConnectionFacts.getState();
+    if (request.method === 'GET' && isNetworkError && isReachable) {
+      return client.request<unknown>(request);
+    }
+    throw error;
+  });
+
 /** Sends one request. On the way it learns the server's time, and whether it can be reached. */
 export const exchange = async (request: AxiosRequestConfig): Promise<unknown> => {
   const askedAt = Date.now();
-  const response = await client.request<unknown>(request).catch((error: unknown) => {
+  const response = await sendWithRetry(request).catch((error: unknown) => {
     if (isCancel(error))
       throw new ApiError('retryable', { code: 'cancelled', message: 'Cancelled.' });
     return undefined;

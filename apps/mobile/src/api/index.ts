@@ -3,4 +3,5 @@ export { api } from './client';
 export { useConnection } from './connection';
 export { showErrorOnForm } from './fieldErrors';
 export { imageUrl } from '@/platform/serverAddress';
+export { useOnReconnect } from './useOnReconnect';
 export { usePrivateImage } from './usePrivateImage';

@@ -4,4 +4,4 @@ export { clearDraft, readDraft, saveDraft, useDraft, useHasDraft, type DraftKind
 export { listState, usePagedListState } from './listState';
 export type { OutboxEntry, OutboxKind } from './outboxEntry';
 export { byCursor, fetchAllPages, itemsOf } from './paging';
-export { queryClient, refreshTopics } from './queryClient';
+export { isRefetchingOnMount, queryClient, refreshTopics } from './queryClient';

@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { QueryClient, type Query, type UseQueryResult } from '@tanstack/react-query';
 import type { ChangeTopic } from '@turnabout/shared';
 import { isOffline, isRefusal } from '@/api/ApiError';
 
@@ -35,3 +35,7 @@ export const refreshQueries = async (predicate?: (query: Query) => boolean): Pro
 /** Fetches again whatever is on screen under these topics. It never rejects. */
 export const refreshTopics = (...topics: ChangeTopic[]): Promise<void> =>
   refreshQueries(({ queryKey }) => topics.some((topic) => topic === queryKey[0]));
+
+/** While this is true, an item that is absent from the cached data may exist on the server. */
+export const isRefetchingOnMount = (query: UseQueryResult): boolean =>
+  query.isFetching && !query.isFetchedAfterMount;

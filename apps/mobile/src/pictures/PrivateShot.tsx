@@ -1,6 +1,6 @@
-import type { ComponentProps } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
-import { usePrivateImage } from '@/api';
+import { useOnReconnect, usePrivateImage } from '@/api';
 import { Picture } from '@/components/atoms';
 
 type Props = Pick<
@@ -11,8 +11,7 @@ type Props = Pick<
   onFail?: () => void;
 };
 
-/** A stored screenshot, filling its parent. */
-export const PrivateShot = ({ url, onFail, ...picture }: Props) => (
+const AuthorizedPicture = ({ url, onFail, ...picture }: Props) => (
   <Picture
     {...usePrivateImage(url, onFail)}
     contentPosition={picture.contentFit === 'contain' ? 'center' : 'top'}
@@ -20,3 +19,16 @@ export const PrivateShot = ({ url, onFail, ...picture }: Props) => (
     {...picture}
   />
 );
+
+/** A stored screenshot, filling its parent. A failed load is retried on reconnection. */
+export const PrivateShot = ({ onFail, ...picture }: Props) => {
+  const [{ retryCount, hasFailed }, setLoadState] = useState({ retryCount: 0, hasFailed: false });
+  useOnReconnect(() => {
+    if (hasFailed) setLoadState({ retryCount: retryCount + 1, hasFailed: false });
+  });
+  const handleFailure = () => {
+    setLoadState((state) => ({ ...state, hasFailed: true }));
+    onFail?.();
+  };
+  return <AuthorizedPicture key={retryCount} {...picture} onFail={handleFailure} />;
+};

@@ -1,6 +1,7 @@
 import type { EvidencePicture } from '@turnabout/shared';
 import { Fragment, useState } from 'react';
 import { PrivateShot } from './PrivateShot';
+import { useOnReconnect } from '@/api';
 import { Spinner } from '@/components/atoms';
 import { Callout } from '@/components/molecules';
 import { ZoomGallery } from '@/components/organisms/evidence';
@@ -26,6 +27,9 @@ export const ShotViewer = ({ pictures, startAt = 0, onShown }: Props) => {
     setFailed(false);
     setRetries(retries + 1);
   };
+  useOnReconnect(() => {
+    if (hasFailed) retry();
+  });
 
   const renderPicture = ({ url, thumbnailUrl }: EvidencePicture, index: number) => {
     const onLoad = index === startAt ? show : undefined;

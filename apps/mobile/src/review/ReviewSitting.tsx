@@ -7,6 +7,7 @@ import { EmptyState, ErrorState } from '@/components/molecules';
 import { UndoBar } from '@/components/organisms/review';
 import { BottomBar, Page, PageHeader, ScrollBody } from '@/components/templates';
 import { goBack } from '@/navigation';
+import { isRefetchingOnMount } from '@/offline';
 import { ShotPreloader } from '@/pictures';
 import { icons } from '@/theme';
 
@@ -45,6 +46,7 @@ export const ReviewSitting = ({ partnershipId, firstId }: Props) => {
   const sitting = useReviewSitting(partnershipId, firstId);
   const { query, waiting, verdicts, undoable } = sitting;
   const [proof, ...later] = waiting ?? [];
+  const isLoaded = waiting !== undefined && (verdicts.length > 0 || !isRefetchingOnMount(query));
 
   const undoBar = undoable ? (
     <UndoBar
@@ -80,7 +82,7 @@ export const ReviewSitting = ({ partnershipId, firstId }: Props) => {
         <>
           <PageHeader title="Review evidence" onClose={goBack} />
           <Column fill>
-            <ScrollBody>{waiting ? <Finished verdicts={verdicts} /> : unanswered}</ScrollBody>
+            <ScrollBody>{isLoaded ? <Finished verdicts={verdicts} /> : unanswered}</ScrollBody>
             {undoBar}
           </Column>
           <BottomBar />

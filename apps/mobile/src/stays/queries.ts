@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { api } from '@/api';
-import { refreshTopics } from '@/offline';
+import { queryClient } from '@/offline';
 
 export const staysQuery = queryOptions({
   queryKey: ['partnerships', 'stays'],
@@ -9,15 +9,18 @@ export const staysQuery = queryOptions({
 
 type OnSwap = { params: { id: string } };
 
-/** Resolves once the list above shows the promise, so that nothing asks for it a second time. */
+const refetchStays = () => queryClient.invalidateQueries({ queryKey: staysQuery.queryKey });
+
+/** Resolves once `staysQuery` includes the promise, so that nothing asks for it a second time. */
 export const promiseToStay = async (request: OnSwap, neverOptedOut?: boolean) => {
   const swap = await api.promiseToStay({ ...request, body: { neverOptedOut } });
-  await refreshTopics('partnerships');
+  await refetchStays();
   return swap;
 };
 
 /** The promise goes first: if it fails, the step that asks for both is still there to tap again. */
 export const optInAndPromise = async (request: OnSwap) => {
-  await promiseToStay(request);
-  return api.optIn(request);
+  await api.promiseToStay({ ...request, body: {} });
+  const [swap] = await Promise.all([api.optIn(request), refetchStays()]);
+  return swap;
 };

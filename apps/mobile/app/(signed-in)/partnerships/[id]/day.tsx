@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { DayRecord } from '@/evidence/DayRecord';
 import { evidenceQuery } from '@/evidence/queries';
 import { Unanswered } from '@/evidence/Unanswered';
+import { isRefetchingOnMount } from '@/offline';
 import { usePartnership } from '@/partnerships';
 
 /** A notification knows only `evidenceId`, which stands for both `side` and `day`. */
@@ -17,13 +18,27 @@ export default function DayScreen() {
   if (!evidence.data) return <Unanswered title="Evidence" query={evidence} />;
 
   const named = evidence.data.find((attempt) => attempt.id === evidenceId);
+  const { partner, dayNumber: currentDay } = partnership.swap;
+  const isMine = named ? named.testerId !== partner.id : side !== 'partner';
+  const dayNumber = Number(day) || (named?.dayNumber ?? currentDay ?? 1);
+
+  const isCached = evidenceId
+    ? named !== undefined
+    : evidence.data.some(
+        (attempt) =>
+          attempt.dayNumber === dayNumber && (attempt.testerId !== partner.id) === isMine,
+      );
+  if (!isCached && (isRefetchingOnMount(evidence) || evidence.isError)) {
+    return <Unanswered title="Evidence" query={evidence} />;
+  }
+
   return (
     <DayRecord
       partnership={partnership.swap}
       evidence={evidence.data}
       updatedAt={evidence.dataUpdatedAt}
-      isMine={named ? named.testerId !== partnership.swap.partner.id : side !== 'partner'}
-      day={Number(day) || (named?.dayNumber ?? partnership.swap.dayNumber ?? 1)}
+      isMine={isMine}
+      day={dayNumber}
     />
   );
 }
