@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { joinChat } from '../support/chat';
 import { closedTest } from '../support/closed-test';
 import { approve, sendEvidence } from '../support/evidence';
+import { listApp } from '../support/swaps';
 import { button, expect, openTab, shown, test } from './support';
 
 const dateOf = (at: Date) =>
@@ -75,6 +76,7 @@ test('an app goes from no testers to its day to apply, and its record is exporte
   await owner.getByRole('switch', { name: /^Unlist the app too/ }).click();
   await button(owner, 'Release').click();
   await expect(card).toContainText('Released');
+  await expect(shown(owner, 'Tick the people you would like to ask.')).toBeVisible();
   await expect(asked.getByTestId('kept-app')).toHaveCount(0);
   await openTab(asked, 'Inbox');
   await expect(asked.getByText(/^Thank you for testing Fernlog/).first()).toBeVisible();
@@ -128,4 +130,80 @@ test('a message to all testers outlives a failure and a restart', async ({ serve
   expect((await tester.get(`/partnerships/${id}/messages`)).body.items).toMatchObject([
     { text: 'Build 14 is out' },
   ]);
+});
+
+test('My Tests shows a drop in testers, and links to the suggestions', async ({ server, open }) => {
+  const fernlog = await closedTest(server);
+  await fernlog.addFriends(10, 1, 0);
+  const [leaver] = await fernlog.optedIn(2);
+  const phone = await open({ as: fernlog.owner, path: '/tests' });
+  const summary = phone.getByTestId('readiness-summary');
+  await expect(summary).toContainText(`Apply around ${dateOf(fernlog.timeOf(15, 1))}`);
+
+  await leaver.leave();
+
+  await expect(summary).toContainText('11 of 12 testers1 to find');
+  await summary.click();
+  await expect(shown(phone, 'Suggested partners')).toBeVisible();
+});
+
+test('My Tests and My Apps link to the day to apply after the last swap', async ({
+  server,
+  open,
+}) => {
+  const fernlog = await closedTest(server, { name: 'Fernlog' });
+  await fernlog.addFriends(11, 1, 0);
+  await fernlog.optedIn(1);
+  await fernlog.goTo(16, 1);
+  const phone = await open({ as: fernlog.owner, path: '/tests' });
+
+  await expect(phone.getByTestId('readiness-summary')).toContainText('Time to apply');
+  await openTab(phone, 'My Apps');
+  await button(phone, 'See progress: Fernlog').click();
+  await expect(button(phone, 'Release testers')).toBeVisible();
+});
+
+test('the owner sees who declined to stay', async ({ server, open }) => {
+  const fernlog = await closedTest(server);
+  const [swap] = await fernlog.optedIn(1, { promising: false });
+  const phone = await open({ as: fernlog.owner, path: `${fernlog.path}/testers` });
+  await button(phone, 'Ask to stay').click();
+  await expect(shown(phone, `You have asked ${swap.tester.displayName} to stay.`)).toBeVisible();
+
+  await swap.takeBack();
+
+  await expect(shown(phone, `${swap.tester.displayName} said no to staying.`)).toBeVisible();
+});
+
+test('suggestions exclude a partner who left and a tester who still counts', async ({
+  server,
+  open,
+}) => {
+  const fernlog = await closedTest(server);
+  const [leaver] = await fernlog.optedIn(2);
+  await leaver.leave();
+  await fernlog.goTo(15, 9);
+  await listApp(await server.developer(), { name: 'Hexfall' });
+  const phone = await open({ as: fernlog.owner, path: `${fernlog.path}/testers` });
+
+  await button(phone, 'Select 1').click();
+  await button(phone, 'Send 1 request').click();
+
+  await expect(phone.getByRole('dialog')).toContainText(/1 request sent.*Hexfall/);
+});
+
+test('the release sheet keeps its advice when the response is lost', async ({ server, open }) => {
+  const fernlog = await closedTest(server);
+  await fernlog.addFriends(11, 1, 0);
+  await fernlog.optedIn(1);
+  await fernlog.goTo(16, 1);
+  const phone = await open({ as: fernlog.owner, path: `${fernlog.path}/testers` });
+  phone.allowConsole(/ERR_FAILED/);
+  await phone.route('**/release', (route) => route.fetch().then(() => route.abort()));
+
+  await button(phone, 'Release testers').click();
+  await button(phone, 'Release').click();
+
+  await expect(phone.getByTestId('readiness')).toContainText('Released');
+  await expect(phone.getByRole('dialog')).toContainText('Wait for Google’s answer first.');
 });

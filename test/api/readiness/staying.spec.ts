@@ -146,7 +146,26 @@ it('asks only those at risk to stay, once a day, and lets them say no', async ()
 
   await test.goTo(2, 1);
   await ask();
+  expect(await timesAsked()).toEqual([0, 1, 1]);
+  await test.owner.post(`${test.path}/ask-to-stay`, { testerId: unwilling.tester.id });
   expect(await timesAsked()).toEqual([0, 1, 2]);
+});
+
+it('adds an at-risk tester who declined to stay to toFindCount', async () => {
+  const test = await closedTest(server);
+  await test.addFriends(11, 1, 0);
+  const [swap] = await test.optedIn(1, { promising: false });
+  await test.owner.post(`${test.path}/ask-to-stay`);
+  expect(await test.readiness()).toMatchObject({ testerCount: 12, toFindCount: 0 });
+
+  await swap.takeBack();
+
+  expect(await test.readiness()).toMatchObject({
+    testerCount: 12,
+    expectedCount: 11,
+    toFindCount: 1,
+    partners: [{ hasDeclinedToStay: true }],
+  });
 });
 
 it('releases everyone once, and says nothing as the last swaps run out', async () => {

@@ -97,13 +97,18 @@ export class ReadinessService {
       partners.filter(test).length;
     const quietCount = count(({ standing, isQuiet }) => standing === 'counting' && isQuiet);
     const joiningCount = count(({ standing, isQuiet }) => standing === 'joining' && !isQuiet);
+    const leavingCount = count(
+      ({ isAtRisk, hasDeclinedToStay, isQuiet }) => isAtRisk && hasDeclinedToStay && !isQuiet,
+    );
+    const expectedCount = optIns.length + joiningCount - quietCount - leavingCount;
 
     return {
       testerCount: optIns.length,
       atRiskCount: count(({ isAtRisk }) => isAtRisk),
       quietCount,
       joiningCount,
-      toFindCount: Math.max(0, TESTERS_NEEDED - (optIns.length - quietCount + joiningCount)),
+      expectedCount,
+      toFindCount: Math.max(0, TESTERS_NEEDED - expectedCount),
       earliestApplyAt: earliestApplyAt(optIns),
       projectedApplyAt: applyAt,
       releasedAt,

@@ -45,7 +45,9 @@ export class RosterService {
     return this.change(ownerId, appId, async (tx, roster, now) => {
       const meant = testerId
         ? [requirePartner(roster, testerId)]
-        : roster.partners.filter(({ isAtRisk }) => isAtRisk);
+        : roster.partners.filter(
+            ({ isAtRisk, hasDeclinedToStay }) => isAtRisk && !hasDeclinedToStay,
+          );
       const asked = meant
         .filter(canBeAskedToStay)
         .filter(({ askedToStayAt }) => !isSameUtcDay(askedToStayAt, now));

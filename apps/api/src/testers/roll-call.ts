@@ -25,6 +25,9 @@ function partnerOf(id: string, latestSwapId: string, theirs: Theirs, now: Date) 
   const isInTest = isRunning(runs.at(-1), now);
   const releasedAt = dateOf(mark?.releasedAt);
   const isBackSinceRelease = releasedAt && kept && new Date(kept.acceptedAt) > releasedAt;
+  // A promise with no run to keep and no swap to start one must not stand in the way of another.
+  const isPromised = (isInTest || isInSwap) && promises.some(({ endedAt }) => endedAt === null);
+  const askedToStayAt = dateOf(mark?.askedToStayAt);
 
   const standingNow = (): TesterStanding => {
     if (mark?.isCounted === false) return 'uncounted';
@@ -41,9 +44,9 @@ function partnerOf(id: string, latestSwapId: string, theirs: Theirs, now: Date) 
     isInSwap,
     hasCompleted: swaps.some((swap) => swap.endedAt === null && completesAt(swap.startDate) <= now),
     isDeleted: swaps.some(({ isTesterDeleted }) => isTesterDeleted),
-    // A promise with no run to keep and no swap to start one must not stand in the way of another.
-    isPromised: (isInTest || isInSwap) && promises.some(({ endedAt }) => endedAt === null),
-    askedToStayAt: dateOf(mark?.askedToStayAt),
+    isPromised,
+    askedToStayAt,
+    hasDeclinedToStay: askedToStayAt !== null && mark?.hasAnswered === true && !isPromised,
     releasedAt: isBackSinceRelease ? null : releasedAt,
   };
 }

@@ -51,6 +51,7 @@ export const testFacts = {
     {
       testerId: testerMarks.testerId,
       askedToStayAt: testerMarks.askedToStayAt,
+      hasAnswered: testerMarks.hasAnswered,
       releasedAt: testerMarks.releasedAt,
       isCounted: testerMarks.isCounted,
     },

@@ -38,7 +38,7 @@ const datesOf = ({ testers, earliestApplyAt }: TestRecord, now: Date) => {
   const reaches = earliestApplyAt && new Date(earliestApplyAt) > now ? 'will reach' : 'reached';
   return [
     ...(first ? [`The first tester opted in on ${dateOf(first)}.`] : []),
-    `Opted in on ${dateOf(now)}: ${countOf(testers.filter(({ isCounting }) => isCounting).length, 'tester')}.`,
+    `Still opted in as of ${dateOf(now)}: ${countOf(testers.filter(({ isCounting }) => isCounting).length, 'tester')}.`,
     ...(earliestApplyAt
       ? [`${TESTERS_NEEDED} of them ${reaches} ${TEST_DAYS} days on ${dateOf(earliestApplyAt)}.`]
       : []),

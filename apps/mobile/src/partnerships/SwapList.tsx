@@ -5,6 +5,7 @@ import { Collapsible } from '@/components/molecules';
 import { SwapCard } from '@/components/organisms/partnerships';
 import { ListBody } from '@/components/templates';
 import { refreshTopics } from '@/offline';
+import { AppsUnderTest } from '@/readiness/AppsUnderTest';
 import { staysQuery } from '@/stays/queries';
 import { AppsToKeep, StayRequests } from '@/stays/StaysOverview';
 import { NoTests } from './NoTests';
@@ -57,6 +58,7 @@ export const SwapList = ({ active, error }: Props) => {
       header={
         <>
           {active && (hasWork || !isIdle) ? <Today swaps={active} /> : isIdle && idleHeader}
+          <AppsUnderTest />
           <StayRequests stays={stays} />
         </>
       }

@@ -22,7 +22,9 @@ export const ReleaseSheet = ({ app, readiness, onClose }: Props) => {
   const thanks = `Thank you for testing ${app.name}! It really helped.`;
   const { field, send } = useAnnouncement(app.id, 'thanks', thanks);
   const [alsoUnlist, setAlsoUnlist] = useState(false);
-  const isEarly = !hasDayCome(readiness, useNow());
+  const now = useNow();
+  // Fixed on mount, because releasing resets `earliestApplyAt` while this sheet is still open.
+  const [isEarly] = useState(() => !hasDayCome(readiness, now));
 
   const release = async () => {
     showReadiness(app.id, await api.releaseTesters({ params: { id: app.id } }));

@@ -1,8 +1,9 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { OwnApp } from '@turnabout/shared';
 import { useCallback, useMemo, useState } from 'react';
 import { onceEach } from '@/discover/onceEach';
 import { usePagedListState } from '@/offline';
+import { readinessQuery } from '@/readiness/queries';
 import { peopleWho, roomToAsk, type Tie } from '@/requests/ties';
 import { suggestionsQuery } from './queries';
 
@@ -10,15 +11,21 @@ import { suggestionsQuery } from './queries';
 export const useSuggestions = (app: OwnApp, ties: Tie[], toFindCount: number) => {
   const query = useInfiniteQuery(suggestionsQuery(app.id));
   const list = usePagedListState(query);
+  const { data: readiness } = useQuery(readinessQuery(app.id));
   const [tickedPeople, setTickedPeople] = useState<string[]>([]);
 
   const items = useMemo(() => {
-    const engaged = peopleWho(ties, app.id, 'partners', 'requested', 'incoming');
-    return list.items && onceEach(list.items).filter(({ ownerId }) => !engaged.has(ownerId));
-  }, [list.items, ties, app.id]);
+    const excludedIds = peopleWho(ties, app.id, 'partners', 'requested', 'incoming');
+    // Neither someone who already counts nor someone who left this test is a replacement.
+    for (const { id, standing } of readiness?.partners ?? []) {
+      if (standing === 'counting' || standing === 'left') excludedIds.add(id);
+    }
+    return list.items && onceEach(list.items).filter(({ ownerId }) => !excludedIds.has(ownerId));
+  }, [list.items, ties, app.id, readiness]);
   const people = items ?? [];
 
-  const missing = toFindCount - peopleWho(ties, app.id, 'requested').size;
+  const requestedCount = peopleWho(ties, app.id, 'requested').size;
+  const missing = readiness?.releasedAt ? 0 : toFindCount - requestedCount;
   const room = roomToAsk(ties);
   const needed = people.slice(0, Math.max(0, Math.min(missing, room)));
 

@@ -27,6 +27,7 @@ const partnerTesterSchema = developerSchema.pick({ id: true, displayName: true }
   isReachable: z.boolean().describe('False after a block, a suspension or a deletion.'),
   isDeleted: z.boolean(),
   askedToStayAt: instantSchema.nullable(),
+  hasDeclinedToStay: z.boolean().describe('They answered the latest request without a promise.'),
   releasedAt: instantSchema.nullable(),
   playEmail: z.string().nullable(),
 });
@@ -40,7 +41,10 @@ export const readinessSchema = z.object({
   atRiskCount: countSchema,
   quietCount: countSchema,
   joiningCount: countSchema.describe('Partners who are still getting in, and are not quiet.'),
-  toFindCount: countSchema.describe('It takes the quiet as lost, and the joining as found.'),
+  expectedCount: countSchema.describe(
+    '`testerCount` plus `joiningCount`, less those who are quiet, or at risk and declined to stay.',
+  ),
+  toFindCount: countSchema.describe('How far `expectedCount` is below 12.'),
   earliestApplyAt: instantSchema.nullable().describe('Null below 12 testers.'),
   projectedApplyAt: instantSchema.describe('The same, if any who are missing joined now.'),
   releasedAt: instantSchema.nullable().describe('Set while every partner stands released.'),

@@ -55,8 +55,9 @@ export const OwnAppCard = ({ app, now, receipt, ...on }: Props) => {
     { label: 'Share', icon: icons.share, onPress: on.onShare },
     { label: 'Boost', icon: icons.zap, onPress: on.onBoost },
   ];
+  const ownerPageLabel = app.testerCount < TESTERS_NEEDED ? 'Find partners' : 'See progress';
   const main = isListed
-    ? { label: 'Find partners', onPress: on.onFindPartners }
+    ? { label: ownerPageLabel, onPress: on.onFindPartners }
     : { label: 'List it', onPress: on.onList };
 
   return (

@@ -14,7 +14,7 @@ export const SwapOutcome = ({ swap, onFindReplacement }: Props) => {
         icon={icons.partyPopper}
         title={`${countDays(swap.myDays, 'approved')} of your ${TEST_DAYS} days were approved`}
       >
-        No more screenshots are due, but Google counts you only while you stay opted in.
+        No more screenshots are due.
       </Callout>
     );
   }

@@ -19,7 +19,14 @@ const namesOf = (people: PartnerTester[]): string => {
 export const AtRiskCallout = ({ partners, now, onAsk }: Props) => {
   const atRisk = partners.filter(({ isAtRisk }) => isAtRisk);
   if (atRisk.length === 0) return null;
-  const canAsk = atRisk.some((one) => one.isReachable && !isSameUtcDay(one.askedToStayAt, now));
+  const declined = atRisk.filter(({ hasDeclinedToStay }) => hasDeclinedToStay);
+  const undecided = atRisk.filter(({ hasDeclinedToStay }) => !hasDeclinedToStay);
+  const canAsk = undecided.some((one) => one.isReachable && !isSameUtcDay(one.askedToStayAt, now));
+  const sentences = [
+    declined.length > 0 && `${namesOf(declined)} said no to staying.`,
+    canAsk && `No promise yet from ${namesOf(undecided)}.`,
+    !canAsk && undecided.length > 0 && `You have asked ${namesOf(undecided)} to stay.`,
+  ];
   return (
     <Callout
       tone="warning"
@@ -27,9 +34,7 @@ export const AtRiskCallout = ({ partners, now, onAsk }: Props) => {
       title={`${countOf(atRisk.length, 'tester')} may leave early`}
       action={canAsk ? { label: 'Ask to stay', onPress: onAsk } : undefined}
     >
-      {canAsk
-        ? `No promise yet from ${namesOf(atRisk)}.`
-        : `You have asked ${namesOf(atRisk)} to stay.`}
+      {sentences.filter(Boolean).join(' ')}
     </Callout>
   );
 };

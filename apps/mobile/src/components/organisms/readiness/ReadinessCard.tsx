@@ -20,8 +20,7 @@ type Props = Facts & {
   onFill: () => void;
 };
 
-const sparesOf = ({ testerCount, quietCount, joiningCount }: Readiness) =>
-  testerCount - quietCount + joiningCount - TESTERS_NEEDED;
+const sparesOf = ({ expectedCount }: Readiness) => expectedCount - TESTERS_NEEDED;
 
 const Verdict = ({ readiness, now }: Facts) => {
   if (isWoundUp(readiness)) return <Badge label="Released" />;

@@ -1,5 +1,6 @@
 export { AtRiskCallout } from './AtRiskCallout';
 export { ReadinessCard } from './ReadinessCard';
+export { ReadinessSummary } from './ReadinessSummary';
 export { TesterRow } from './TesterRow';
 export { describeTester, hasDayCome, isWoundUp, testersOf, type Tester } from './testers';
 export { ToolTiles } from './ToolTiles';
