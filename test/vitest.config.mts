@@ -19,6 +19,8 @@ export default defineConfig({
   ssr: { resolve: { conditions: ['@turnabout/source', 'node'] } },
   test: {
     maxWorkers: 2,
+    // Importing the server costs more than most files' tests. Each file has its own server and database.
+    isolate: false,
     // These only end a hang. They are long, because a busy machine is not a failure.
     testTimeout: 120_000,
     hookTimeout: 120_000,
