@@ -121,6 +121,23 @@ test('the first developer can invite others, and sees them arrive', async ({ ser
   await expect(phone.getByRole('heading', { name: 'Discover' })).toBeVisible();
 });
 
+test('an empty Discover shows no action until the user’s own apps have loaded', async ({
+  server,
+  open,
+}) => {
+  const phone = await open({ as: await server.developer(), path: '/legal/terms' });
+  const heldRoutes = [];
+  await phone.route('**/me/apps', (route) => void heldRoutes.push(route));
+
+  await Promise.all([phone.waitForResponse(/\d\/apps(\?|$)/), phone.visit('/')]);
+  await expect(phone.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await expect(button(phone, 'Invite developers')).toHaveCount(0);
+
+  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+  await phone.unroute('**/me/apps');
+  await expect(button(phone, 'Add your app')).toBeVisible();
+});
+
 test('a slow answer to an old search never replaces a newer one', async ({ server, open }) => {
   for (const name of ['Tide Clock', 'Hexfall']) await listByNewcomer(server, { name });
   const phone = await open({ as: await server.developer() });

@@ -7,7 +7,8 @@ import { shareInvitation } from './shareInvitation';
 type Props = { isFiltered: boolean; onClear: () => void };
 
 export const NoListings = ({ isFiltered, onClear }: Props) => {
-  const hasNoApp = useMyApps().data?.length === 0;
+  const { data: myApps, isPending } = useMyApps();
+  const hasNoApp = myApps?.length === 0;
   if (isFiltered) {
     return (
       <EmptyState
@@ -17,6 +18,9 @@ export const NoListings = ({ isFiltered, onClear }: Props) => {
       />
     );
   }
+  // The primary action depends on `myApps`, and must not change while it is being pressed.
+  if (isPending) return null;
+
   const invite = { label: 'Invite developers', icon: icons.share, onPress: shareInvitation };
   const addApp = {
     label: 'Add your app',
