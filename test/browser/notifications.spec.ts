@@ -1,15 +1,21 @@
-import { HOUR_MS, MINUTE_MS } from '@turnabout/shared';
+import { HOUR_MS } from '@turnabout/shared';
 import { digestsTo, stopLinkIn, TEN_MINUTES } from '../api/notifications/mail';
 import { joinChat } from '../support/chat';
 import { reject, sendEvidence } from '../support/evidence';
 import { activeSwap, pendingRequest, toNextDay } from '../support/swaps';
-import { expect, jpegFile, pngFile, test } from './support';
+import { button, expect, jpegFile, pngFile, tab, test } from './support';
 
 async function swapWithBo(server) {
   await toNextDay(server);
   const bo = await server.developer({ displayName: 'Bo' });
   const { id, recipient: ada } = await activeSwap(server, { requester: bo });
   return { id, ada, bo };
+}
+
+/** Offline, because the server time in any response would undo the jump. */
+async function fastForwardOffline(phone, durationMs: number) {
+  await phone.setOffline(true);
+  await phone.clock.fastForward(durationMs);
 }
 
 const bell = (phone, name = 'Activity') => phone.getByRole('button', { name, exact: true });
@@ -33,6 +39,18 @@ test('check 5: the partner is told of evidence on screen, and a tap opens its re
     tester.getByRole('button', { name: /^Send/ }).click(),
   ]);
   await expect(reviewer.getByRole('button', { name: /^Approve/ })).toBeVisible();
+});
+
+test('a notification toast does not cover the header buttons', async ({ server, open }) => {
+  const { id, ada, bo } = await swapWithBo(server);
+  const phone = await open({ as: ada, path: '/tests' });
+  await phone.emulateMedia({ reducedMotion: 'reduce' });
+  const headerButton = await button(phone, 'Activity, 1 new').boundingBox();
+
+  await sendEvidence(bo, id);
+
+  const getToastTop = async () => (await notice(phone, /Bo sent day 1/).boundingBox()).y;
+  await expect.poll(getToastTop).toBeGreaterThanOrEqual(headerButton.y + headerButton.height);
 });
 
 test('Activity lists what happened, clears the count, and leads to each screen', async ({
@@ -102,7 +120,7 @@ test('an open page reminds at the chosen time, and says that a closed one cannot
   await phone.getByRole('button', { name: 'Save' }).click();
   await expect(phone.getByRole('button', { name: /Reminder time.*6:40 am/ })).toBeVisible();
 
-  await phone.clock.fastForward(10 * MINUTE_MS);
+  await fastForwardOffline(phone, TEN_MINUTES);
   await notice(phone, /Time for today’s testing.*by 5:30 am/).click();
   await expect(phone.getByRole('heading', { name: 'My Tests' })).toBeVisible();
 });
@@ -118,7 +136,9 @@ test('a late accept offers a reminder for the next day', async ({ server, open }
   await phone.getByRole('switch', { name: /Remind me when the next day starts.*9:00 am/ }).click();
   await phone.getByRole('button', { name: /^Accept/ }).click();
   await expect(phone.getByRole('alert').getByText(/are partners$/)).toBeVisible();
-  await phone.clock.fastForward(TEN_MINUTES);
+  // The badge and the reminders are computed from the same query.
+  await expect(tab(phone, 'My Tests')).toContainText('1');
+  await fastForwardOffline(phone, TEN_MINUTES);
   await expect(notice(phone, /A new testing day has started/)).toBeVisible();
 });
 

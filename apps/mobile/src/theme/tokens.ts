@@ -6,6 +6,7 @@ export const sizes = {
   /** The least that a finger is given. */
   touch: 48,
   pill: 36,
+  header: 64,
   /** The app's width in a wide window. */
   column: 560,
 };

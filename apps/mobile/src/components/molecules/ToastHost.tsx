@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { AlwaysDark, durations, space, useReducedMotion } from '@/theme';
+import { AlwaysDark, durations, sizes, useReducedMotion } from '@/theme';
 import type { ToastContent } from './toast';
 import { ToastCard } from './ToastCard';
 
@@ -27,7 +27,8 @@ export const ToastHost = ({ position = 'bottom' }: Props) => {
       type="notice"
       config={config}
       position={position}
-      topOffset={top + space.sm}
+      // Below the page header, so that a toast cannot intercept a tap on Back.
+      topOffset={top + sizes.header}
       bottomOffset={bottom + BAR_CLEARANCE}
       animationConfig={{ type: 'timing', duration: still ? 0 : durations.enter }}
     />

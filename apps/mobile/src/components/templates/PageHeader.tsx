@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { icons, space, useLargeText } from '@/theme';
+import { icons, sizes, space, useLargeText } from '@/theme';
 import { Column, IconButton, Name, Text } from '../atoms';
 
 export type PageHeaderProps = {
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 64,
+    minHeight: sizes.header,
     padding: space.xs,
     paddingTop: space.md,
   },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space, useLargeText } from '@/theme';
+import { sizes, space, useLargeText } from '@/theme';
 import { Column, Row, Text } from '../atoms';
 import { Page } from './Page';
 import { pageStyles } from './pageStyles';
@@ -36,7 +36,7 @@ export const TabPage = ({ title, actions, banner, toolbar, children }: Props) =>
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
+    minHeight: sizes.header,
     paddingTop: space.sm,
     paddingLeft: space.lg,
     paddingRight: space.sm + space.xxs,
