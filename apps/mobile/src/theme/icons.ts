@@ -3,7 +3,6 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
@@ -22,7 +21,6 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
@@ -49,7 +47,6 @@ import Images from 'lucide-react-native/icons/images';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Languages from 'lucide-react-native/icons/languages';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Link from 'lucide-react-native/icons/link';
@@ -63,7 +60,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Minus from 'lucide-react-native/icons/minus';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Reply from 'lucide-react-native/icons/reply';
@@ -76,8 +72,6 @@ import Share from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash-2';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -100,7 +94,6 @@ export const icons = {
   arrowDown: ArrowDown,
   arrowLeft: ArrowLeft,
   arrowLeftRight: ArrowLeftRight,
-  arrowRight: ArrowRight,
   arrowUp: ArrowUp,
   ban: Ban,
   banknote: Banknote,
@@ -119,7 +112,6 @@ export const icons = {
   circle: Circle,
   circleAlert: CircleAlert,
   circleCheck: CircleCheck,
-  circleDot: CircleDot,
   circleQuestionMark: CircleQuestionMark,
   clipboardCheck: ClipboardCheck,
   clipboardPaste: ClipboardPaste,
@@ -146,7 +138,6 @@ export const icons = {
   inbox: Inbox,
   info: Info,
   keyRound: KeyRound,
-  languages: Languages,
   layoutGrid: LayoutGrid,
   lightbulb: Lightbulb,
   link: Link,
@@ -160,7 +151,6 @@ export const icons = {
   minus: Minus,
   partyPopper: PartyPopper,
   pencil: Pencil,
-  phone: Phone,
   plus: Plus,
   refreshCw: RefreshCw,
   reply: Reply,
@@ -173,8 +163,6 @@ export const icons = {
   shieldCheck: ShieldCheck,
   smartphone: Smartphone,
   sparkles: Sparkles,
-  square: Square,
-  squareCheck: SquareCheck,
   tag: Tag,
   trash: Trash,
   trendingUp: TrendingUp,
