@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Toast from 'react-native-toast-message';
 import { Input } from '@/components/atoms';
 import { ConfirmSheet, hideToast, Sheet, showToast, ToastHost } from '@/components/molecules';
@@ -10,6 +11,12 @@ const INSET = 48;
 
 const modal = () => nativeViews().find((view) => view.props.onRequestClose);
 
+const dragSheet = (event) =>
+  act(() => {
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [event]);
+    jest.runAllTicks();
+  });
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
@@ -18,6 +25,23 @@ it('closes a sheet on Back', () => {
   render(<Sheet visible title="Sort" onClose={onClose} />);
   fireEvent(modal(), 'requestClose');
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  ['a long drag', { translationY: 150, velocityY: 0 }],
+  ['a short, fast drag', { translationY: 30, velocityY: 1500 }],
+])('closes a sheet after %s', (_, event) => {
+  const onClose = jest.fn();
+  render(<Sheet visible title="Sort" onClose={onClose} />);
+  dragSheet(event);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('keeps a sheet open after a short, slow drag', () => {
+  const onClose = jest.fn();
+  render(<Sheet visible title="Sort" onClose={onClose} />);
+  dragSheet({ translationY: 30, velocityY: 0 });
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 it('gives a sheet’s window its own gestures, toasts and room for the keyboard', () => {
