@@ -33,7 +33,13 @@ export const Chip = ({ label, icon, selected, onPress }: Props) => {
 };
 
 const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
-  area: { justifyContent: 'center', maxWidth: '100%', borderRadius: radius.xl, outlineOffset: -2 },
+  area: {
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: (sizes.touch - sizes.pill) / 2,
+    borderRadius: radius.xl,
+    outlineOffset: -2,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

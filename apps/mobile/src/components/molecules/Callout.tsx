@@ -20,7 +20,7 @@ export const Callout = ({ tone = 'neutral', icon, title, action, children }: Pro
   return (
     <Card tone={tone} style={[styles.callout, !action && styles.plain]}>
       <Row gap="md" style={[styles.message, largeText && styles.ownLine]}>
-        {icon ? <Icon icon={icon} tone={tone} /> : null}
+        {icon && !largeText ? <Icon icon={icon} tone={tone} /> : null}
         <Column fill>
           {title ? (
             <Text variant="strong" tone={calm ? 'primary' : tone}>

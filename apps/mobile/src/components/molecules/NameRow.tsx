@@ -28,7 +28,10 @@ export const NameRow = ({
   children,
 }: Props) => (
   <Row wrap style={styles.row}>
-    <Row gap="md" style={[styles.main, useLargeText() && styles.roomy]}>
+    <Row
+      gap="md"
+      style={[styles.main, overline ? styles.compact : null, useLargeText() && styles.roomy]}
+    >
       {leading}
       <Column fill>
         {overline ? (
@@ -56,6 +59,8 @@ export const NameRow = ({
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end' },
   main: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  // A row with an overline has a small icon, which leaves room for a pill button at 320 dp.
+  compact: { flexBasis: 136 },
   roomy: { flexBasis: '85%' },
   more: { marginTop: 3, columnGap: 6 },
 });

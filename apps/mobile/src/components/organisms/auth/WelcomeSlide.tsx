@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { makeStyles, space } from '@/theme';
+import { makeStyles, space, useLargeText } from '@/theme';
 import { Column, Text } from '../../atoms';
 
 /** The pictures are drawn at this size, and shrink as a whole on a small screen. */
@@ -14,6 +14,7 @@ type Props = { width: number; art: ReactNode; title: string; message: string };
 
 export const WelcomeSlide = ({ width, art, title, message }: Props) => {
   const styles = useStyles();
+  const largeText = useLargeText();
   const { height } = useWindowDimensions();
   const fitsWidth = (width - 2 * space.xl) / CANVAS.width;
   const fitsHeight = Math.max((height - REST_OF_PAGE) / CANVAS.height, SMALLEST_SCALE);
@@ -23,7 +24,7 @@ export const WelcomeSlide = ({ width, art, title, message }: Props) => {
       <View aria-hidden style={[styles.frame, { height: CANVAS.height * scale }]}>
         <View style={[styles.canvas, { transform: [{ scale }] }]}>{art}</View>
       </View>
-      <Text role="heading" variant="display">
+      <Text role="heading" variant={largeText ? 'title' : 'display'}>
         {title}
       </Text>
       <Text variant={scale < 0.8 ? 'body' : 'lead'} tone="secondary">

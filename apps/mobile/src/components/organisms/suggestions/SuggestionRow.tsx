@@ -1,6 +1,6 @@
 import { countOf, TESTERS_NEEDED, type Suggestion } from '@turnabout/shared';
 import { memo } from 'react';
-import { icons, makeStyles } from '@/theme';
+import { icons, makeStyles, useLargeText } from '@/theme';
 import { Button, Card, Checkbox, Column, Row, Touchable } from '../../atoms';
 import { Note } from '../../molecules';
 import { LAST_ACTIVE_LABELS } from '../discover/lastActive';
@@ -20,6 +20,7 @@ export const SuggestionRow = memo(function SuggestionRow({
   onOpen,
 }: Props) {
   const styles = useStyles();
+  const largeText = useLargeText();
   const { id, name, owner, testerCount } = suggestion;
   const short = TESTERS_NEEDED - testerCount;
   const need = short > 0 ? `needs ${countOf(short, 'tester')}` : 'has enough testers';
@@ -33,8 +34,8 @@ export const SuggestionRow = memo(function SuggestionRow({
           <Checkbox checked={checked} />
         </Row>
       </Touchable>
-      <Row>
-        <Column fill>
+      <Row spread wrap={largeText}>
+        <Column style={styles.note}>
           <Note icon={icons.clock}>{`${LAST_ACTIVE_LABELS[owner.lastActive]} · ${need}`}</Note>
         </Column>
         <Button
@@ -50,5 +51,6 @@ export const SuggestionRow = memo(function SuggestionRow({
 });
 
 const useStyles = makeStyles(({ colors }) => ({
+  note: { flexShrink: 1 },
   checked: { borderColor: colors.accent },
 }));
