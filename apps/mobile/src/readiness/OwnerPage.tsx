@@ -1,14 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import type { OwnApp } from '@turnabout/shared';
 import { useState } from 'react';
-import { IconButton } from '@/components/atoms';
-import { ErrorState, ListSkeleton } from '@/components/molecules';
+import { IconButton, Skeleton, SkeletonGroup } from '@/components/atoms';
+import { ErrorState } from '@/components/molecules';
 import { openAppPage } from '@/listing';
 import { SuggestionsPage } from '@/suggestions/SuggestionsPage';
 import { icons } from '@/theme';
 import { OwnerSheets, type OwnerSheet } from './OwnerSheets';
 import { Progress } from './Progress';
 import { readinessQuery } from './queries';
+
+/** Close to the loaded card's height, so that the content below it barely shifts. */
+const READINESS_SKELETON_HEIGHT = 280;
 
 type Props = { app: OwnApp };
 
@@ -19,7 +22,9 @@ export const OwnerPage = ({ app }: Props) => {
   const unanswered = error ? (
     <ErrorState title="Your testers didn’t load" message={error.message} onRetry={refetch} />
   ) : (
-    <ListSkeleton count={1} />
+    <SkeletonGroup>
+      <Skeleton height={READINESS_SKELETON_HEIGHT} corner="lg" />
+    </SkeletonGroup>
   );
 
   return (

@@ -65,9 +65,12 @@ export const Progress = (props: Props) => {
   const now = useNow();
   const [testerId, setTesterId] = useState<string>();
   const hasBegun = readiness.partners.length + readiness.outsiders.length > 0;
+  const isTestOver = isWoundUp(readiness) || hasDayCome(readiness, now);
+  const nextStep = <NextStep {...props} now={now} />;
 
   return (
     <>
+      {isTestOver ? nextStep : null}
       <ReadinessCard
         readiness={readiness}
         now={now}
@@ -75,7 +78,7 @@ export const Progress = (props: Props) => {
         onOpenTester={setTesterId}
         onFill={() => onOpen('fill')}
       />
-      <NextStep {...props} now={now} />
+      {isTestOver ? null : nextStep}
       {hasBegun ? (
         <ToolTiles
           tools={[

@@ -18,8 +18,8 @@ export const TellAllSheet = ({ app, readiness, onClose }: Props) => {
       title="Tell all testers"
       message={
         count > 0
-          ? 'Each partner who counts or is still in a swap gets it once, in their own chat.'
-          : 'No partner counts or is in a swap just now, so there is nobody to tell.'
+          ? 'Each partner who is testing this app gets it in their own chat.'
+          : 'No partner is testing this app just now, so there is nobody to tell.'
       }
       confirmLabel={count > 0 ? `Send to ${count}` : 'Send'}
       confirmDisabled={count === 0}

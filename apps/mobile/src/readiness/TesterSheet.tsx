@@ -28,8 +28,9 @@ const promiseOf = ({ isPromised, isInSwap, until, standing }: PartnerTester, now
   if (standing === 'left') return undefined;
   if (isPromised) return 'Has promised to stay opted in until you release them';
   const runsUntil = standing === 'counting' && isInSwap && until;
+  // `until` is exclusive: a swap that runs until midnight ends on the date before.
   return runsUntil
-    ? `No promise to stay after the swap ends on ${calendarDate(runsUntil, now)}`
+    ? `No promise to stay after the swap ends on ${calendarDate(Date.parse(runsUntil) - 1, now)}`
     : undefined;
 };
 

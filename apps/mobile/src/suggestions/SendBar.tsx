@@ -32,29 +32,30 @@ export const SendBar = ({
 }: Props) => {
   const { activeCount } = useMe();
   const count = tickedCount || neededCount;
-  const isOverLimit = Math.max(count, 1) > room;
-  const usual = count > 0 ? costOf(count, activeCount) : 'Tick the people you would like to ask.';
+  const isOverLimit = count > room;
   return (
     <>
-      <ButtonRow favourLast>
-        {count > 0 ? (
+      {tickedCount > 0 ? (
+        <ButtonRow favourLast>
+          <Button label="Clear" variant="outline" onPress={onClear} />
           <Button
-            label={tickedCount > 0 ? 'Clear' : `Select ${neededCount}`}
-            variant={tickedCount > 0 ? 'outline' : 'primary'}
-            onPress={tickedCount > 0 ? onClear : onTickNeeded}
+            label={`Send ${countOf(tickedCount, 'request')}`}
+            icon={icons.send}
+            disabled={isOverLimit}
+            onPress={onSend}
           />
-        ) : null}
+        </ButtonRow>
+      ) : (
         <Button
-          label={tickedCount > 0 ? `Send ${countOf(tickedCount, 'request')}` : 'Send requests'}
-          icon={icons.send}
-          disabled={tickedCount === 0 || isOverLimit}
-          onPress={onSend}
+          label={`Select ${countOf(neededCount, 'partner')}`}
+          icon={icons.listChecks}
+          onPress={onTickNeeded}
         />
-      </ButtonRow>
+      )}
       <ButtonCaption>
         {isOverLimit
           ? `At most ${MAX_OUTGOING_REQUESTS} requests can wait at once. You have room for ${room}.`
-          : usual}
+          : costOf(count, activeCount)}
       </ButtonCaption>
     </>
   );

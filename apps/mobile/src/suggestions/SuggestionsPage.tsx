@@ -1,6 +1,7 @@
 import { countOf, type OwnApp } from '@turnabout/shared';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { Text } from '@/components/atoms';
 import { Callout, EmptyState, Section } from '@/components/molecules';
 import { SuggestionRow } from '@/components/organisms/suggestions';
 import { ListBody, StackPage } from '@/components/templates';
@@ -49,7 +50,7 @@ export const SuggestionsPage = ({ app, toFindCount, header, actions }: Props) =>
       banner={<ConnectionBanner updatedAt={suggestions.updatedAt} />}
       scroll={false}
       footer={
-        list.items?.length ? (
+        ticked.length > 0 || suggestions.neededCount > 0 ? (
           <SendBar
             tickedCount={ticked.length}
             neededCount={suggestions.neededCount}
@@ -90,7 +91,16 @@ export const SuggestionsPage = ({ app, toFindCount, header, actions }: Props) =>
                 Accept, and the swap starts today.
               </Callout>
             ) : null}
-            <Section title="Suggested partners" />
+            <Section
+              title="Suggested partners"
+              aside={
+                list.items?.length ? (
+                  <Text variant="small" tone="tertiary">
+                    Tick those to ask
+                  </Text>
+                ) : null
+              }
+            />
           </>
         }
         empty={

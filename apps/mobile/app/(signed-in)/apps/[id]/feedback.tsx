@@ -37,6 +37,7 @@ export default function FeedbackScreen() {
   const { list, latestVersion, updatedAt } = useFeedbackLog(id, only);
   if (!app) return <PagePlaceholder title="Feedback" query={query} />;
 
+  const isLogEmpty = only === undefined && list.items?.length === 0;
   return (
     <StackPage
       title="Feedback"
@@ -49,7 +50,11 @@ export default function FeedbackScreen() {
         {...list}
         keyExtractor={({ feedback }) => feedback.id}
         renderItem={({ item }) => <FeedbackCard {...item} onOpen={openSource} onFix={setFixing} />}
-        header={<ChipList label="Show" options={FILTERS} value={only} onChange={setOnly} />}
+        header={
+          isLogEmpty ? null : (
+            <ChipList label="Show" options={FILTERS} value={only} onChange={setOnly} />
+          )
+        }
         empty={
           only ? (
             <EmptyState
@@ -62,6 +67,7 @@ export default function FeedbackScreen() {
               icon={icons.lightbulb}
               title="No feedback yet"
               message="Messages tagged Bug, Idea or Praise gather here, with the notes on your testers’ evidence. Long-press a message to tag it yourself."
+              action={{ label: 'Open Inbox', onPress: () => router.dismissTo('/inbox') }}
             />
           )
         }

@@ -5,7 +5,7 @@ import { Button } from '@/components/atoms';
 import { ButtonRow, EmptyState, PlayNotice } from '@/components/molecules';
 import { TesterRow, testersOf } from '@/components/organisms/readiness';
 import { ListBody, StackPage } from '@/components/templates';
-import { useMyApp } from '@/listing';
+import { openAppPage, useMyApp } from '@/listing';
 import { PagePlaceholder } from '@/listing/PagePlaceholder';
 import { goBack } from '@/navigation';
 import { ConnectionBanner } from '@/offline';
@@ -24,6 +24,7 @@ export default function RosterScreen() {
   const now = useNow();
   if (!app) return <PagePlaceholder title="Testers" query={query} />;
 
+  const testers = readiness ? testersOf(readiness) : undefined;
   return (
     <StackPage
       title="Testers"
@@ -32,8 +33,8 @@ export default function RosterScreen() {
       scroll={false}
       banner={<ConnectionBanner updatedAt={dataUpdatedAt} />}
       footer={
-        readiness ? (
-          <ButtonRow>
+        testers?.length ? (
+          <ButtonRow favourLast>
             <Button label="Play emails" variant="outline" onPress={() => setSheet('emails')} />
             <Button label="Add outside tester" onPress={() => setSheet('outsider')} />
           </ButtonRow>
@@ -41,7 +42,7 @@ export default function RosterScreen() {
       }
     >
       <ListBody
-        items={readiness ? testersOf(readiness) : undefined}
+        items={testers}
         error={error}
         onRefresh={refetch}
         separator="line"
@@ -52,6 +53,8 @@ export default function RosterScreen() {
             icon={icons.users}
             title="No testers yet"
             message="Partners appear here once you have agreed a swap."
+            action={{ label: 'Find partners', onPress: () => openAppPage(id, 'testers') }}
+            secondaryAction={{ label: 'Add outside tester', onPress: () => setSheet('outsider') }}
           />
         }
         footer={<PlayNotice />}

@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import { icons } from '@/theme';
-import { Avatar, Badge, Touchable } from '../../atoms';
+import { Avatar, Badge, Text, Touchable } from '../../atoms';
 import { NameRow } from '../../molecules';
 import { rowStyles } from '../../molecules/rowStyles';
 import { describeTester, type Tester } from './testers';
@@ -22,9 +22,12 @@ export const TesterRow = ({ tester, now, onOpen }: Props) => {
       <NameRow
         leading={<Avatar name={tester.name} />}
         name={tester.name}
-        detail={describeTester(tester, now)}
         trailing={badge ? <Badge {...badge} /> : null}
-      />
+      >
+        <Text variant="small" tone="secondary">
+          {describeTester(tester, now)}
+        </Text>
+      </NameRow>
     </Touchable>
   );
 };
