@@ -34,12 +34,16 @@ export const SeatGrid = ({ testers, now, onOpen, onFill }: Props) => {
             <View
               role="img"
               aria-label={`${tester.name}${isQuiet ? ', gone quiet' : ''}. ${describeTester(tester, now)}.`}
-              style={tester.standing === 'joining' ? styles.faded : null}
             >
               <Avatar name={tester.name} size={SEAT} />
               {isQuiet ? (
                 <View style={styles.flag}>
                   <Icon icon={icons.hourglass} size={10} tone="warning" />
+                </View>
+              ) : null}
+              {tester.standing === 'joining' && !isQuiet ? (
+                <View style={[styles.flag, styles.joiningFlag]}>
+                  <Icon icon={icons.clock} size={10} tone="secondary" />
                 </View>
               ) : null}
             </View>
@@ -75,10 +79,9 @@ const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   seat: { width: '16.66%', minHeight: sizes.touch, alignItems: 'center', borderRadius: radius.sm },
   wideSeat: { width: '25%' },
-  faded: { opacity: 0.45 },
   flag: {
     position: 'absolute',
-    right: -space.xs,
+    right: -space.sm,
     bottom: -space.xxs,
     padding: space.xxs,
     borderWidth: 2,
@@ -86,6 +89,7 @@ const useStyles = makeStyles(({ colors, radius, sizes, space }) => ({
     borderColor: colors.card,
     backgroundColor: colors.warningTint,
   },
+  joiningFlag: { backgroundColor: colors.muted },
   empty: {
     width: SEAT,
     height: SEAT,
