@@ -1,4 +1,4 @@
-import { icons, type Glyph } from '@/theme';
+import { icons, useLargeText, type Glyph } from '@/theme';
 import { Icon, Spinner, Text, Touchable, useSinglePress } from '../atoms';
 import type { Action } from './action';
 import { RowLabel } from './RowLabel';
@@ -30,11 +30,13 @@ export const MenuRow = ({
   const { press, running } = useSinglePress(onPress);
   const usualTone = danger ? 'danger' : undefined;
   const tone = disabled ? 'tertiary' : usualTone;
+  // With large text, a value beside the label would force the label to break inside a word.
+  const isValueBelow = useLargeText() && detail === undefined;
   return (
     <Touchable disabled={disabled} aria-busy={running} onPress={press} style={rowStyles.row}>
       {icon ? <Icon icon={icon} tone={tone ?? 'secondary'} /> : null}
-      <RowLabel label={label} detail={detail} tone={tone} />
-      {value ? (
+      <RowLabel label={label} detail={isValueBelow ? value : detail} tone={tone} />
+      {value && !isValueBelow ? (
         <Text variant="small" tone="secondary" align="right">
           {value}
         </Text>

@@ -5,6 +5,7 @@ import {
   type TesterProgress,
   type TesterStep,
 } from '@turnabout/shared';
+import { StyleSheet } from 'react-native';
 import { icons } from '@/theme';
 import { calendarDate, serverNow } from '@/time';
 import { Icon, Row, Text } from '../../atoms';
@@ -27,7 +28,7 @@ type Props = { progress: TesterProgress; admission: Admission };
 export const TesterStatus = ({ progress, admission }: Props) => {
   const { optedInAt } = progress;
   return (
-    <Row>
+    <Row style={styles.status}>
       <Icon
         icon={optedInAt ? icons.circleCheck : icons.clock}
         size={16}
@@ -41,3 +42,7 @@ export const TesterStatus = ({ progress, admission }: Props) => {
     </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  status: { maxWidth: '100%' },
+});
