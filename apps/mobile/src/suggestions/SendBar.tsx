@@ -46,11 +46,7 @@ export const SendBar = ({
           />
         </ButtonRow>
       ) : (
-        <Button
-          label={`Select ${countOf(neededCount, 'partner')}`}
-          icon={icons.listChecks}
-          onPress={onTickNeeded}
-        />
+        <Button label={`Select ${neededCount}`} icon={icons.listChecks} onPress={onTickNeeded} />
       )}
       <ButtonCaption>
         {isOverLimit

@@ -36,6 +36,7 @@ export const SuggestionsPage = ({ app, toFindCount, header, actions }: Props) =>
   const { list, ticked } = suggestions;
   const [asked, setAsked] = useState<Asked[]>();
   const offerCount = peopleWho(ties, app.id, 'incoming').size;
+  const hasSendBar = ticked.length > 0 || suggestions.neededCount > 0;
 
   const send = async () => {
     setAsked(await askAll(app, ticked));
@@ -50,7 +51,7 @@ export const SuggestionsPage = ({ app, toFindCount, header, actions }: Props) =>
       banner={<ConnectionBanner updatedAt={suggestions.updatedAt} />}
       scroll={false}
       footer={
-        ticked.length > 0 || suggestions.neededCount > 0 ? (
+        hasSendBar ? (
           <SendBar
             tickedCount={ticked.length}
             neededCount={suggestions.neededCount}
@@ -91,16 +92,13 @@ export const SuggestionsPage = ({ app, toFindCount, header, actions }: Props) =>
                 Accept, and the swap starts today.
               </Callout>
             ) : null}
-            <Section
-              title="Suggested partners"
-              aside={
-                list.items?.length ? (
-                  <Text variant="small" tone="tertiary">
-                    Tick those to ask
-                  </Text>
-                ) : null
-              }
-            />
+            <Section title="Suggested partners">
+              {list.items?.length && !hasSendBar ? (
+                <Text variant="small" tone="secondary">
+                  Tick the people you would like to ask.
+                </Text>
+              ) : null}
+            </Section>
           </>
         }
         empty={

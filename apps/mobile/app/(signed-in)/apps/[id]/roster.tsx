@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/atoms';
 import { ButtonRow, EmptyState, PlayNotice } from '@/components/molecules';
 import { TesterRow, testersOf } from '@/components/organisms/readiness';
 import { ListBody, StackPage } from '@/components/templates';
-import { openAppPage, useMyApp } from '@/listing';
+import { useMyApp } from '@/listing';
 import { PagePlaceholder } from '@/listing/PagePlaceholder';
 import { goBack } from '@/navigation';
 import { ConnectionBanner } from '@/offline';
@@ -53,7 +53,10 @@ export default function RosterScreen() {
             icon={icons.users}
             title="No testers yet"
             message="Partners appear here once you have agreed a swap."
-            action={{ label: 'Find partners', onPress: () => openAppPage(id, 'testers') }}
+            action={{
+              label: 'Find partners',
+              onPress: () => router.dismissTo(`/apps/${id}/testers`),
+            }}
             secondaryAction={{ label: 'Add outside tester', onPress: () => setSheet('outsider') }}
           />
         }
