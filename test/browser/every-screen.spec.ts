@@ -2,9 +2,11 @@ import { readdirSync } from 'node:fs';
 import { AxeBuilder } from '@axe-core/playwright';
 import { inRoot } from '../../scripts/lib/paths.mjs';
 import { SCREENS } from './screens/catalogue';
+import { findClippedTexts } from './screens/clipping';
 import { pathOf, phoneFor, takeSteps, untilLoaded } from './screens/visit';
 import { worldOfScreens } from './screens/world';
 import { button, expect, test } from './support';
+import { LOOKS } from './support/looks';
 
 const world = await worldOfScreens();
 
@@ -32,18 +34,20 @@ test('the catalogue has every route', () => {
 });
 
 test.for(SCREENS)(
-  '$name is accessible, and has a way back',
+  '$name is accessible, fits 320 px, and has a way back',
   async (screen, { browser, onTestFinished }) => {
     const phone = await phoneFor(screen, world, browser);
     onTestFinished(() => phone.context().close());
 
     await phone.emulateMedia({ reducedMotion: 'reduce' });
-    await takeSteps(phone, screen);
+    await takeSteps(phone, screen, world);
     // Polled, because whatever is still fading in fails on contrast.
     const axe = () => new AxeBuilder({ page: phone });
     await expect.poll(() => seriousFaults(axe())).toEqual([]);
     await phone.setLook({ dark: true });
     await expect.poll(() => seriousFaults(axe().withRules('color-contrast'))).toEqual([]);
+    await phone.setLook(LOOKS.narrow);
+    await expect.poll(() => findClippedTexts(phone)).toEqual([]);
 
     if (screen.steps.length === 0) {
       const address = phone.url();

@@ -1,7 +1,7 @@
-import { button, pngFile, type Phone } from '../support';
+import { button, expect, pngFile, type Phone } from '../support';
 
 /** A button's name, or anything else that a user can do. */
-type Step = string | RegExp | ((phone: Phone) => Promise<unknown>);
+type Step = string | RegExp | ((phone: Phone, world) => Promise<unknown>);
 
 interface Page {
   /** One of the world's people, `busy` unless stated. Null is signed out. */
@@ -17,6 +17,28 @@ const search = (text: string) => (phone: Phone) => phone.getByPlaceholder(/^Sear
 const pick = (name: string) => async (phone: Phone) =>
   phone.pickFiles(button(phone, name), [await pngFile()]);
 const tapLast = (role: string) => (phone: Phone) => phone.getByRole(role).last().click();
+const pickRejectedScreenshot = (phone: Phone, world) =>
+  phone.pickFiles(button(phone, 'Add screenshots'), [world.rejectedSwap.screenshot]);
+const checkSuggestion = (index: number) => (phone: Phone) =>
+  phone.getByRole('checkbox').nth(index).click();
+const copyText = (text: string) => (phone: Phone) =>
+  phone.evaluate((value) => navigator.clipboard.writeText(value), text);
+const waitForText = (text: string | RegExp) => (phone: Phone) =>
+  phone.getByText(text).visible().first().waitFor();
+const allowStatus = (status: number) => async (phone: Phone) =>
+  phone.allowConsole(new RegExp(`status of ${status}`));
+
+/** A virtualized list mounts its last rows only once it has scrolled near them. */
+const scrollToButton = (name: RegExp) => async (phone: Phone) => {
+  await phone.getByRole('main').visible().hover();
+  await expect
+    .poll(async () => {
+      await phone.mouse.wheel(0, 2000);
+      return button(phone, name).count();
+    })
+    .toBe(1);
+  await button(phone, name).evaluate((element) => element.scrollIntoView());
+};
 
 const swapOn =
   (appName: string, rest = '') =>
@@ -27,6 +49,8 @@ const myApp =
   (world) =>
     `${world.app(name)}/${page}`;
 const bareApp = (page: string) => (world) => `/apps/${world.bareApp.id}/${page}`;
+const rejectedSwap = (suffix: string) => (world) =>
+  `/partnerships/${world.rejectedSwap.id}${suffix}`;
 
 const PAGES: Record<string, Page> = {
   Welcome: { who: null, path: '/welcome' },
@@ -74,7 +98,13 @@ const PAGES: Record<string, Page> = {
   'Requests, outgoing': { path: '/requests?tab=outgoing' },
   'Requests, empty': { who: 'newcomer', path: '/requests' },
 
-  'My Tests': { path: '/tests' },
+  'My Tests': {
+    path: '/tests',
+    then: {
+      'apps to keep': [scrollToButton(/^Apps to keep/)],
+    },
+  },
+  'My Tests, asked to stay': { who: 'rejectedTester', path: '/tests' },
   'My Tests, empty': { who: 'newcomer', path: '/tests' },
   'My Tests, first day': {
     who: 'starter',
@@ -87,8 +117,12 @@ const PAGES: Record<string, Page> = {
   },
   'Partnership, gone quiet': {
     path: swapOn('Tiny Orbit'),
-    then: { promise: ['Take back my promise'] },
+    then: {
+      replacement: [scrollToButton(/^Find a replacement/)],
+      promise: ['Take back my promise'],
+    },
   },
+  'Partnership, rejected': { who: 'rejectedTester', path: rejectedSwap('') },
   'Partnership, completed': { path: swapOn('Cargo Ferry') },
   'Partnership, ended': { path: swapOn('Chore Wheel') },
   'Partnership, getting in': {
@@ -101,6 +135,16 @@ const PAGES: Record<string, Page> = {
     },
   },
   Day: { path: swapOn('Pocket Ledger', '/day?side=mine&day=3') },
+  'Day, rejected': {
+    who: 'rejectedTester',
+    path: rejectedSwap('/day?side=mine&day=1'),
+    then: { 'another look': ['Ask for another look'] },
+  },
+  'Day, rejected by me': {
+    who: 'rejectingOwner',
+    path: rejectedSwap('/day?side=partner&day=1'),
+    then: { approve: ['Approve after all'] },
+  },
   Screenshot: {
     path: ({ proof }) =>
       `/partnerships/${proof.partnershipId}/screenshot?imageId=${proof.imageRefs[0]}`,
@@ -110,6 +154,18 @@ const PAGES: Record<string, Page> = {
     then: {
       chosen: [pick('Add screenshots')],
       leaving: [type('Note', 'The widget works.'), 'Close'],
+    },
+  },
+  'Submit, after a rejection': {
+    who: 'rejectedTester',
+    path: (world) => `/submit?ids=${world.rejectedSwap.id}`,
+    then: {
+      reused: [
+        allowStatus(409),
+        pickRejectedScreenshot,
+        'Send evidence',
+        waitForText('Send anyway'),
+      ],
     },
   },
   Review: {
@@ -154,14 +210,24 @@ const PAGES: Record<string, Page> = {
   'Add app': {
     who: 'newcomer',
     path: '/apps/new',
-    then: { mistake: [type('Package name', 'myapp')], category: [/^Category/] },
+    then: {
+      mistake: [type('Package name', 'myapp')],
+      category: [/^Category/],
+      'tester needs': [/^What testers need/, scrollToButton(/^What testers need/)],
+      'Android version': [/^What testers need/, /^Lowest Android/],
+    },
   },
   'Edit app': {
     path: myApp('edit'),
     then: {
       preview: ['Preview'],
       icon: ['Change icon'],
-      crop: ['Change icon', pick('Replace')],
+      crop: ['Change icon', pick('Replace'), waitForText('Use this icon')],
+      replace: [
+        copyText('https://play.google.com/apps/testing/com.example.other'),
+        'Paste',
+        waitForText('Keep mine'),
+      ],
       restart: [type('Package name', 'com.example.other'), 'Save'],
     },
   },
@@ -172,6 +238,7 @@ const PAGES: Record<string, Page> = {
     then: {
       tester: [/, gone quiet/],
       menu: ['More'],
+      'other ways': ['Other ways to find testers'],
       'outside tester': ['More', /^Add an outside/],
       'tell all': ['Tell all'],
       release: ['More', /^Release testers/],
@@ -180,6 +247,23 @@ const PAGES: Record<string, Page> = {
   'Owner’s page, released': {
     path: myApp('testers', 'Seed Germination Calendar'),
     then: { 'another round': ['Another round'] },
+  },
+  'Owner’s page, time to apply': {
+    who: 'finishedOwner',
+    path: (world) => `/apps/${world.finishedApp.id}/testers`,
+    then: { 'stop looking': ['Stop looking'] },
+  },
+  'Owner’s page, recruiting': {
+    who: 'recruiter',
+    path: (world) => `/apps/${world.recruitingApp.id}/testers`,
+    then: {
+      results: [
+        checkSuggestion(0),
+        checkSuggestion(1),
+        'Send 2 requests',
+        waitForText(/^2 requests sent/),
+      ],
+    },
   },
   'Owner’s page, empty': {
     who: 'starter',

@@ -39,7 +39,7 @@ async function restartWith(phone, answer) {
 describe('in each look', () => {
   test.for(SCREENS)('$name', async (screen, { browser }) => {
     const phone = await phoneFor(screen, world, browser);
-    await takeSteps(phone, screen);
+    await takeSteps(phone, screen, world);
     for (const look of ['light', 'dark', 'narrow', 'wide']) {
       await phone.setLook(LOOKS[look]);
       await shoot(look, phone, screen);
@@ -47,7 +47,7 @@ describe('in each look', () => {
     await phone.context().close();
 
     const enlarged = await phoneFor(screen, world, browser, LOOKS['doubled text']);
-    await takeSteps(enlarged, screen);
+    await takeSteps(enlarged, screen, world);
     await shoot('doubled text', enlarged, screen);
     await enlarged.context().close();
   });
@@ -91,7 +91,7 @@ describe('with the longest names', () => {
 
   test.for(SCREENS.filter(({ who }) => who === 'busy'))('$name', async (screen, { browser }) => {
     const phone = await phoneFor(screen, world, browser, LOOKS.narrow);
-    await takeSteps(phone, screen);
+    await takeSteps(phone, screen, world);
     await shoot('longest names', phone, screen);
     await phone.context().close();
   });

@@ -4,18 +4,18 @@ import { test } from '../support';
 import { stillShot } from '../support/contact-sheet';
 import { SCREENS } from './catalogue';
 import { phoneFor, takeSteps } from './visit';
-import { worldOfScreens } from './world';
+import { createSampleWorld } from './world';
 
 const SHOWN = ['Discover', 'My Tests', 'Review', 'Chat', 'Owner’s page'];
 
-const world = await worldOfScreens();
+const world = await createSampleWorld();
 
 test('the row of screens in the README', async ({ browser }) => {
   const shots = [];
   for (const name of SHOWN) {
     const screen = SCREENS.find((one) => one.name === name);
     const phone = await phoneFor(screen, world, browser);
-    await takeSteps(phone, screen);
+    await takeSteps(phone, screen, world);
     shots.push(await stillShot(phone));
     await phone.context().close();
   }

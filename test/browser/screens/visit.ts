@@ -17,10 +17,12 @@ export async function phoneFor(screen, world, browser, look = {}) {
   return openPhone(browser, server.url, tokens, { ...look, path: pathOf(screen, world) });
 }
 
-export async function takeSteps(phone: Phone, { steps }) {
+export async function takeSteps(phone: Phone, { steps }, world) {
+  // A screen with dependent queries shows no skeleton for a moment between them.
+  await phone.waitForLoadState('networkidle');
   await untilLoaded(phone);
   for (const step of steps) {
-    await (typeof step === 'function' ? step(phone) : button(phone, step).first().click());
+    await (typeof step === 'function' ? step(phone, world) : button(phone, step).first().click());
   }
   await expect(phone.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
 }

@@ -1,13 +1,52 @@
 import { MovableClock } from '@turnabout/dev';
-import { HOUR_MS } from '@turnabout/shared';
+import { DAY_MS, HOUR_MS, SPARE_TESTERS, TEST_DAYS, TESTERS_NEEDED } from '@turnabout/shared';
 import { vi } from 'vitest';
 import { WEB_BUILD } from '../../../scripts/lib/build.mjs';
 import { joinChat } from '../../support/chat';
+import { reject, sendEvidence } from '../../support/evidence';
 import { serverForFile } from '../../support/server';
 import { activeSwap, listApp, untilNextDay } from '../../support/swaps';
+import { pngFile } from '../support';
 
-/** The sample world late in a day, with a few more people whose screens it would not show. */
-export async function worldOfScreens() {
+/** Keeps a fixture's app from displacing the sample apps at the top of Discover. */
+const unlistApp = (owner, app) => owner.patch(`/apps/${app.id}`, { status: 'unlisted' });
+
+/** An owner with spare partners, whose outside testers have been opted in for the whole test. */
+async function createFinishedTest(server) {
+  const owner = await server.developer({ displayName: 'Marta Lindqvist' });
+  const app = await listApp(owner, { name: 'Stitch Count' });
+  const optedInAt = new Date(server.clock.now() - (TEST_DAYS + 1) * DAY_MS);
+  for (let count = 1; count <= TESTERS_NEEDED; count += 1) {
+    await owner.post(`/apps/${app.id}/outside-testers`, { label: `Knitter ${count}`, optedInAt });
+  }
+  for (let count = 1; count <= TESTERS_NEEDED + SPARE_TESTERS; count += 1) {
+    const swap = await activeSwap(server, { recipient: owner, recipientApp: app });
+    await unlistApp(swap.requester, swap.requesterApp);
+  }
+  return { owner, app };
+}
+
+/** A swap whose recipient has rejected today's evidence, and has asked the requester to stay. */
+async function createRejectedSwap(server) {
+  const requester = await server.developer({ displayName: 'Omar Haddad' });
+  const recipient = await server.developer({ displayName: 'Greta Novak' });
+  const swap = await activeSwap(server, {
+    requester,
+    recipient,
+    requesterApp: await listApp(requester, { name: 'Bus Board' }),
+    recipientApp: await listApp(recipient, { name: 'Kiln Timer' }),
+  });
+  const screenshot = await pngFile();
+  await requester.post(`/partnerships/${swap.id}/opt-in`, {});
+  await reject(recipient, await sendEvidence(requester, swap.id, { images: [screenshot.buffer] }));
+  await recipient.post(`/apps/${swap.recipientApp.id}/ask-to-stay`, { testerId: requester.id });
+  await unlistApp(requester, swap.requesterApp);
+  await unlistApp(recipient, swap.recipientApp);
+  return { ...swap, screenshot };
+}
+
+/** The sample world late in a day, with its sample account as `busy`. */
+export async function createSampleWorld() {
   const clock = new MovableClock();
   await clock.advance(untilNextDay({ clock }) + 16 * HOUR_MS);
   const server = await serverForFile({
@@ -27,6 +66,21 @@ export async function worldOfScreens() {
   );
   const [stranger] = await itemsAt('/apps?q=warung');
 
+  return {
+    server,
+    people: { busy },
+    app: (name: string) => `/apps/${apps.find((app) => app.name === name).id}`,
+    swap: (appName: string) => swaps.find(({ partnerApp }) => partnerApp.name === appName),
+    proof: proofs.find(({ screenshots }) => screenshots.some(({ sameAs }) => sameAs)),
+    stranger,
+  };
+}
+
+/** The sample world, plus fixtures for the states that it does not contain. */
+export async function worldOfScreens() {
+  const sampleWorld = await createSampleWorld();
+  const { server } = sampleWorld;
+
   const starter = await server.developer({ displayName: 'Ines Duarte' });
   const firstSwap = await activeSwap(server, { requester: starter });
   await (await joinChat(firstSwap.recipient, firstSwap.id)).say('Notes: https://example.com/notes');
@@ -34,19 +88,26 @@ export async function worldOfScreens() {
   await firstSwap.recipient.post(`/partnerships/${firstSwap.id}/play-email`);
   await starter.put(`/me/blocks/${(await server.developer({ displayName: 'Rex Rude' })).id}`);
 
+  const finishedTest = await createFinishedTest(server);
+  const rejectedSwap = await createRejectedSwap(server);
+  const recruiter = await server.developer({ displayName: 'Lena Fischer' });
+
   return {
-    server,
+    ...sampleWorld,
     people: {
-      busy,
+      ...sampleWorld.people,
       starter,
+      recruiter,
+      finishedOwner: finishedTest.owner,
+      rejectedTester: rejectedSwap.requester,
+      rejectingOwner: rejectedSwap.recipient,
       newcomer: await server.developer({ displayName: 'Kai Nakamura' }),
       unnamed: await server.developer({ displayName: null }),
     },
-    app: (name: string) => `/apps/${apps.find((app) => app.name === name).id}`,
-    swap: (appName: string) => swaps.find(({ partnerApp }) => partnerApp.name === appName),
-    proof: proofs.find(({ screenshots }) => screenshots.some(({ sameAs }) => sameAs)),
-    stranger,
     firstSwap,
+    rejectedSwap,
+    finishedApp: finishedTest.app,
+    recruitingApp: await listApp(recruiter, { name: 'Trail Mix' }),
     bareApp: await listApp(starter, { name: 'Pocket Loom' }),
   };
 }
