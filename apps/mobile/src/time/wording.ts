@@ -4,9 +4,6 @@ import dayjs from 'dayjs';
 const calendarDaysAgo = (moment: Instant, now: Instant): number =>
   dayjs(now).startOf('day').diff(dayjs(moment).startOf('day'), 'day');
 
-/** Uses no-break spaces, so that a line never ends between a number and its unit. */
-const preventWrapping = (text: string): string => text.replaceAll(' ', '\u00a0');
-
 /** "5:30 am", in the phone's time zone, like all the wording here. */
 export const clockTime = (moment: Instant): string => dayjs(moment).format('h:mm a');
 
@@ -55,11 +52,9 @@ export const timeLeft = (deadline: Instant, now: Instant): string => {
   const minutes = dayjs(deadline).diff(now, 'minute');
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return 'under a minute';
-  if (hours < 1) return preventWrapping(`${minutes} min`);
+  if (hours < 1) return `${minutes} min`;
   if (hours >= 48) return `${Math.floor(hours / 24)} days`;
-  return preventWrapping(
-    hours >= 24 || minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`,
-  );
+  return hours >= 24 || minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
 };
 
 /** "ends at 5:30 am, in 7 h 12 min", for a deadline within a day. */
