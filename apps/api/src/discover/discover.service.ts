@@ -8,8 +8,10 @@ import { Database } from '../db/database';
 import type { Db } from '../db/driver';
 import { apps } from '../db/schema';
 import { cursorInstant, decodeCursor, toPage } from '../http/cursor';
-import { selectCardsAt } from './cards-at';
-import { cardColumns, toListing } from './listing.columns';
+import { SerializedJson } from '../http/serialized-json';
+import { selectUnparsedCardsAt } from './cards-at';
+import { cardColumns } from './listing.columns';
+import { ListingSerializer } from './listing.serializer';
 import { isBoosted, placeSchema, placeValues, selectPlaces, type Shape } from './places';
 import { type Match, searchValues } from './search';
 
@@ -17,8 +19,11 @@ type Query = InputOf<typeof endpoints.discoverApps>['query'];
 
 const bookmarkSchema = z.object({ asOf: cursorInstant, isClose: z.boolean(), after: placeSchema });
 
+/** PostgreSQL formats `at` with a UTC offset, which the cursor's schema does not accept. */
+const sortKeySchema = placeSchema.extend({ at: z.coerce.date() });
+
 const preparePage = (db: Db, shape: Shape, name: string) =>
-  selectCardsAt(db, {
+  selectUnparsedCardsAt(db, {
     places: selectPlaces(shape),
     columns: cardColumns,
     where: sql`${apps.id} = place."appId" and (${isBoosted} is true) = place.boosted
@@ -33,6 +38,7 @@ export class DiscoverService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly serializer: ListingSerializer,
   ) {}
 
   async list(viewerId: string, { cursor, category, q = '', sort = 'newest' }: Query) {
@@ -55,12 +61,15 @@ export class DiscoverService {
     const isClose = bookmark?.isClose ?? (words.length > 0 && exact.length === 0);
     const rows = isClose ? await read('close') : exact;
 
-    const page = toPage(rows, DISCOVER_PAGE_SIZE, ({ place }) => ({
+    const { items, nextCursor } = toPage(rows, DISCOVER_PAGE_SIZE, ({ sortKeyJson }) => ({
       asOf,
       isClose,
-      after: { ...place, at: new Date(place.at) },
+      after: sortKeySchema.parse(JSON.parse(sortKeyJson)),
     }));
-    return { ...page, isClose, items: page.items.map(({ card }) => toListing(card, asOf)) };
+    const listings = items.map(({ cardJson }) => this.serializer.serializeCard(cardJson, asOf));
+    return new SerializedJson(
+      `{"items":[${listings.join(',')}],"nextCursor":${JSON.stringify(nextCursor)},"isClose":${JSON.stringify(isClose)}}`,
+    );
   }
 
   private statementFor(shape: Shape) {

@@ -12,6 +12,7 @@ import { sendError } from './error.filter';
 import { limitCalls } from './rate-limit';
 import { logRequests } from './request-log';
 import { addSecurityHeaders } from './security-headers';
+import { serializeBody } from './serialized-json';
 import { serveWeb } from './serve-web';
 
 const MAX_JSON_BYTES = 256 * 1024;
@@ -40,6 +41,7 @@ export async function createAdapter(
   const fastify = adapter.getInstance<FastifyInstance>();
 
   fastify.decorateRequest('caller');
+  fastify.setReplySerializer(serializeBody);
   fastify.addHook('onSend', (_request, reply, _payload, done) => {
     stamp(reply);
     done();

@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { ApiError } from './api.error';
 import { notJson } from './body-parsers';
 import { parseInput } from './parse-input';
+import { SerializedJson } from './serialized-json';
 
 const reflector = new Reflector();
 const Serves = Reflector.createDecorator<Endpoint>();
@@ -22,10 +23,12 @@ export const Access = Reflector.createDecorator<NonNullable<Endpoint['access']> 
 /** Opens a route, or a controller, that is not in the endpoint table. */
 export const Public = () => Access('public');
 
-type Result<E extends Endpoint> = E extends { reply: unknown } ? ResultOf<E> : unknown;
+type Result<E extends Endpoint> = E extends { reply: unknown }
+  ? ResultOf<E> | SerializedJson
+  : unknown;
 type Handler<E extends Endpoint> = (...inputs: never[]) => Result<E> | Promise<Result<E>>;
 
-/** Serves an endpoint. What the handler returns goes out only through the reply's schema. */
+/** Serves an endpoint. The result is parsed with `endpoint.reply`, unless it is `SerializedJson`. */
 export function Route<E extends Endpoint>(endpoint: E) {
   return (controller: object, name: string, descriptor: { value?: Handler<E> }): void => {
     parseReplies(endpoint, descriptor);
@@ -47,7 +50,8 @@ function parseReplies(
   if (!reply || !handler) return;
   const compiled = z.compile(reply);
   descriptor.value = async function (...inputs) {
-    return compiled.parse(await handler.apply(this, inputs));
+    const result = await handler.apply(this, inputs);
+    return result instanceof SerializedJson ? result : compiled.parse(result);
   };
   // Decorators written below @Route, a guard among them, have left their marks on the handler.
   for (const key of Reflect.getOwnMetadataKeys(handler)) {
