@@ -1,5 +1,6 @@
 import { OBSTACLES } from '@turnabout/shared';
-import { activeSwap, toNextDay } from '../support/swaps';
+import { approve, sendEvidence } from '../support/evidence';
+import { activeSwap, listApp, toNextDay } from '../support/swaps';
 import { button, expect, pngFile, test, type Phone } from './support';
 
 test('a tester shares a Play email, is added with two others, opts in and installs', async ({
@@ -96,4 +97,21 @@ test('a tester clears an obstacle from the evidence form', async ({ server, open
 
   await expect(phone.getByText(/^What to try/).first()).toBeVisible();
   expect(await getTesterCount(swap)).toBe(1);
+});
+
+test('a tester with approved evidence is asked to confirm the steps that they skipped', async ({
+  server,
+  open,
+}) => {
+  const recipient = await server.developer();
+  const recipientApp = await listApp(recipient, {
+    admission: 'google_group',
+    groupLink: 'https://groups.google.com/g/fernlog-testers',
+  });
+  const { id, requester } = await activeSwap(server, { recipient, recipientApp });
+  await approve(recipient, await sendEvidence(requester, id));
+
+  const phone = await open({ as: requester, path: '/tests' });
+
+  await expect(phone.getByText('Next: confirm that you joined and opted in')).toBeVisible();
 });

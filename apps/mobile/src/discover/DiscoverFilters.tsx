@@ -41,11 +41,7 @@ export const DiscoverFilters = ({ category, onChange }: Props) => {
     <>
       <Row gap="xs">
         <Column fill>
-          <SearchBar
-            placeholder="Search apps or developers"
-            value={typed}
-            onChangeText={setTyped}
-          />
+          <SearchBar placeholder="Search apps or people" value={typed} onChangeText={setTyped} />
         </Column>
         <IconButton
           icon={icons.listFilter}

@@ -17,7 +17,7 @@ jest.mock('@/components/organisms/discover/ListingCard', () => ({
 }));
 
 const real = jest.requireActual('@/components/organisms/discover/ListingCard');
-const SEARCH = 'Search apps or developers';
+const SEARCH = 'Search apps or people';
 
 const openDiscover = async (fields = {}) => {
   ListingCard.mockImplementation(real.ListingCard);

@@ -18,14 +18,19 @@ const MY_NEXT_STEP: Partial<Record<TesterStep, string>> = {
   opt_in: 'Next: opt in to the test',
 };
 
+const describeMyNextStep = ({ myProgress, myDays, partnerApp }: Partnership) => {
+  if (openObstacle(myProgress)) return 'You said that you can’t install';
+  const step = nextStepOf(myProgress, partnerApp.admission);
+  const hasSkippedSteps = step === 'join_group' && myDays.some(({ state }) => state === 'approved');
+  return hasSkippedSteps ? 'Next: confirm that you joined and opted in' : MY_NEXT_STEP[step];
+};
+
 type Props = { swap: Partnership };
 
 /** Whatever about a running swap needs a look, beyond the day's evidence. */
 export const SwapFlags = ({ swap }: Props) => {
   const missed = missedInARow(swap.partnerDays);
-  const myStep = openObstacle(swap.myProgress)
-    ? 'You said that you can’t install'
-    : MY_NEXT_STEP[nextStepOf(swap.myProgress, swap.partnerApp.admission)];
+  const myStep = describeMyNextStep(swap);
   const flags = (
     [
       { icon: icons.listChecks, tone: 'accent', text: myStep },

@@ -35,7 +35,7 @@ const Verdict = ({ readiness, now }: Facts) => {
 export const ReadinessCard = ({ readiness, now, pendingCount, onOpenTester, onFill }: Props) => {
   const { testerCount, quietCount, joiningCount, toFindCount } = readiness;
   const asides = [
-    quietCount > 0 && `${quietCount} gone quiet`,
+    quietCount > 0 && `${quietCount} gone quiet, to replace`,
     joiningCount > 0 && `${joiningCount} getting in`,
     pendingCount > 0 && `${countOf(pendingCount, 'request')} pending`,
   ].filter(Boolean);
