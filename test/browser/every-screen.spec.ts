@@ -4,11 +4,11 @@ import { inRoot } from '../../scripts/lib/paths.mjs';
 import { SCREENS } from './screens/catalogue';
 import { findClippedTexts } from './screens/clipping';
 import { pathOf, phoneFor, takeSteps, untilLoaded } from './screens/visit';
-import { worldOfScreens } from './screens/world';
+import { createScreenFixtures } from './screens/world';
 import { button, expect, test } from './support';
 import { LOOKS } from './support/looks';
 
-const world = await worldOfScreens();
+const world = await createScreenFixtures();
 
 async function seriousFaults(axe: AxeBuilder) {
   const { violations } = await axe.setLegacyMode().analyze();

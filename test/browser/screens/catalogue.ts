@@ -49,7 +49,7 @@ const myApp =
   (world) =>
     `${world.app(name)}/${page}`;
 const bareApp = (page: string) => (world) => `/apps/${world.bareApp.id}/${page}`;
-const rejectedSwap = (suffix: string) => (world) =>
+const createRejectedSwapPath = (suffix: string) => (world) =>
   `/partnerships/${world.rejectedSwap.id}${suffix}`;
 
 const PAGES: Record<string, Page> = {
@@ -122,7 +122,7 @@ const PAGES: Record<string, Page> = {
       promise: ['Take back my promise'],
     },
   },
-  'Partnership, rejected': { who: 'rejectedTester', path: rejectedSwap('') },
+  'Partnership, rejected': { who: 'rejectedTester', path: createRejectedSwapPath('') },
   'Partnership, completed': { path: swapOn('Cargo Ferry') },
   'Partnership, ended': { path: swapOn('Chore Wheel') },
   'Partnership, getting in': {
@@ -137,12 +137,12 @@ const PAGES: Record<string, Page> = {
   Day: { path: swapOn('Pocket Ledger', '/day?side=mine&day=3') },
   'Day, rejected': {
     who: 'rejectedTester',
-    path: rejectedSwap('/day?side=mine&day=1'),
+    path: createRejectedSwapPath('/day?side=mine&day=1'),
     then: { 'another look': ['Ask for another look'] },
   },
   'Day, rejected by me': {
     who: 'rejectingOwner',
-    path: rejectedSwap('/day?side=partner&day=1'),
+    path: createRejectedSwapPath('/day?side=partner&day=1'),
     then: { approve: ['Approve after all'] },
   },
   Screenshot: {

@@ -5,7 +5,7 @@ import { ContactSheet } from '../support/contact-sheet';
 import { LOOKS } from '../support/looks';
 import { SCREENS } from './catalogue';
 import { phoneFor, takeSteps, untilDrawn, untilLoaded } from './visit';
-import { worldOfScreens } from './world';
+import { createScreenFixtures } from './world';
 
 const LONGEST_PEOPLE = [
   'Maximiliana Featherstonehaugh-Ito Junior',
@@ -18,7 +18,7 @@ const LONGEST_APPS = [
   '毎日の水やりをかんたんに記録できる観葉植物のための日記アプリ',
 ];
 
-const world = await worldOfScreens();
+const world = await createScreenFixtures();
 const sheets: Record<string, ContactSheet> = {};
 const shoot = (look: string, phone, { name }) =>
   (sheets[look] ??= new ContactSheet()).add(phone, name);

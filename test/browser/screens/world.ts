@@ -77,7 +77,7 @@ export async function createSampleWorld() {
 }
 
 /** The sample world, plus fixtures for the states that it does not contain. */
-export async function worldOfScreens() {
+export async function createScreenFixtures() {
   const sampleWorld = await createSampleWorld();
   const { server } = sampleWorld;
 

@@ -20,7 +20,7 @@ type Props = Facts & {
   onFill: () => void;
 };
 
-const sparesOf = ({ expectedCount }: Readiness) => expectedCount - TESTERS_NEEDED;
+const countSpares = ({ expectedCount }: Readiness) => expectedCount - TESTERS_NEEDED;
 
 const Verdict = ({ readiness, now }: Facts) => {
   if (isWoundUp(readiness)) return <Badge label="Released" />;
@@ -28,7 +28,7 @@ const Verdict = ({ readiness, now }: Facts) => {
     return <Badge label={`${TEST_DAYS} days done`} tone="good" icon={icons.check} />;
   if (readiness.toFindCount > 0)
     return <Badge label={`${readiness.toFindCount} to find`} tone="warning" />;
-  const spares = sparesOf(readiness);
+  const spares = countSpares(readiness);
   return <Badge label={spares > 0 ? `${spares} to spare` : 'Just enough'} tone="good" />;
 };
 
@@ -62,7 +62,7 @@ export const ReadinessCard = ({ readiness, now, pendingCount, onOpenTester, onFi
       </Column>
       <SeatGrid testers={seated} now={now} onOpen={onOpenTester} onFill={onFill} />
       <Outlook readiness={readiness} now={now} />
-      {isUnderWay && isNearlyThere && sparesOf(readiness) < SPARE_TESTERS ? (
+      {isUnderWay && isNearlyThere && countSpares(readiness) < SPARE_TESTERS ? (
         <Note icon={icons.userPlus}>
           {`Aim for ${TESTERS_NEEDED + SPARE_TESTERS}: a replacement needs ${TEST_DAYS} days of their own.`}
         </Note>
