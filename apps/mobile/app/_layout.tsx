@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { InitialAccountGate } from '@/shell/InitialAccountGate';
 import { Providers } from '@/shell/Providers';
 import { useAppStart } from '@/shell/useAppStart';
 
@@ -8,10 +9,12 @@ export default function RootLayout() {
   if (!useAppStart()) return null;
   return (
     <Providers>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="(signed-in)" options={{ animation: 'fade' }} />
-        <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
-      </Stack>
+      <InitialAccountGate>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(signed-in)" options={{ animation: 'fade' }} />
+          <Stack.Screen name="(auth)" options={{ animation: 'fade' }} />
+        </Stack>
+      </InitialAccountGate>
     </Providers>
   );
 }
