@@ -33,15 +33,16 @@ async function lane(queue) {
 export async function main() {
   await install();
   // Each suite has workers of its own, so two lanes fill a small machine.
+  // The longest command is first, so that it does not run alone at the end.
   const queue = [
+    'npm run test:browser',
     'npm test',
     'npm run lint',
     'npm run typecheck',
-    'npm run format -- --check',
-    'npm run test:android',
-    'npm run test:postgres',
-    'npm run test:browser',
     'npm run test:release',
+    'npm run test:postgres',
+    'npm run test:android',
+    'npm run format -- --check',
   ];
   const tallies = (await Promise.all([lane(queue), lane(queue)])).flat();
 
