@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, describe } from 'vitest';
 import { test } from '../support';
-import { ContactSheet } from '../support/contact-sheet';
+import { ContactSheet, stillShot } from '../support/contact-sheet';
 import { LOOKS } from '../support/looks';
 import { SCREENS } from './catalogue';
 import { phoneFor, takeSteps, untilDrawn, untilLoaded } from './visit';
@@ -36,6 +36,13 @@ async function restartWith(phone, answer) {
   await untilDrawn(phone);
 }
 
+/** Checks for a skeleton twice, because a dependent query shows its own after the first is gone. */
+async function waitUntilStable(phone) {
+  await untilLoaded(phone);
+  await stillShot(phone);
+  await untilLoaded(phone);
+}
+
 describe('in each look', () => {
   test.for(SCREENS)('$name', async (screen, { browser }) => {
     const phone = await phoneFor(screen, world, browser);
@@ -60,7 +67,7 @@ describe('without an answer', () => {
 
   test.for(pages)('$name', async (screen, { browser }) => {
     const phone = await phoneFor(screen, world, browser);
-    await phone.waitForLoadState('networkidle');
+    await waitUntilStable(phone);
     await phone.setOffline(true);
     await phone.reload();
     await untilLoaded(phone);
@@ -73,7 +80,7 @@ describe('without an answer', () => {
 
     const json = { code: 'server_error', message: 'Something went wrong on our side. Try again.' };
     await restartWith(phone, (route) => route.fulfill({ status: 500, json }));
-    await untilLoaded(phone);
+    await waitUntilStable(phone);
     await shoot('error', phone, screen);
     await phone.context().close();
   });

@@ -11,8 +11,6 @@ export interface PhoneOptions extends Look {
   /** A route of the app, such as `/inbox`. */
   path?: string;
   timeZone?: string;
-  /** A cold start with no signal, on a phone that has shown this route before. */
-  offline?: boolean;
 }
 
 export type Phone = Awaited<ReturnType<typeof openPhone>>;
@@ -22,7 +20,7 @@ export async function openPhone(
   browser: Browser,
   origin: string,
   tokens: object | undefined,
-  { path = '/', timeZone = 'UTC', offline, ...look }: PhoneOptions,
+  { path = '/', timeZone = 'UTC', ...look }: PhoneOptions,
 ) {
   const localStorage = tokens ? [{ name: TOKENS_KEY, value: JSON.stringify(tokens) }] : [];
   const context = await browser.newContext({
@@ -76,10 +74,5 @@ export async function openPhone(
 
   await phone.setLook(look);
   await phone.visit(path);
-  if (offline) {
-    await phone.waitForLoadState('networkidle');
-    await phone.setOffline(true);
-    await phone.reload();
-  }
   return phone;
 }
