@@ -30,6 +30,8 @@ export const showToast = (options: ToastOptions) => {
   AccessibilityInfo.announceForAccessibility(
     [content.title, content.message].filter(Boolean).join('. '),
   );
+  // Clears the previous toast's timeout, which could fire before the next render and hide this one.
+  Toast.hide();
   Toast.show({
     type: 'notice',
     props: content,
