@@ -1,8 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { palettes } from './palettes';
 import { radius, sizes, space } from './tokens';
 import { inksOf, tintsOf } from './tones';
+import { useColorScheme } from './useColorScheme';
 
 type Scheme = keyof typeof palettes;
 
