@@ -1,7 +1,7 @@
 import type { EvidencePicture } from '@turnabout/shared';
 import { Fragment, useState } from 'react';
-import { PrivateShot } from './PrivateShot';
-import { useOnReconnect } from '@/api';
+import { AuthorizedImage } from './AuthorizedImage';
+import { useImageRetry } from './useImageRetry';
 import { Spinner } from '@/components/atoms';
 import { Callout } from '@/components/molecules';
 import { ZoomGallery } from '@/components/organisms/evidence';
@@ -16,33 +16,25 @@ type Props = {
 
 export const ShotViewer = ({ pictures, startAt = 0, onShown }: Props) => {
   const [isShown, setShown] = useState(false);
-  const [hasFailed, setFailed] = useState(false);
-  const [retries, setRetries] = useState(0);
+  const { hasFailed, retryCount, retryLoad, recordFailure } = useImageRetry();
 
   const show = () => {
     setShown(true);
     onShown?.();
   };
-  const retry = () => {
-    setFailed(false);
-    setRetries(retries + 1);
-  };
-  useOnReconnect(() => {
-    if (hasFailed) retry();
-  });
 
   const renderPicture = ({ url, thumbnailUrl }: EvidencePicture, index: number) => {
     const onLoad = index === startAt ? show : undefined;
     return (
-      <Fragment key={retries}>
-        <PrivateShot url={thumbnailUrl} alt="" onLoad={onLoad} />
-        <PrivateShot
+      <Fragment key={retryCount}>
+        <AuthorizedImage url={thumbnailUrl} alt="" onLoad={onLoad} />
+        <AuthorizedImage
           url={url}
           alt={`Screenshot ${index + 1} of ${pictures.length}`}
           // Android would keep only as many pixels as fit the screen, and zooming would blur.
           allowDownscaling={false}
           onLoad={onLoad}
-          onFail={() => setFailed(true)}
+          onFail={recordFailure}
         />
       </Fragment>
     );
@@ -54,7 +46,7 @@ export const ShotViewer = ({ pictures, startAt = 0, onShown }: Props) => {
         <Callout
           icon={icons.imageOff}
           title="A screenshot didn’t load"
-          action={{ label: 'Retry', onPress: retry }}
+          action={{ label: 'Retry', onPress: retryLoad }}
         >
           Check your connection.
         </Callout>
