@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   type Evidence,
-  isUnableToInstall,
   MAX_LENGTH,
   newEvidenceSchema,
   type Partnership,
@@ -35,13 +34,20 @@ type Props = {
   partnership: Partnership;
   today: number;
   rejected?: Evidence;
+  showsObstacle: boolean;
   run: SubmitRun;
   upload: Upload;
 };
 
-export const EvidenceForm = ({ partnership, today, rejected, run, upload }: Props) => {
+export const EvidenceForm = ({
+  partnership,
+  today,
+  rejected,
+  showsObstacle,
+  run,
+  upload,
+}: Props) => {
   const { id, partner, partnerApp: app, myProgress } = partnership;
-  const showsObstacle = isUnableToInstall(partnership);
   const now = useNow();
   const isOffline = useConnection() === 'offline';
   const draft = useDraft(evidenceDraft, id);

@@ -44,11 +44,8 @@ export const SubmitStep = ({ partnership, updatedAt, run }: Props) => {
   const state = latest && !hasNewerRejection ? latest.state : dayState;
   const isDue = isRunning && state !== 'submitted' && state !== 'approved';
 
-  const upload = useUpload({
-    partnershipId: id,
-    today,
-    showsObstacle: isUnableToInstall(partnership),
-  });
+  const showsObstacle = isUnableToInstall(partnership);
+  const upload = useUpload({ partnershipId: id, today, showsObstacle });
   // An upload that began on the last day still counts, so midnight must not cut it off.
   const isSending = upload.state.step === 'sending';
 
@@ -68,6 +65,7 @@ export const SubmitStep = ({ partnership, updatedAt, run }: Props) => {
         partnership={partnership}
         today={Math.min(today, TEST_DAYS)}
         rejected={state === 'rejected' ? latest : undefined}
+        showsObstacle={showsObstacle}
         run={run}
         upload={upload}
       />
