@@ -1,5 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { DISCOVER_PAGE_SIZE, type endpoints, type InputOf, searchWords } from '@turnabout/shared';
+import {
+  DISCOVER_PAGE_SIZE,
+  type endpoints,
+  type InputOf,
+  type ResultOf,
+  searchWords,
+} from '@turnabout/shared';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { isFindableBy } from '../apps/app.visibility';
@@ -67,9 +73,11 @@ export class DiscoverService {
       after: sortKeySchema.parse(JSON.parse(sortKeyJson)),
     }));
     const listings = items.map(({ cardJson }) => this.serializer.serializeCard(cardJson, asOf));
-    return new SerializedJson(
-      `{"items":[${listings.join(',')}],"nextCursor":${JSON.stringify(nextCursor)},"isClose":${JSON.stringify(isClose)}}`,
-    );
+    return SerializedJson.fromFields<ResultOf<typeof endpoints.discoverApps>>({
+      items: `[${listings.join(',')}]`,
+      nextCursor: JSON.stringify(nextCursor),
+      isClose: JSON.stringify(isClose),
+    });
   }
 
   private statementFor(shape: Shape) {
