@@ -47,14 +47,18 @@ export const timeAgo = (moment: Instant, now: Instant): string => {
   return days <= 30 ? `${days} days ago` : `on ${calendarDate(moment, now)}`;
 };
 
+/** The no-break space keeps `unit` on the same line as `count`. */
+const formatQuantity = (count: number, unit: string): string => `${count}\u00a0${unit}`;
+
 /** "under a minute", "12 min", "7 h 12 min", "41 h" or "6 days". It never overstates. */
 export const timeLeft = (deadline: Instant, now: Instant): string => {
   const minutes = dayjs(deadline).diff(now, 'minute');
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return 'under a minute';
-  if (hours < 1) return `${minutes} min`;
-  if (hours >= 48) return `${Math.floor(hours / 24)} days`;
-  return hours >= 24 || minutes % 60 === 0 ? `${hours} h` : `${hours} h ${minutes % 60} min`;
+  if (hours < 1) return formatQuantity(minutes, 'min');
+  if (hours >= 48) return formatQuantity(Math.floor(hours / 24), 'days');
+  if (hours >= 24 || minutes % 60 === 0) return formatQuantity(hours, 'h');
+  return `${formatQuantity(hours, 'h')} ${formatQuantity(minutes % 60, 'min')}`;
 };
 
 /** "ends at 5:30 am, in 7 h 12 min", for a deadline within a day. */

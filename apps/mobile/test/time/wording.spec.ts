@@ -4,12 +4,12 @@ import { calendarDate, dayLabel, endsAt, shortStamp, timeAgo, timeLeft, whenItWa
 const NOW = '2027-01-07T22:18';
 
 it.each([
-  [endsAt, '2027-01-08T05:30', 'ends at 5:30 am, in 7 h 12 min'],
+  [endsAt, '2027-01-08T05:30', 'ends at 5:30 am, in 7\u00a0h 12\u00a0min'],
   [timeLeft, '2027-01-07T22:00', 'under a minute'],
-  [timeLeft, '2027-01-07T23:17:59', '59 min'],
-  [timeLeft, '2027-01-08T01:18', '3 h'],
-  [timeLeft, '2027-01-09T15:40', '41 h'],
-  [timeLeft, '2027-01-14T22:17', '6 days'],
+  [timeLeft, '2027-01-07T23:17:59', '59\u00a0min'],
+  [timeLeft, '2027-01-08T01:18', '3\u00a0h'],
+  [timeLeft, '2027-01-09T15:40', '41\u00a0h'],
+  [timeLeft, '2027-01-14T22:17', '6\u00a0days'],
   [timeAgo, '2027-01-07T22:19', 'just now'],
   [timeAgo, '2027-01-07T22:13', '5 min ago'],
   [timeAgo, '2027-01-07T20:00', '2 h ago'],
