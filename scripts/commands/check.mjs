@@ -2,6 +2,7 @@ import { install } from '../lib/install.mjs';
 import { secondsSince } from '../lib/output.mjs';
 import { capture } from '../lib/processes.mjs';
 import { conclude } from '../lib/suites.mjs';
+import { FAILURE_LINE } from '../lib/test-report.mjs';
 
 const CLOSING_LINE = /^(\d+) passed, (\d+) failed$/m;
 
@@ -20,7 +21,12 @@ async function check(command) {
   console.log(output.replace(CLOSING_LINE, '').trim());
 
   const [, passed = 0, failed = 0] = CLOSING_LINE.exec(output) ?? [];
-  return { command, passed: Number(passed), failed: Math.max(Number(failed), code === 0 ? 0 : 1) };
+  return {
+    command,
+    passed: Number(passed),
+    failed: Math.max(Number(failed), code === 0 ? 0 : 1),
+    failureLines: output.match(FAILURE_LINE) ?? [],
+  };
 }
 
 /** @param {string[]} queue shared with the other lane */

@@ -3,9 +3,10 @@ import { existsSync, mkdirSync, rmSync } from 'node:fs';
 import { APP } from './expo.mjs';
 import { binOf, inCache, inRoot, readJson } from './paths.mjs';
 import { launch } from './processes.mjs';
+import { formatFailures } from './test-report.mjs';
 
 /**
- * @typedef {{ passed: number, failed: number }} Tally
+ * @typedef {{ passed: number, failed: number, failureLines: string[] }} Tally
  * @typedef {{ title: string, folder: string, home: string, args: (report: string) => string[] }} Suite
  */
 
@@ -57,19 +58,25 @@ export async function runSuite(suite, args = [], options = {}) {
     env: { NODE_ENV: 'test', ...options.env },
   }).exitCode;
 
-  const { numPassedTests = 0, numFailedTests = 0 } = existsSync(report) ? readJson(report) : {};
+  const results = existsSync(report) ? readJson(report) : {};
   rmSync(report, { force: true });
-  // A runner can fail with no failed test, as when a file does not load.
-  return { passed: numPassedTests, failed: Math.max(numFailedTests, code === 0 ? 0 : 1) };
+  const { numPassedTests = 0, numFailedTests = 0 } = results;
+  return {
+    passed: numPassedTests,
+    // A runner can fail with no failed test, as when a file does not load.
+    failed: Math.max(numFailedTests, code === 0 ? 0 : 1),
+    failureLines: formatFailures(results),
+  };
 }
 
 /**
- * Prints the closing line and returns the exit code.
+ * Prints the failed and flaky tests and the totals, and returns the exit code.
  * @param {Tally[]} tallies
  */
 export function conclude(tallies) {
   const passed = tallies.reduce((sum, tally) => sum + tally.passed, 0);
   const failed = tallies.reduce((sum, tally) => sum + tally.failed, 0);
+  for (const line of tallies.flatMap(({ failureLines }) => failureLines)) console.log(line);
   console.log(`\n${passed} passed, ${failed} failed`);
   return failed === 0 && passed > 0 ? 0 : 1;
 }
