@@ -75,7 +75,7 @@ test('reviews made offline outlive a restart, and one that is refused says so', 
   const phone = await open({ as: owner, path: '/review' });
   phone.allowConsole(/status of 409/);
   await button(phone, 'Approve and next').hover();
-  await phone.waitForLoadState('networkidle');
+  await phone.waitForNetworkIdle();
   await phone.context().setOffline(true);
 
   await button(phone, 'Approve and next').click();

@@ -100,8 +100,7 @@ test('days turn, up to completion, on an open phone with no connection', async (
   await expect(phone.getByTestId('today')).toContainText('All done');
   await expect(phone.getByText(/Days turn at/)).toHaveCount(0);
 
-  await phone.setOffline(true);
-  await phone.clock.fastForward(23 * HOUR_MS + MINUTE_MS);
+  await phone.fastForwardOffline(23 * HOUR_MS + MINUTE_MS);
   await expect(button(phone, 'Test 1 app')).toBeVisible();
   await phone.getByTestId('swap').click();
   await expect(phone.getByRole('heading', { name: 'Day 2 of 14' })).toBeVisible();

@@ -12,12 +12,6 @@ async function swapWithBo(server) {
   return { id, ada, bo };
 }
 
-/** Offline, because the server time in any response would undo the jump. */
-async function fastForwardOffline(phone, durationMs: number) {
-  await phone.setOffline(true);
-  await phone.clock.fastForward(durationMs);
-}
-
 const bell = (phone, name = 'Activity') => phone.getByRole('button', { name, exact: true });
 const notice = (phone, name: RegExp) => phone.getByRole('alert').getByRole('link', { name });
 
@@ -120,7 +114,7 @@ test('an open page reminds at the chosen time, and says that a closed one cannot
   await phone.getByRole('button', { name: 'Save' }).click();
   await expect(phone.getByRole('button', { name: /Reminder time.*6:40 am/ })).toBeVisible();
 
-  await fastForwardOffline(phone, TEN_MINUTES);
+  await phone.fastForwardOffline(TEN_MINUTES);
   await notice(phone, /Time for today’s testing.*by 5:30 am/).click();
   await expect(phone.getByRole('heading', { name: 'My Tests' })).toBeVisible();
 });
@@ -138,7 +132,7 @@ test('a late accept offers a reminder for the next day', async ({ server, open }
   await expect(phone.getByRole('alert').getByText(/are partners$/)).toBeVisible();
   // The badge and the reminders are computed from the same query.
   await expect(tab(phone, 'My Tests')).toContainText('1');
-  await fastForwardOffline(phone, TEN_MINUTES);
+  await phone.fastForwardOffline(TEN_MINUTES);
   await expect(notice(phone, /A new testing day has started/)).toBeVisible();
 });
 

@@ -18,7 +18,7 @@ test('a dropped GET is retried before any error is shown', async ({ server, open
   const { requester } = await activeSwap(server);
   const phone = await open({ as: requester, path: '/settings' });
   phone.allowConsole(/ERR_FAILED/);
-  await phone.waitForLoadState('networkidle');
+  await phone.waitForNetworkIdle();
   // The reachability probe would also refetch a failed query.
   await pauseRequests(phone, /\/meta$/);
   await phone.route(/\/me\/blocks/, (route) => route.abort(), { times: 1 });
@@ -72,7 +72,7 @@ test('a day that is missing from the cached evidence shows as loading', async ({
 test('a review opened ahead of the queue’s refetch shows as loading', async ({ server, open }) => {
   const { id, requester, recipient } = await activeSwap(server);
   const phone = await open({ as: recipient, path: '/tests' });
-  await phone.waitForLoadState('networkidle');
+  await phone.waitForNetworkIdle();
   await button(phone, /^Activity/).click();
   const resumeRequests = await pauseRequests(phone, /\/me\/reviews/);
 
@@ -89,7 +89,7 @@ test('a screenshot that failed offline loads after reconnecting', async ({ serve
   await sendEvidence(requester, id, { images: [(await pngFile()).buffer] });
   const phone = await open({ as: recipient, path: '/tests' });
   await expect(button(phone, 'Review 1')).toBeVisible();
-  await phone.waitForLoadState('networkidle');
+  await phone.waitForNetworkIdle();
   await phone.setOffline(true);
   await button(phone, 'Review 1').click();
   await expect(phone.getByText('A screenshot didn’t load')).toBeVisible();

@@ -19,7 +19,7 @@ export async function phoneFor(screen, world, browser, look = {}) {
 
 export async function takeSteps(phone: Phone, { steps }, world) {
   // A screen with dependent queries shows no skeleton for a moment between them.
-  await phone.waitForLoadState('networkidle');
+  await phone.waitForNetworkIdle();
   await untilLoaded(phone);
   for (const step of steps) {
     await (typeof step === 'function' ? step(phone, world) : button(phone, step).first().click());

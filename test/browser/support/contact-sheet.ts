@@ -40,7 +40,7 @@ export class ContactSheet {
     for (const [name, look] of Object.entries(LOOKS)) {
       await phone.setLook(look);
       await phone.visit(path);
-      await (prepare ? prepare() : phone.waitForLoadState('networkidle'));
+      await (prepare ? prepare() : phone.waitForNetworkIdle());
       await this.add(phone, `${name}: ${path}`);
     }
     await phone.setLook(LOOKS.light);

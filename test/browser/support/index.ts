@@ -5,13 +5,13 @@ import type { Developer } from '../../support/developers';
 import { startServer } from '../../support/server';
 import { launchChromium } from './chromium';
 import { ContactSheet } from './contact-sheet';
-import { openPhone, PATIENCE_MS, type Phone, type PhoneOptions } from './phone';
+import { openPhone, TIMEOUT_MS, type Phone, type PhoneOptions } from './phone';
 
 export { button, openTab, shown, tab } from './locators';
 export { jpegFile, pngFile } from './pictures';
 export type { Phone };
 
-export const expect = playwrightExpect.configure({ timeout: PATIENCE_MS });
+export const expect = playwrightExpect.configure({ timeout: TIMEOUT_MS });
 
 export const test = base
   // A file changes this with `test.override('serverOptions', { … })`.

@@ -1,9 +1,10 @@
 import type { Browser, FileChooser, Locator } from 'playwright-core';
 import { watchConsole } from './console';
 import { lookSetter, type Look } from './looks';
+import { trackNetworkIdle } from './network-idle';
 
-/** Long, because it is only ever waited out when a test is about to fail. */
-export const PATIENCE_MS = 30_000;
+/** Long, because only a failing test reaches it. */
+export const TIMEOUT_MS = 30_000;
 
 const TOKENS_KEY = 'turnabout.tokens';
 
@@ -30,7 +31,7 @@ export async function openPhone(
     permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
-  context.setDefaultTimeout(PATIENCE_MS);
+  context.setDefaultTimeout(TIMEOUT_MS);
   const { allow, complaints } = watchConsole(context);
   await context.addInitScript(() => {
     const count = () => (sessionStorage.taps = Number(sessionStorage.taps ?? 0) + 1);
@@ -43,6 +44,7 @@ export async function openPhone(
     allowConsole: allow,
     consoleComplaints: complaints,
     setLook: await lookSetter(page),
+    waitForNetworkIdle: trackNetworkIdle(page, TIMEOUT_MS),
     visit: (route: string) => page.goto(`${origin}/web${route}`),
     tapCount: () => page.evaluate(() => Number(sessionStorage.taps ?? 0)),
     clipboardText: () => page.evaluate(() => navigator.clipboard.readText()),
@@ -55,6 +57,12 @@ export async function openPhone(
         );
       }
       await context.setOffline(isOffline);
+    },
+
+    /** Goes offline first, because the server time in any response would undo the jump. */
+    async fastForwardOffline(durationMs: number) {
+      await phone.setOffline(true);
+      await page.clock.fastForward(durationMs);
     },
 
     /** Holds a finger on `target` until `outcome` shows. */
