@@ -1,3 +1,4 @@
+import { DAY_MS } from '@turnabout/shared';
 import { button, expect, pngFile, type Phone } from '../support';
 
 /** A button's name, or anything else that a user can do. */
@@ -27,6 +28,11 @@ const waitForText = (text: string | RegExp) => (phone: Phone) =>
   phone.getByText(text).visible().first().waitFor();
 const allowStatus = (status: number) => async (phone: Phone) =>
   phone.allowConsole(new RegExp(`status of ${status}`));
+
+async function installClock(phone: Phone) {
+  await phone.clock.install();
+  await phone.reload();
+}
 
 /** A virtualized list mounts its last rows only once it has scrolled near them. */
 const scrollToButton = (name: RegExp) => async (phone: Phone) => {
@@ -154,6 +160,15 @@ const PAGES: Record<string, Page> = {
     then: {
       chosen: [pick('Add screenshots')],
       leaving: [type('Note', 'The widget works.'), 'Close'],
+      'day changed': [
+        installClock,
+        pick('Add screenshots'),
+        (phone) => button(phone, 'Remove screenshot 1').waitFor(),
+        (phone) => phone.fastForwardOffline(DAY_MS),
+        waitForText(/^Day \d+ has ended/),
+        'Send evidence',
+        waitForText('The day has changed'),
+      ],
     },
   },
   'Submit, after a rejection': {
@@ -205,6 +220,11 @@ const PAGES: Record<string, Page> = {
         'Delete',
       ],
     },
+  },
+  'My Apps, boosted': {
+    who: 'boostedOwner',
+    path: '/my-apps',
+    then: { unlist: [/^More for/, /^Unlist/, waitForText(/^The Boost keeps running/)] },
   },
   'My Apps, empty': { who: 'newcomer', path: '/my-apps' },
   'Add app': {

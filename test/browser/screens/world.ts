@@ -45,6 +45,15 @@ async function createRejectedSwap(server) {
   return { ...swap, screenshot };
 }
 
+/** An owner whose only app has a running Boost. */
+async function createBoostedOwner(server) {
+  const owner = await server.developer({ displayName: 'Tomas Berg' });
+  const { id: appId } = await listApp(owner, { name: 'Star Chart' });
+  const { receipt } = (await owner.post('/dev/receipts', { appId, outcome: 'paid' })).body;
+  await owner.post('/boosts', { appId, receipt });
+  return owner;
+}
+
 /** The sample world late in a day, with its sample account as `busy`. */
 export async function createSampleWorld() {
   const clock = new MovableClock();
@@ -98,6 +107,7 @@ export async function createScreenFixtures() {
       ...sampleWorld.people,
       starter,
       recruiter,
+      boostedOwner: await createBoostedOwner(server),
       finishedOwner: finishedTest.owner,
       rejectedTester: rejectedSwap.requester,
       rejectingOwner: rejectedSwap.recipient,
