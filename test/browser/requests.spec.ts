@@ -38,7 +38,7 @@ test('Send and accept a request', async ({ server, open }) => {
 
   await expect(tab(imani, 'Requests')).toContainText('1');
   await expect(card(imani, 'Fernlog')).toContainText(
-    /Noor Rahman.*New.*Android 12\+.*I test every morning\..*Tide Clock.*Expires in [67] days/,
+    /Noor Rahman.*New.*Android 12\+.*I test every morning\..*Tide Clock.*Expires in [67]\sdays/,
   );
   await expect(imani.getByText(/Accept now and day 1 ends at 5:30 am, in 2[23]\sh/)).toBeVisible();
   await button(imani, 'Accept Fernlog').click();
