@@ -1,11 +1,16 @@
 import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
 
-const subscribeToAppearance = (listener: () => void) => {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
+/**
+ * Chromium skips a MediaQueryList's change event if its `matches` was read since the change. Every
+ * render reads the list of `Appearance`, so the subscription uses a separate one.
+ */
+const subscribeToColorScheme = (listener: () => void) => {
+  const mediaQueryList = window.matchMedia('(prefers-color-scheme: dark)');
+  mediaQueryList.addEventListener('change', listener);
+  return () => mediaQueryList.removeEventListener('change', listener);
 };
 
 /** The hook of react-native-web misses a change between a component's first render and its effect. */
 export const useColorScheme = () =>
-  useSyncExternalStore(subscribeToAppearance, Appearance.getColorScheme);
+  useSyncExternalStore(subscribeToColorScheme, Appearance.getColorScheme);

@@ -1,17 +1,34 @@
-import { renderHook } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import { useLayoutEffect } from 'react';
 import { Appearance } from 'react-native';
 import { useColorScheme } from '@/theme/useColorScheme.web';
 
-it('returns a color scheme that changed before the subscription', () => {
-  let systemScheme = 'light';
-  jest.spyOn(Appearance, 'getColorScheme').mockImplementation(() => systemScheme);
+const mediaQueryList = new EventTarget();
+let systemScheme: string;
 
+beforeEach(() => {
+  systemScheme = 'light';
+  jest.spyOn(Appearance, 'getColorScheme').mockImplementation(() => systemScheme);
+  window.matchMedia = () => mediaQueryList;
+});
+
+it('returns a color scheme that changed before the subscription', () => {
   const { result } = renderHook(() => {
     useLayoutEffect(() => {
       systemScheme = 'dark';
     }, []);
     return useColorScheme();
+  });
+
+  expect(result.current).toBe('dark');
+});
+
+it('returns a changed color scheme when Appearance emits no event', () => {
+  const { result } = renderHook(useColorScheme);
+
+  act(() => {
+    systemScheme = 'dark';
+    mediaQueryList.dispatchEvent(new Event('change'));
   });
 
   expect(result.current).toBe('dark');
