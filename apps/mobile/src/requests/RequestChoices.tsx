@@ -23,25 +23,28 @@ export const RequestChoices = ({ request }: Props) => {
     };
     return <WaitingMove move={waiting.move} onUndo={undo} />;
   }
+
+  const limitNote = fullness ? (
+    <Note icon={icons.hourglass} tone="warning">
+      {fullness}
+    </Note>
+  ) : null;
   if (direction === 'outgoing') {
     return (
-      <Button
-        label="Cancel request"
-        aria-label={`Cancel request to ${partnerApp.name}`}
-        variant="outline"
-        onPress={() => cancelRequest(request)}
-      />
+      <>
+        {limitNote}
+        <Button
+          label="Cancel request"
+          aria-label={`Cancel request to ${partnerApp.name}`}
+          variant="outline"
+          onPress={() => cancelRequest(request)}
+        />
+      </>
     );
   }
   return (
     <>
-      {fullness ? (
-        <Note icon={icons.hourglass} tone="warning">
-          {fullness}
-        </Note>
-      ) : (
-        <ShortDayNote />
-      )}
+      {limitNote ?? <ShortDayNote />}
       <ButtonRow>
         <Button
           label="Decline"

@@ -12,11 +12,13 @@ import { ListBody } from '@/components/templates';
 import { useSafetyMenu } from '@/discover/useSafetyMenu';
 import { useMyApps } from '@/listing';
 import { refreshTopics } from '@/offline';
+import { useMe } from '@/profile';
 import { explainRecord } from '@/record';
 import { NextDayReminder } from '@/reminders';
 import { icons } from '@/theme';
 import { EnoughPartners } from './EnoughPartners';
 import { pairKeyOf } from './moves';
+import { fullnessOf } from './offers';
 import { pendingQuery } from './queries';
 import { RefusedMoves } from './RefusedMoves';
 import { RequestChoices } from './RequestChoices';
@@ -38,8 +40,10 @@ export const RequestList = ({ direction, ties }: Props) => {
   const { cards, recent } = useRequestRows(direction, ties);
   const { ask, sheet } = useRequestSheet();
   const menu = useSafetyMenu();
-  const canAccept =
-    direction === 'incoming' && ties.some(({ standing }) => standing === 'incoming');
+  const { activeCount } = useMe();
+  const isAcceptable = ({ standing, partner }: Tie) =>
+    standing === 'incoming' && !fullnessOf(activeCount, partner.activeCount);
+  const canAccept = direction === 'incoming' && ties.some(isAcceptable);
 
   const renderCard = (request: Tie | Partnership) => {
     const { id: partnershipId, partner, partnerApp } = request;

@@ -59,6 +59,7 @@ export const RequestSheet = ({ wanted, myApps, onClose }: Props) => {
   const footer = crossing ? (
     <Button
       label="Accept their request"
+      disabled={fullness !== undefined}
       onPress={() => answerRequest(crossing, 'accept').then(onClose)}
     />
   ) : (
@@ -101,9 +102,8 @@ export const RequestSheet = ({ wanted, myApps, onClose }: Props) => {
         ))}
       </RowGroup>
       {crossing?.note ? <Callout>{crossing.note}</Callout> : null}
-      {crossing ? (
-        <DayOneNotice whenShort={<NextDayReminder />} />
-      ) : (
+      {crossing && !fullness ? <DayOneNotice whenShort={<NextDayReminder />} /> : null}
+      {crossing ? null : (
         <ControlledField
           control={note.control}
           name="note"

@@ -16,6 +16,8 @@ type Props = {
 
 const costOf = (count: number, activeCount: number) => {
   const free = MAX_ACTIVE_PARTNERSHIPS - activeCount;
+  if (free === 0)
+    return `You have ${MAX_ACTIVE_PARTNERSHIPS} active partnerships, the most allowed. New ones would have to wait.`;
   if (count > free)
     return `You have room for ${countOf(free, 'more swap')}. The rest would have to wait.`;
   const apps = countOf(count, activeCount > 0 ? 'more app' : 'app');
