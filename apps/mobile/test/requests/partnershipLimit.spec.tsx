@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MAX_ACTIVE_PARTNERSHIPS } from '@turnabout/shared';
 import {
   createDeveloper,
+  findHeading,
   listApp,
   press,
   renderApp,
@@ -59,4 +60,21 @@ describe('a recipient at the limit of active partnerships', () => {
 
     expect(await screen.findByText(/You have 20 active partnerships/)).toBeOnTheScreen();
   });
+});
+
+it('enables Accept on returning to Requests once the requester is below the limit', async () => {
+  const [requester, recipient] = await Promise.all([createDeveloperAtLimit(), createDeveloper()]);
+  await sendRequest(requester, recipient);
+  const { items } = await requester.api.listPartnerships({ query: { status: 'active' } });
+  renderApp('/requests', { as: recipient });
+  await screen.findByRole('button', { name: 'Accept Tide Clock', disabled: true });
+  await press(/Inbox/, 'tab');
+  await findHeading('Inbox');
+
+  await requester.api.leavePartnership({ params: { id: items[0].id }, body: {} });
+  await press(/Requests/, 'tab');
+
+  expect(
+    await screen.findByRole('button', { name: 'Accept Tide Clock', disabled: false }),
+  ).toBeOnTheScreen();
 });

@@ -5,12 +5,14 @@ import type { Standing } from '@/components/organisms/requests';
 import { TabScreen } from '@/navigation';
 import { pendingQuery } from '@/requests/queries';
 import { RequestList } from '@/requests/RequestList';
+import { useRefetchPartnersAtLimit } from '@/requests/useRefetchPartnersAtLimit';
 import { useTies } from '@/requests/useTies';
 
 export default function RequestsScreen() {
   const tab = useLocalSearchParams().tab === 'outgoing' ? 'outgoing' : 'incoming';
   const { dataUpdatedAt } = useQuery(pendingQuery);
   const ties = useTies();
+  useRefetchPartnersAtLimit();
 
   const withCount = (name: string, standing: Standing) => {
     const count = ties.filter((tie) => tie.standing === standing).length;
