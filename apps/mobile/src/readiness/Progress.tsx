@@ -5,6 +5,7 @@ import { Callout, PlayNotice } from '@/components/molecules';
 import { Prompt } from '@/components/organisms/partnerships';
 import {
   AtRiskCallout,
+  FinishedTestersCallout,
   hasDayCome,
   isWoundUp,
   ReadinessCard,
@@ -33,7 +34,13 @@ const NextStep = ({ app, readiness, onOpen, now }: Props & { now: Date }) => {
   }
   if (!hasDayCome(readiness, now)) {
     return (
-      <AtRiskCallout partners={readiness.partners} now={now} onAsk={() => askToStay(app.id)} />
+      <>
+        <FinishedTestersCallout
+          readiness={readiness}
+          onOpenRoster={() => openAppPage(app.id, 'roster')}
+        />
+        <AtRiskCallout partners={readiness.partners} now={now} onAsk={() => askToStay(app.id)} />
+      </>
     );
   }
   return (

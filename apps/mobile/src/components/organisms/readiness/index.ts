@@ -1,4 +1,5 @@
 export { AtRiskCallout } from './AtRiskCallout';
+export { FinishedTestersCallout } from './FinishedTestersCallout';
 export { ReadinessCard } from './ReadinessCard';
 export { ReadinessSummary } from './ReadinessSummary';
 export { TesterRow } from './TesterRow';
