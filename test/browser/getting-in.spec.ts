@@ -99,19 +99,22 @@ test('a tester clears an obstacle from the evidence form', async ({ server, open
   expect(await getTesterCount(swap)).toBe(1);
 });
 
-test('a tester with approved evidence is asked to confirm the steps that they skipped', async ({
-  server,
-  open,
-}) => {
-  const recipient = await server.developer();
-  const recipientApp = await listApp(recipient, {
-    admission: 'google_group',
-    groupLink: 'https://groups.google.com/g/fernlog-testers',
-  });
-  const { id, requester } = await activeSwap(server, { recipient, recipientApp });
-  await approve(recipient, await sendEvidence(requester, id));
+test.for([
+  ['google_group', 'Next: confirm that you joined and opted in'],
+  ['email_list', 'Next: confirm that you opted in'],
+])(
+  'a tester with approved evidence is asked to confirm the skipped steps of %s',
+  async ([admission, expectedLabel], { server, open }) => {
+    const recipient = await server.developer();
+    const recipientApp = await listApp(recipient, {
+      admission,
+      groupLink: 'https://groups.google.com/g/fernlog-testers',
+    });
+    const { id, requester } = await activeSwap(server, { recipient, recipientApp });
+    await approve(recipient, await sendEvidence(requester, id));
 
-  const phone = await open({ as: requester, path: '/tests' });
+    const phone = await open({ as: requester, path: '/tests' });
 
-  await expect(phone.getByText('Next: confirm that you joined and opted in')).toBeVisible();
-});
+    await expect(phone.getByText(expectedLabel)).toBeVisible();
+  },
+);

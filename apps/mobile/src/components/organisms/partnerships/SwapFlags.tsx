@@ -18,11 +18,19 @@ const MY_NEXT_STEP: Partial<Record<TesterStep, string>> = {
   opt_in: 'Next: opt in to the test',
 };
 
+/** Approved evidence shows that the tester completed these steps without recording them. */
+const SKIPPED_STEP_LABELS: Partial<Record<TesterStep, string>> = {
+  join_group: 'Next: confirm that you joined and opted in',
+  share_email: 'Next: confirm that you opted in',
+  opt_in: 'Next: confirm that you opted in',
+};
+
 const describeMyNextStep = ({ myProgress, myDays, partnerApp }: Partnership) => {
   if (openObstacle(myProgress)) return 'You said that you can’t install';
   const step = nextStepOf(myProgress, partnerApp.admission);
-  const hasSkippedSteps = step === 'join_group' && myDays.some(({ state }) => state === 'approved');
-  return hasSkippedSteps ? 'Next: confirm that you joined and opted in' : MY_NEXT_STEP[step];
+  const hasApprovedDay = myDays.some(({ state }) => state === 'approved');
+  const skippedStepLabel = hasApprovedDay ? SKIPPED_STEP_LABELS[step] : undefined;
+  return skippedStepLabel ?? MY_NEXT_STEP[step];
 };
 
 type Props = { swap: Partnership };
