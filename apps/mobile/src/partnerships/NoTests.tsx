@@ -2,18 +2,27 @@ import { countOf } from '@turnabout/shared';
 import { router } from 'expo-router';
 import { Callout, EmptyState } from '@/components/molecules';
 import { useIncomingCount } from '@/requests/useIncomingCount';
+import { useTies } from '@/requests/useTies';
 import { icons } from '@/theme';
 
 type Props = { hasHistory: boolean };
 
 export const NoTests = ({ hasHistory }: Props) => {
   const incoming = useIncomingCount();
+  const outgoingCount = useTies().filter(({ standing }) => standing === 'requested').length;
   const find = { label: 'Find partners', onPress: () => router.navigate('/') };
   const answer = {
     label: `Answer ${countOf(incoming, 'request')}`,
-    onPress: () => router.navigate('/requests'),
+    onPress: () => router.navigate('/requests?tab=incoming'),
   };
-  const action = incoming > 0 ? answer : find;
+  const seeOutgoing = {
+    label: `See ${countOf(outgoingCount, 'sent request')}`,
+    onPress: () => router.navigate('/requests?tab=outgoing'),
+  };
+
+  let action = find;
+  if (incoming > 0) action = answer;
+  else if (outgoingCount > 0) action = seeOutgoing;
   if (hasHistory)
     return (
       <Callout tone="accent" icon={icons.calendarCheck} title="No tests running" action={action} />
@@ -24,7 +33,7 @@ export const NoTests = ({ hasHistory }: Props) => {
       title="No tests yet"
       message="When you and a partner agree a swap, its 14 days start here."
       action={action}
-      secondaryAction={incoming > 0 ? find : undefined}
+      secondaryAction={action === find ? undefined : find}
     />
   );
 };

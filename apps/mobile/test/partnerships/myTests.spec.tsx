@@ -30,7 +30,17 @@ it('leads someone with no tests to the request that is waiting for them', async 
 
   await screen.findByText('No tests yet');
   await press('Answer 1 request');
-  await waitFor(() => expect(currentRoute()).toBe('/requests'));
+  await waitFor(() => expect(currentRoute()).toBe('/requests?tab=incoming'));
+});
+
+it('links someone with no tests to their outgoing requests', async () => {
+  const me = await createDeveloper();
+  await sendRequest(me, await createDeveloper('Imani Okoro'));
+  renderApp('/tests', { as: me });
+
+  await press('See 1 sent request');
+
+  await waitFor(() => expect(currentRoute()).toBe('/requests?tab=outgoing'));
 });
 
 it('counts today’s work on the card and the tab, and tests the most urgent app first', async () => {
