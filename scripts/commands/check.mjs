@@ -41,7 +41,8 @@ export async function main() {
   // Each suite has workers of its own, so two lanes fill a small machine.
   // The longest command is first, so that it does not run alone at the end.
   const queue = [
-    'npm run test:browser',
+    // A test that passes only on its retry is listed as flaky in the summary.
+    'npm run test:browser -- --retry=1',
     'npm test',
     'npm run lint',
     'npm run typecheck',
