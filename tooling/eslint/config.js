@@ -95,6 +95,20 @@ export const config = defineConfig(
     },
   },
   {
+    files: ['apps/mobile/test/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.name="expect"] > AwaitExpression > CallExpression:matches([callee.name=/^find/], [callee.property.name=/^findBy/])',
+          message:
+            'The element can unmount between the query and the assertion. Use waitFor(() => expect(screen.getBy…)).',
+        },
+      ],
+    },
+  },
+  {
     files: ['{apps,packages}/**'],
     ignores: TESTS,
     plugins: { turnabout: { rules: { 'import-direction': importDirection } } },

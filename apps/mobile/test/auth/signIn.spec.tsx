@@ -90,7 +90,9 @@ it('asks for a new code when the response to a correct one was lost', async () =
 
   await press('Sign in');
 
-  expect(await screen.findByText(/used up when the connection dropped/)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByText(/used up when the connection dropped/)).toBeOnTheScreen(),
+  );
 });
 
 it('takes a phone number as people type it', async () => {
@@ -107,7 +109,9 @@ it('takes a phone number as people type it', async () => {
   await findHeading('Check your messages');
   await fill('Sign-in code', (await codesSentTo(`+447400${line}`))[0]);
 
-  expect(await findHeading('Set up your profile')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('heading', { name: 'Set up your profile' })).toBeOnTheScreen(),
+  );
 });
 
 it('keeps the typed address when it is bad, or cannot be sent', async () => {
@@ -144,7 +148,9 @@ describe('the code screen', () => {
     await setStringAsync(`Your code is ${code.slice(0, 4)} ${code.slice(4)}. It lasts 10 minutes.`);
     await press('Paste');
 
-    expect(await findHeading('Set up your profile')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('heading', { name: 'Set up your profile' })).toBeOnTheScreen(),
+    );
   });
 
   it('offers a new code once its countdown has run out', async () => {
@@ -162,7 +168,7 @@ describe('the code screen', () => {
 
     await press('Change email address');
 
-    expect(await screen.findByLabelText('Email address')).toHaveDisplayValue(email);
+    await waitFor(() => expect(screen.getByLabelText('Email address')).toHaveDisplayValue(email));
   });
 });
 
@@ -172,7 +178,9 @@ it('returns to Profile setup while there is no name', async () => {
 
   await press('Sign out');
 
-  expect(await screen.findByRole('button', { name: 'Sign in with email' })).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Sign in with email' })).toBeOnTheScreen(),
+  );
 });
 
 it('starts at Welcome when a restored phone cannot open its tokens', async () => {
@@ -181,5 +189,7 @@ it('starts at Welcome when a restored phone cannot open its tokens', async () =>
 
   renderApp('/', { as: noor });
 
-  expect(await findHeading(/You test mine/)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('heading', { name: /You test mine/ })).toBeOnTheScreen(),
+  );
 });

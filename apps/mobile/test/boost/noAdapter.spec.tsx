@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { chosenAdapters } from '../../adapters.config';
 import { createDeveloper, listApp, renderApp } from '../support';
 
@@ -14,5 +14,5 @@ test('a bundle takes an adapter only from a setting that names a real file', () 
 test('without a billing adapter, Boosts are not on sale', async () => {
   const me = await createDeveloper();
   renderApp(`/apps/${(await listApp(me)).id}/boost`, { as: me });
-  expect(await screen.findByText('Boosts are not on sale')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Boosts are not on sale')).toBeOnTheScreen());
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button, Card, Name } from '@/components/atoms';
@@ -51,7 +51,7 @@ it('counts a field’s text as the server does, and shows the schema’s error b
   };
   render(<Form />);
   fireEvent.changeText(screen.getByLabelText('Note'), ' 🎉e\u0301a ');
-  expect(await screen.findByText('Too long.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Too long.')).toBeOnTheScreen());
   expect(screen.getByText('3/2')).toBeOnTheScreen();
 });
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import { Button, Input, Text } from '@/components/atoms';
 import { Sheet, TabBar } from '@/components/molecules';
@@ -67,13 +67,13 @@ describe('a list', () => {
 
   it('shows a skeleton until its first answer', async () => {
     renderList({ items: undefined });
-    expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByLabelText('Loading')).toBeOnTheScreen());
     expect(screen.queryByText('Nothing yet')).toBeNull();
   });
 
   it('shows its empty state for an empty answer', async () => {
     renderList({ items: [] });
-    expect(await screen.findByText('Nothing yet')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Nothing yet')).toBeOnTheScreen());
   });
 
   it('offers Retry when it fails with nothing to show', async () => {
@@ -85,7 +85,7 @@ describe('a list', () => {
 
   it('keeps its rows when a refresh fails', async () => {
     renderList({ items: ['Fernlog'], error });
-    expect(await screen.findByText('Fernlog')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Fernlog')).toBeOnTheScreen());
     expect(screen.queryByText(error.message)).toBeNull();
   });
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import Toast from 'react-native-toast-message';
@@ -69,8 +69,10 @@ it('says why a confirmed action failed, and lets it be tried again', async () =>
     />,
   );
   fireEvent.press(screen.getByRole('button', { name: 'Leave' }));
-  expect(await screen.findByText('No connection.')).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Leave', busy: false })).toBeEnabled();
+  await waitFor(() => expect(screen.getByText('No connection.')).toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Leave', busy: false })).toBeEnabled(),
+  );
 });
 
 it('keeps toasts clear of the system bars', () => {

@@ -1,16 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { ListingCard } from '@/components/organisms/discover/ListingCard';
-import {
-  createDeveloper,
-  fill,
-  findHeading,
-  listApp,
-  network,
-  press,
-  renderApp,
-  restartApp,
-} from '../support';
+import { createDeveloper, fill, listApp, network, press, renderApp, restartApp } from '../support';
 
 jest.mock('@/components/organisms/discover/ListingCard', () => ({
   ListingCard: jest.fn(),
@@ -56,7 +47,9 @@ describe('Discover', () => {
     await screen.findByText(/Showing what you saw/);
 
     fireEvent.press((await screen.findAllByTestId('listing'))[0]);
-    expect(await findHeading('To test it')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('heading', { name: 'To test it' })).toBeOnTheScreen(),
+    );
   });
 });
 
@@ -65,5 +58,5 @@ it('App detail says so when its app has been unlisted', async () => {
   const { id } = await listApp(owner);
   await owner.api.updateApp({ params: { id }, body: { status: 'unlisted' } });
   renderApp(`/apps/${id}`, { as: await createDeveloper() });
-  expect(await screen.findByText('This app is no longer listed')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('This app is no longer listed')).toBeOnTheScreen());
 });

@@ -72,7 +72,7 @@ it('drops, on return from the background, what has approved itself meanwhile', a
   const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 2 * REVIEW_WINDOW_MS);
   try {
     setAppState('active');
-    expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Nothing to review')).toBeOnTheScreen());
   } finally {
     clock.mockRestore();
   }

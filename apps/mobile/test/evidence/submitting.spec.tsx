@@ -73,7 +73,7 @@ it('explains a denied gallery, links to settings, and still offers the picker', 
   await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
   await press('Choose screenshots');
-  expect(await findPreview()).toBeOnTheScreen();
+  await findPreview();
 });
 
 it('learns that an upload arrived although its reply was lost', async () => {
@@ -134,7 +134,7 @@ it.each([
 
     await screen.findByDisplayValue('Typed before the picker.');
     await waitFor(() => expect(savedDrafts()).toHaveLength(1));
-    expect(await screen.findByText(count)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(count)).toBeOnTheScreen());
   },
 );
 
@@ -150,7 +150,9 @@ it('finds, on return from the background, that the day has ended', async () => {
     setAppState('active');
     await screen.findByText('Day 1 has ended');
     await press('Send evidence');
-    expect(await findHeading('The day has changed')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('heading', { name: 'The day has changed' })).toBeOnTheScreen(),
+    );
   } finally {
     clock.mockRestore();
   }
@@ -159,6 +161,6 @@ it('finds, on return from the background, that the day has ended', async () => {
 it('offers to copy the link when nothing can open the partner’s app', async () => {
   openURL.mockRejectedValue(new Error('No activity found'));
   await press('Open Tide Clock');
-  expect(await screen.findByRole('button', { name: 'Copy' })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Copy' })).toBeOnTheScreen());
   expect(openURL).toHaveBeenCalledWith(swap.partnerApp.testLink);
 });

@@ -89,7 +89,7 @@ describe('Add app', () => {
     await press('Discard');
     await findHeading('Discover');
     await restartApp('/apps/new');
-    expect(await screen.findByLabelText('App name')).toHaveDisplayValue('');
+    await waitFor(() => expect(screen.getByLabelText('App name')).toHaveDisplayValue(''));
   });
 
   test('makes one app, with the latest typing, when a reply is lost', async () => {
@@ -115,14 +115,16 @@ describe('Add app', () => {
     await restartApp('/my-apps');
     await screen.findByText('1 of 5 apps');
     await press('Add an app');
-    expect(await screen.findByLabelText('App name')).toHaveDisplayValue('');
+    await waitFor(() => expect(screen.getByLabelText('App name')).toHaveDisplayValue(''));
   });
 
   test('names the app that already has the package', async () => {
     await listApp(await openAddApp(), { name: 'Old fern', packageName: PACKAGE });
     await fillInFernlog();
     await press('Save and list');
-    expect(await screen.findByText(/Old fern already has this package name/)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText(/Old fern already has this package name/)).toBeOnTheScreen(),
+    );
   });
 
   test('leads back to where it was opened for, but never out of the app', async () => {
@@ -140,7 +142,7 @@ describe('Add app', () => {
     await Promise.all([1, 2, 3, 4, 5].map(() => listApp(me)));
     renderApp('/apps/new', { as: me });
     await press('Go to My Apps');
-    expect(await screen.findByRole('button', { name: 'Add an app' })).toBeDisabled();
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Add an app' })).toBeDisabled());
   });
 });
 
@@ -178,6 +180,6 @@ describe('Edit app', () => {
   test('does not open for someone else’s app', async () => {
     const { id } = await listApp(await createDeveloper());
     renderApp(`/apps/${id}/edit`, { as: await createDeveloper() });
-    expect(await screen.findByText('This is not one of your apps')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('This is not one of your apps')).toBeOnTheScreen());
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { Button } from '@/components/atoms';
 import { StackPage } from '@/components/templates';
@@ -30,7 +30,7 @@ it('opens each of the five tabs', async () => {
 
   for (const name of ['My Tests', 'Requests', 'Inbox', 'My Apps', 'Discover']) {
     await press(name, 'tab');
-    expect(await findHeading(name)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByRole('heading', { name })).toBeOnTheScreen());
   }
 });
 
@@ -53,7 +53,7 @@ it('lets a saved form go without a question', async () => {
 
   await press('Save');
 
-  expect(await findHeading('Discover')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('heading', { name: 'Discover' })).toBeOnTheScreen());
 });
 
 it('offers a way on from an address that leads nowhere', async () => {
@@ -61,7 +61,7 @@ it('offers a way on from an address that leads nowhere', async () => {
 
   await press('Go to Turnabout');
 
-  expect(await findHeading('Discover')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('heading', { name: 'Discover' })).toBeOnTheScreen());
 });
 
 it('offers a way on from a screen that breaks', async () => {
@@ -76,7 +76,9 @@ it('offers a way on from a screen that breaks', async () => {
   isBroken = false;
   await press('Try again');
 
-  expect(await findHeading(/Mended|Discover/)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('heading', { name: /Mended|Discover/ })).toBeOnTheScreen(),
+  );
   quiet.mockRestore();
 });
 

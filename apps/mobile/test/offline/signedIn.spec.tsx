@@ -61,7 +61,7 @@ beforeEach(async () => {
 it('shows a change from another device as it happens', async () => {
   await noor.api.updateMe({ body: { displayName: 'Noor R.' } });
 
-  expect(await findHeading('Noor R.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('heading', { name: 'Noor R.' })).toBeOnTheScreen());
 });
 
 it('starts with no network from what it saw, under the banner, and catches up later', async () => {
@@ -124,7 +124,7 @@ it('leaves nothing of a user behind at sign-out, even offline', async () => {
   await waitFor(() => expect([...storedKeys(), ...keystore.keys()]).toEqual(ofTheDevice));
   network.goOnline();
   await signInAs((await createDeveloper('Imani Okoro')).email);
-  expect(await findHeading('Discover')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('heading', { name: 'Discover' })).toBeOnTheScreen());
 });
 
 it('keeps the queue and drafts for the next sign-in when the server ends this one', async () => {

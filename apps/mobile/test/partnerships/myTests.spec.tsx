@@ -83,7 +83,9 @@ it('opens a partnership for the first time with no connection', async () => {
   network.goOffline();
   await restartApp('/tests');
   await press(/Tide Clock/, 'link');
-  expect(await findHeading('Day 1 of 14')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('heading', { name: 'Day 1 of 14' })).toBeOnTheScreen(),
+  );
 });
 
 it('does not mark a tester as added who arrived after the sheet was opened', async () => {

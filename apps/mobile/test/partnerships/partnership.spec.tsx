@@ -101,5 +101,5 @@ it('sends a link to a request on to Requests, and shows a stranger nothing', asy
   await screen.findByRole('button', { name: 'Open Requests' });
 
   await restartApp(`/partnerships/${id}`, { as: await createDeveloper('Luka B.') });
-  expect(await screen.findByText('No such partnership')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('No such partnership')).toBeOnTheScreen());
 });

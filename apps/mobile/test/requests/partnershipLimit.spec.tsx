@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { MAX_ACTIVE_PARTNERSHIPS } from '@turnabout/shared';
 import {
   createDeveloper,
@@ -51,14 +51,18 @@ describe('a recipient at the limit of active partnerships', () => {
   it('is shown as such on the outgoing request', async () => {
     renderApp('/requests?tab=outgoing', { as: requester });
 
-    expect(await screen.findByText(/They have 20 active partnerships/)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText(/They have 20 active partnerships/)).toBeOnTheScreen(),
+    );
   });
 
   it('sees the limit under the suggested partners', async () => {
     const secondApp = await listApp(recipient);
     renderApp(`/apps/${secondApp.id}/testers`, { as: recipient });
 
-    expect(await screen.findByText(/You have 20 active partnerships/)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText(/You have 20 active partnerships/)).toBeOnTheScreen(),
+    );
   });
 });
 
@@ -74,7 +78,9 @@ it('enables Accept on returning to Requests once the requester is below the limi
   await requester.api.leavePartnership({ params: { id: items[0].id }, body: {} });
   await press(/Requests/, 'tab');
 
-  expect(
-    await screen.findByRole('button', { name: 'Accept Tide Clock', disabled: false }),
-  ).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(
+      screen.getByRole('button', { name: 'Accept Tide Clock', disabled: false }),
+    ).toBeOnTheScreen(),
+  );
 });

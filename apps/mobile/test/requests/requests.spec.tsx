@@ -94,7 +94,7 @@ describe('the request sheet', () => {
     renderApp(`/apps/${second.id}`, { as: me });
     await press('Request partnership');
 
-    expect(await screen.findByText(/They already test this app/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/They already test this app/)).toBeOnTheScreen());
     expect(screen.getByText(/They have 20 active partnerships/)).toBeOnTheScreen();
   });
 });

@@ -50,7 +50,7 @@ describe('a report', () => {
 
     network.goOnline();
     await choose('Report partner');
-    expect(await screen.findByDisplayValue('Threats')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByDisplayValue('Threats')).toBeOnTheScreen());
     await press('Send report');
     await findHeading('Block Imani Okoro too?');
     await press('Not now');

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
 import { saveDraft } from '@/offline';
 import { signInAs } from '../auth/steps';
@@ -51,7 +51,7 @@ it('says so, and deletes nothing, while offline', async () => {
   await findHeading('Delete account');
   network.goOffline();
   await confirmDeletion();
-  expect(await screen.findByText(/can’t be reached/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen());
   await expect(noor.api.getMe()).resolves.toMatchObject({ status: 'active' });
 });
 

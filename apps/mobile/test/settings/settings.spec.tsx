@@ -52,7 +52,7 @@ describe('editing the profile', () => {
     await fill('Display name', 'N');
     await fill('Play email (optional)', 'noor@');
     await press('Save');
-    expect(await screen.findByText('Use at least 2 characters.')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Use at least 2 characters.')).toBeOnTheScreen());
     expect(screen.getByText(/Enter an email address/)).toBeOnTheScreen();
     expect((await noor.api.getMe()).displayName).toBe('Noor Rahman');
   });
@@ -61,7 +61,7 @@ describe('editing the profile', () => {
     await fill('Short bio (optional)', 'Plant apps');
     network.goOffline();
     await press('Save');
-    expect(await screen.findByText(/can’t be reached/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/can’t be reached/)).toBeOnTheScreen());
 
     await press('Close');
     await press('Keep editing');
@@ -90,8 +90,10 @@ describe('a notification toggle', () => {
     await openSettings();
     network.goOffline();
     await press('Chat', 'switch');
-    expect(await screen.findByText('That wasn’t saved')).toBeOnTheScreen();
-    expect(await screen.findByRole('switch', { name: 'Chat', checked: true })).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('That wasn’t saved')).toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.getByRole('switch', { name: 'Chat', checked: true })).toBeOnTheScreen(),
+    );
   });
 });
 
@@ -121,7 +123,7 @@ describe('signing out', () => {
     await openSettings();
     await act(() => saveDraft({ name: 'note', version: 1, schema: z.string() }, 'one', 'Half a'));
     await press('Sign out');
-    expect(await screen.findByText('1 thing hasn’t been sent')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('1 thing hasn’t been sent')).toBeOnTheScreen());
   });
 });
 
@@ -129,7 +131,7 @@ it('shows the terms and the privacy notice, with the operator, to someone signed
   renderApp('/welcome');
   await press('Terms', 'link');
   await findHeading('What is not allowed');
-  expect(await screen.findByText('operator@example.com')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('operator@example.com')).toBeOnTheScreen());
 
   await press('Privacy notice', 'tab');
   await findHeading('Who sees it');
