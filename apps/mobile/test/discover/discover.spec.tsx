@@ -22,9 +22,13 @@ const openDiscover = async (fields = {}) => {
 describe('Discover', () => {
   it('draws no card again for a typed letter', async () => {
     await openDiscover();
-    ListingCard.mockClear();
+    // The first event also flushes any render that a response has scheduled.
     fireEvent.changeText(screen.getByLabelText(SEARCH), 't');
-    expect(screen.getByDisplayValue('t')).toBeOnTheScreen();
+    ListingCard.mockClear();
+
+    fireEvent.changeText(screen.getByLabelText(SEARCH), 'ti');
+
+    expect(screen.getByDisplayValue('ti')).toBeOnTheScreen();
     expect(ListingCard).not.toHaveBeenCalled();
   });
 
