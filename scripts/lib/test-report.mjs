@@ -7,8 +7,8 @@ const MAX_MESSAGE_LENGTH = 240;
 export const FAILURE_LINE = /^(?:Failed|Flaky) test: .*$/gm;
 
 /**
- * The JSON report of Jest and Vitest.
- * @typedef {{ fullName: string, status: string, failureMessages: string[] }} TestResult
+ * The JSON report of Jest and Vitest. Jest puts the errors of earlier attempts in `retryReasons`.
+ * @typedef {{ fullName: string, status: string, failureMessages: string[], retryReasons?: string[] }} TestResult
  * @typedef {{ testResults?: { name: string, assertionResults: TestResult[] }[] }} TestReport
  */
 
@@ -23,8 +23,8 @@ const shortenMessage = (message) =>
 export function formatFailures({ testResults = [] }) {
   const lines = [];
   for (const { name: filePath, assertionResults } of testResults) {
-    for (const { fullName, status, failureMessages } of assertionResults) {
-      const [message] = failureMessages;
+    for (const { fullName, status, failureMessages, retryReasons = [] } of assertionResults) {
+      const [message] = [...failureMessages, ...retryReasons];
       if (message === undefined) continue;
       const label = status === 'passed' ? 'Flaky' : 'Failed';
       lines.push(`${label} test: ${basename(filePath)} > ${fullName}: ${shortenMessage(message)}`);

@@ -1,11 +1,11 @@
 import { expect, it } from 'vitest';
 import { FAILURE_LINE, formatFailures } from '../../../scripts/lib/test-report.mjs';
 
-const createReport = (status: string, failureMessages: string[]) => ({
+const createReport = (status: string, failureMessages: string[], retryReasons?: string[]) => ({
   testResults: [
     {
       name: '/project/test/chat.spec.ts',
-      assertionResults: [{ fullName: 'sends a message', status, failureMessages }],
+      assertionResults: [{ fullName: 'sends a message', status, failureMessages, retryReasons }],
     },
   ],
 });
@@ -24,6 +24,12 @@ it('formats a failed test and its error as one line', () => {
 
 it('reports a test that passed on a retry as flaky', () => {
   expect(formatFailures(createReport('passed', ['Timeout']))).toEqual([
+    'Flaky test: chat.spec.ts > sends a message: Timeout',
+  ]);
+});
+
+it('reads the first attempt’s error from Jest’s retryReasons', () => {
+  expect(formatFailures(createReport('passed', [], ['Timeout']))).toEqual([
     'Flaky test: chat.spec.ts > sends a message: Timeout',
   ]);
 });
