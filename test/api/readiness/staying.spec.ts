@@ -151,6 +151,21 @@ it('asks only those at risk to stay, once a day, and lets them say no', async ()
   expect(await timesAsked()).toEqual([0, 1, 2]);
 });
 
+it('asks the finished group to stay, except those who declined or never opted in', async () => {
+  const test = await closedTest(server);
+  const [first, second, declined] = await test.optedIn(3, { promising: false });
+  const neverOptedIn = await test.swapWith();
+  await test.owner.post(`${test.path}/ask-to-stay`, { testerId: declined.tester.id });
+  await declined.takeBack();
+  await test.goTo(16, 1);
+  const [atRisk] = await test.optedIn(1, { promising: false });
+
+  await test.owner.post(`${test.path}/ask-to-stay`, { group: 'finished' });
+
+  const stays = await Promise.all([first, second, declined, neverOptedIn, atRisk].map(staysOf));
+  expect(stays).toMatchObject([[{ state: 'asked' }], [{ state: 'asked' }], [], [], []]);
+});
+
 it('adds an at-risk tester who declined to stay to toFindCount', async () => {
   const test = await closedTest(server);
   await test.addFriends(11, 1, 0);

@@ -28,7 +28,7 @@ export class ReadinessController {
     @Caller() { userId }: SignedIn,
     @Input() { params, body }: InputOf<typeof endpoints.askToStay>,
   ) {
-    return this.roster.askToStay(userId, params.id, body.testerId);
+    return this.roster.askToStay(userId, params.id, body);
   }
 
   @Route(endpoints.releaseTesters)

@@ -2,12 +2,14 @@ import { Injectable } from '@nestjs/common';
 import {
   awaitsRelease,
   canBeAskedToStay,
+  canCountAgain,
   DAY_MS,
   foldForSearch,
   isSameUtcDay,
   MAX_OUTSIDE_TESTERS,
   MINUTE_MS,
   type NotificationType,
+  type TesterGroup,
 } from '@turnabout/shared';
 import { and, eq, isNull } from 'drizzle-orm';
 import { OwnApps } from '../apps/own-apps';
@@ -41,14 +43,18 @@ export class RosterService {
     private readonly readiness: ReadinessService,
   ) {}
 
-  askToStay(ownerId: string, appId: string, testerId?: string) {
+  askToStay(
+    ownerId: string,
+    appId: string,
+    { testerId, group }: { testerId?: string; group: TesterGroup },
+  ) {
     return this.change(ownerId, appId, async (tx, roster, now) => {
-      const meant = testerId
-        ? [requirePartner(roster, testerId)]
-        : roster.partners.filter(
-            ({ isAtRisk, hasDeclinedToStay }) => isAtRisk && !hasDeclinedToStay,
-          );
-      const asked = meant
+      const testersByGroup = {
+        at_risk: roster.partners.filter((tester) => tester.isAtRisk && !tester.hasDeclinedToStay),
+        finished: roster.partners.filter(canCountAgain),
+      };
+      const selected = testerId ? [requirePartner(roster, testerId)] : testersByGroup[group];
+      const asked = selected
         .filter(canBeAskedToStay)
         .filter(({ askedToStayAt }) => !isSameUtcDay(askedToStayAt, now));
       await mark(tx, appId, asked, { askedToStayAt: now, hasAnswered: false, releasedAt: null });

@@ -37,9 +37,14 @@ const NextStep = ({ app, readiness, onOpen, now }: Props & { now: Date }) => {
       <>
         <FinishedTestersCallout
           readiness={readiness}
-          onOpenRoster={() => openAppPage(app.id, 'roster')}
+          now={now}
+          onAsk={() => askToStay(app.id, { group: 'finished' })}
         />
-        <AtRiskCallout partners={readiness.partners} now={now} onAsk={() => askToStay(app.id)} />
+        <AtRiskCallout
+          partners={readiness.partners}
+          now={now}
+          onAsk={() => askToStay(app.id, { group: 'at_risk' })}
+        />
       </>
     );
   }

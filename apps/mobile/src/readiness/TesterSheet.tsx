@@ -66,7 +66,7 @@ const movesOn = (id: string, { id: testerId, partner }: Tester, now: Date): Menu
     detail: isAsked ? 'You asked today' : undefined,
     icon: icons.handshake,
     disabled: isAsked,
-    onPress: () => askToStay(id, testerId),
+    onPress: () => askToStay(id, { testerId }),
   };
   return [
     ...(canBeAskedToStay(partner) ? [ask] : []),

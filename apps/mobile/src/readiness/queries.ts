@@ -1,5 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
-import type { Readiness } from '@turnabout/shared';
+import type { Readiness, TesterGroup } from '@turnabout/shared';
 import { api, messageOf } from '@/api';
 import { showToast } from '@/components/molecules';
 import { queryClient, refreshTopics } from '@/offline';
@@ -36,6 +36,7 @@ export const reportMove = (
     (error: unknown) => showToast({ message: messageOf(error), tone: 'danger' }),
   );
 
-/** Without a tester, it asks all who are at risk. */
-export const askToStay = (id: string, testerId?: string): Promise<void> =>
-  reportMove(id, api.askToStay({ params: { id }, body: { testerId } }), 'Asked to stay.');
+export const askToStay = (
+  id: string,
+  body: { testerId: string } | { group: TesterGroup },
+): Promise<void> => reportMove(id, api.askToStay({ params: { id }, body }), 'Asked to stay.');

@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { FinishedTestersCallout } from '@/components/organisms/readiness';
 import { render } from '../support';
 
+const NOW = new Date('2027-01-17T09:00:00.000Z');
+
 const FINISHED_TESTER = {
+  displayName: 'Ada',
+  askedToStayAt: null,
   standing: 'finished',
   since: '2027-01-01T09:00:00.000Z',
   isPromised: false,
@@ -12,12 +16,27 @@ const FINISHED_TESTER = {
 };
 
 const renderCallout = (partners: object[], toFindCount = 1) =>
-  render(<FinishedTestersCallout readiness={{ partners, toFindCount }} onOpenRoster={jest.fn()} />);
+  render(
+    <FinishedTestersCallout readiness={{ partners, toFindCount }} now={NOW} onAsk={jest.fn()} />,
+  );
 
 it('counts the testers who finished without a promise', () => {
   renderCallout([FINISHED_TESTER, FINISHED_TESTER]);
 
   expect(screen.getByText('2 testers could count again')).toBeOnTheScreen();
+});
+
+it('offers to ask a tester who was last asked yesterday', () => {
+  renderCallout([{ ...FINISHED_TESTER, askedToStayAt: '2027-01-16T23:00:00.000Z' }]);
+
+  expect(screen.getByRole('button', { name: 'Ask them' })).toBeOnTheScreen();
+});
+
+it('has no button once every tester was asked today', () => {
+  renderCallout([{ ...FINISHED_TESTER, askedToStayAt: '2027-01-17T08:00:00.000Z' }]);
+
+  expect(screen.getByText(/^You have asked .?Ada.? to stay/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button')).toBeNull();
 });
 
 it.each([

@@ -64,6 +64,13 @@ export const announcementSchema = z.object({
 });
 
 const testerParams = idParams.extend({ testerId: idSchema });
+const testerGroupSchema = z
+  .enum(['at_risk', 'finished'])
+  .describe(
+    'Used without `testerId`: those who may leave early, or those who finished with no promise. Neither includes anyone who declined.',
+  );
+export type TesterGroup = z.output<typeof testerGroupSchema>;
+
 const onMyTest = { method: 'POST', params: idParams, reply: readinessSchema } as const;
 
 export const readinessEndpoints = {
@@ -76,8 +83,8 @@ export const readinessEndpoints = {
   askToStay: endpoint({
     ...onMyTest,
     path: '/apps/:id/ask-to-stay',
-    summary: 'Ask one tester, or all who are at risk, to stay opted in. Each is asked once a day',
-    body: z.object({ testerId: idSchema.optional() }),
+    summary: 'Ask one tester, or a group, to stay opted in. Each is asked once a day',
+    body: z.object({ testerId: idSchema.optional(), group: testerGroupSchema.default('at_risk') }),
   }),
   releaseTesters: endpoint({
     ...onMyTest,

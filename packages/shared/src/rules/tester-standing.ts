@@ -7,6 +7,17 @@ type Standing<Fact extends keyof PartnerTester> = Pick<PartnerTester, 'standing'
 export const canBeAskedToStay = (tester: Standing<'isPromised' | 'isReachable'>): boolean =>
   tester.isReachable && !tester.isPromised && !['left', 'uncounted'].includes(tester.standing);
 
+/** Whether a late promise would keep their opt-in date, which no replacement can. */
+export const canCountAgain = (
+  tester: Standing<'isPromised' | 'isReachable' | 'hasDeclinedToStay'> &
+    Record<'since' | 'releasedAt', Instant | null>,
+): boolean =>
+  tester.standing === 'finished' &&
+  tester.since !== null &&
+  tester.releasedAt === null &&
+  !tester.hasDeclinedToStay &&
+  canBeAskedToStay(tester);
+
 export const awaitsRelease = (
   tester: Standing<'isDeleted'> & { releasedAt: Instant | null },
 ): boolean => tester.standing !== 'left' && !tester.isDeleted && tester.releasedAt === null;

@@ -1,19 +1,9 @@
 import { countOf, isSameUtcDay, type PartnerTester } from '@turnabout/shared';
 import { icons } from '@/theme';
 import { Callout } from '../../molecules';
-import { isolated } from '../partnerships/wording';
-
-const MOST_NAMED = 4;
+import { formatNames } from './formatNames';
 
 type Props = { partners: PartnerTester[]; now: Date; onAsk: () => unknown };
-
-const namesOf = (people: PartnerTester[]): string => {
-  const names = people.map(({ displayName }) => isolated(displayName));
-  if (names.length > MOST_NAMED)
-    names.splice(MOST_NAMED - 1, Infinity, `${names.length - MOST_NAMED + 1} more`);
-  const last = names.pop() ?? '';
-  return names.length > 0 ? `${names.join(', ')} and ${last}` : last;
-};
 
 /** Names those whose swaps finish before the day to apply, with no promise to stay. */
 export const AtRiskCallout = ({ partners, now, onAsk }: Props) => {
@@ -23,9 +13,9 @@ export const AtRiskCallout = ({ partners, now, onAsk }: Props) => {
   const undecided = atRisk.filter(({ hasDeclinedToStay }) => !hasDeclinedToStay);
   const canAsk = undecided.some((one) => one.isReachable && !isSameUtcDay(one.askedToStayAt, now));
   const sentences = [
-    declined.length > 0 && `${namesOf(declined)} said no to staying.`,
-    canAsk && `No promise yet from ${namesOf(undecided)}.`,
-    !canAsk && undecided.length > 0 && `You have asked ${namesOf(undecided)} to stay.`,
+    declined.length > 0 && `${formatNames(declined)} said no to staying.`,
+    canAsk && `No promise yet from ${formatNames(undecided)}.`,
+    !canAsk && undecided.length > 0 && `You have asked ${formatNames(undecided)} to stay.`,
   ];
   return (
     <Callout

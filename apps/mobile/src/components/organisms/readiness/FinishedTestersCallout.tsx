@@ -1,28 +1,28 @@
-import { canBeAskedToStay, countOf, type PartnerTester, type Readiness } from '@turnabout/shared';
+import { canCountAgain, countOf, isSameUtcDay, type Readiness } from '@turnabout/shared';
 import { icons } from '@/theme';
 import { Callout } from '../../molecules';
+import { formatNames } from './formatNames';
 
-type Props = { readiness: Readiness; onOpenRoster: () => void };
+type Props = { readiness: Readiness; now: Date; onAsk: () => unknown };
 
-const canCountAgain = (tester: PartnerTester): boolean =>
-  tester.standing === 'finished' &&
-  tester.since !== null &&
-  tester.releasedAt === null &&
-  !tester.hasDeclinedToStay &&
-  canBeAskedToStay(tester);
+/** Offers to ask finished testers to stay, while the app needs more testers. */
+export const FinishedTestersCallout = ({ readiness, now, onAsk }: Props) => {
+  const finishedTesters = readiness.partners.filter(canCountAgain);
+  if (finishedTesters.length === 0 || readiness.toFindCount === 0) return null;
 
-/** Points to testers whose late promise would keep their opt-in date, unlike a replacement. */
-export const FinishedTestersCallout = ({ readiness, onOpenRoster }: Props) => {
-  const finishedCount = readiness.partners.filter(canCountAgain).length;
-  if (finishedCount === 0 || readiness.toFindCount === 0) return null;
+  const names = formatNames(finishedTesters);
+  const canAsk = finishedTesters.some(({ askedToStayAt }) => !isSameUtcDay(askedToStayAt, now));
+  const status = canAsk
+    ? `${names} finished with no promise to stay.`
+    : `You have asked ${names} to stay.`;
   return (
     <Callout
       tone="accent"
       icon={icons.handshake}
-      title={`${countOf(finishedCount, 'tester')} could count again`}
-      action={{ label: 'See who', onPress: onOpenRoster }}
+      title={`${countOf(finishedTesters.length, 'tester')} could count again`}
+      action={canAsk ? { label: 'Ask them', onPress: onAsk } : undefined}
     >
-      They finished with no promise to stay. Ask them: anyone who never opted out keeps their days.
+      {`${status} Anyone who never opted out keeps their days.`}
     </Callout>
   );
 };
