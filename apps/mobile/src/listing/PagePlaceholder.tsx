@@ -3,14 +3,15 @@ import { router } from 'expo-router';
 import { DetailSkeleton, EmptyState, ErrorState } from '@/components/molecules';
 import { StackPage } from '@/components/templates';
 import { goBack } from '@/navigation';
+import { isRefetchingOnMount } from '@/offline';
 import { icons } from '@/theme';
 import { MY_APPS_ROUTE } from './routes';
 
 type Props = { title: string; query: UseQueryResult };
 
-const reasonOf = ({ error, isFetching, refetch }: UseQueryResult) => {
-  if (isFetching) return <DetailSkeleton />;
-  if (error) return <ErrorState message={error.message} onRetry={refetch} />;
+const renderBody = (query: UseQueryResult) => {
+  if (query.isPending || isRefetchingOnMount(query)) return <DetailSkeleton />;
+  if (query.error) return <ErrorState message={query.error.message} onRetry={query.refetch} />;
   return (
     <EmptyState
       icon={icons.layoutGrid}
@@ -24,6 +25,6 @@ const reasonOf = ({ error, isFetching, refetch }: UseQueryResult) => {
 /** Stands in for a page about one of my apps, while a query has not brought what it needs. */
 export const PagePlaceholder = ({ title, query }: Props) => (
   <StackPage title={title} onClose={goBack}>
-    {reasonOf(query)}
+    {renderBody(query)}
   </StackPage>
 );

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { DAY_MS } from '@turnabout/shared';
 import { useMemo } from 'react';
+import { useQueryError } from '@/offline';
 import { useNow } from '@/time';
 import { findInLists, partnershipQuery } from './queries';
 import { atTime } from './atTime';
@@ -8,7 +9,9 @@ import { atTime } from './atTime';
 /** One partnership as it stands today. It opens at once from My Tests' copy, offline too. */
 export const usePartnership = (id: string) => {
   const today = useNow(DAY_MS);
-  const { data, dataUpdatedAt, error, refetch } = useQuery(partnershipQuery(id));
+  const query = useQuery(partnershipQuery(id));
+  const { data, dataUpdatedAt, refetch } = query;
+  const error = useQueryError(query);
   const { swap: listed, updatedAt: listedAt = 0 } = findInLists(id);
   const [latest, updatedAt] =
     listed && listedAt > dataUpdatedAt ? [listed, listedAt] : [data, dataUpdatedAt];

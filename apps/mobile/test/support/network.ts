@@ -12,6 +12,7 @@ const listeners = new Set<(state: NetworkState) => void>();
 const sockets = new Set<WebSocket>();
 let isOnline = true;
 let replyToLose: RegExp | undefined;
+let isPaused = false;
 
 // Android calls a closed or filtered network unreachable, even though our server answers.
 const state = () => ({
@@ -36,7 +37,12 @@ export const network = {
   loseNextReply: (call: RegExp) => {
     replyToLose = call;
   },
+  /** Later calls stay pending, as on a stalled connection. */
+  pauseRequests: () => {
+    isPaused = true;
+  },
   reset: () => {
+    isPaused = false;
     isOnline = true;
     replyToLose = undefined;
     network.calls = [];
@@ -79,6 +85,7 @@ export class PhoneRequest extends NodeRequest {
   send(body) {
     if (!isOnline) return void Promise.resolve().then(() => this.onerror());
     network.calls.push(this.call);
+    if (isPaused) return;
     if (replyToLose?.test(this.call)) {
       replyToLose = undefined;
       this.onloadend = () => this.onerror();

@@ -8,7 +8,7 @@ import { AbsentApp } from '@/discover/AbsentApp';
 import { findCard, listingQuery } from '@/discover/queries';
 import { useSafetyMenu } from '@/discover/useSafetyMenu';
 import { goBack } from '@/navigation';
-import { ConnectionBanner } from '@/offline';
+import { ConnectionBanner, useQueryError } from '@/offline';
 import { useMe } from '@/profile';
 import { explainRecord } from '@/record';
 import { RequestBar } from '@/requests/RequestBar';
@@ -16,7 +16,9 @@ import { icons } from '@/theme';
 
 export default function AppDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: detail, error, refetch, dataUpdatedAt } = useQuery(listingQuery(id));
+  const query = useQuery(listingQuery(id));
+  const { data: detail, refetch, dataUpdatedAt } = query;
+  const error = useQueryError(query);
   const listing = detail ?? findCard(id);
   const isMine = listing?.ownerId === useMe().id;
   const menu = useSafetyMenu();

@@ -4,6 +4,7 @@ import { StackPage } from '@/components/templates';
 import { evidenceQuery } from '@/evidence/queries';
 import { Unanswered } from '@/evidence/Unanswered';
 import { goBack } from '@/navigation';
+import { useQueryError } from '@/offline';
 import { ShotViewer } from '@/pictures';
 import { AlwaysDark } from '@/theme';
 import { useNow, whenItWas } from '@/time';
@@ -11,6 +12,7 @@ import { useNow, whenItWas } from '@/time';
 export default function ScreenshotScreen() {
   const { id, imageId } = useLocalSearchParams<{ id: string; imageId: string }>();
   const query = useQuery(evidenceQuery(id));
+  const error = useQueryError(query);
   const now = useNow();
   const evidence = query.data?.find(({ imageRefs }) => imageRefs.includes(imageId));
 
@@ -30,7 +32,7 @@ export default function ScreenshotScreen() {
           />
         </StackPage>
       ) : (
-        <Unanswered title="Screenshots" query={query} />
+        <Unanswered title="Screenshots" query={{ error, refetch: query.refetch }} />
       )}
     </AlwaysDark>
   );
