@@ -34,6 +34,7 @@ export * from './rules/day-states';
 export * from './rules/days';
 export * from './rules/getting-in';
 export * from './rules/notification-wording';
+export * from './rules/partnership-limit';
 export * from './rules/play-emails';
 export * from './rules/readiness';
 export * from './rules/reliability';

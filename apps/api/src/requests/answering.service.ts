@@ -1,5 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { MAX_ACTIVE_PARTNERSHIPS, type NotificationType, utcDateOf } from '@turnabout/shared';
+import {
+  isAtPartnershipLimit,
+  MAX_ACTIVE_PARTNERSHIPS,
+  type NotificationType,
+  utcDateOf,
+} from '@turnabout/shared';
 import { and, eq, or } from 'drizzle-orm';
 import { Conversations } from '../chat/conversations';
 import type { Tx } from '../db/database';
@@ -66,7 +71,7 @@ export class AnsweringService {
     if (people.length < 2) {
       throw ApiError.conflict('partner_unavailable', 'This developer is no longer available.');
     }
-    const full = people.filter(({ activeCount }) => activeCount >= MAX_ACTIVE_PARTNERSHIPS);
+    const full = people.filter(({ activeCount }) => isAtPartnershipLimit(activeCount));
     const limit = `${MAX_ACTIVE_PARTNERSHIPS} active partnerships. You can accept when one is over.`;
     if (full.some(({ id }) => id === userId)) {
       throw ApiError.conflict('too_many_partnerships', `You already have ${limit}`);

@@ -1,18 +1,19 @@
 import { countOf } from '@turnabout/shared';
 import { router } from 'expo-router';
 import { Callout, EmptyState } from '@/components/molecules';
-import { useIncomingCount } from '@/requests/useIncomingCount';
+import { countTies } from '@/requests/ties';
 import { useTies } from '@/requests/useTies';
 import { icons } from '@/theme';
 
 type Props = { hasHistory: boolean };
 
 export const NoTests = ({ hasHistory }: Props) => {
-  const incoming = useIncomingCount();
-  const outgoingCount = useTies().filter(({ standing }) => standing === 'requested').length;
+  const ties = useTies();
+  const incomingCount = countTies(ties, 'incoming');
+  const outgoingCount = countTies(ties, 'requested');
   const find = { label: 'Find partners', onPress: () => router.navigate('/') };
   const answer = {
-    label: `Answer ${countOf(incoming, 'request')}`,
+    label: `Answer ${countOf(incomingCount, 'request')}`,
     onPress: () => router.navigate('/requests?tab=incoming'),
   };
   const seeOutgoing = {
@@ -21,7 +22,7 @@ export const NoTests = ({ hasHistory }: Props) => {
   };
 
   let action = find;
-  if (incoming > 0) action = answer;
+  if (incomingCount > 0) action = answer;
   else if (outgoingCount > 0) action = seeOutgoing;
   if (hasHistory)
     return (

@@ -1,13 +1,24 @@
 import { Callout } from '@/components/molecules';
 import { outbox, useOutboxEntries } from '@/offline';
 import { icons } from '@/theme';
-import { failureOf } from './moves';
+import { failureOf, pairKeyOf, type Move } from './moves';
 import { queuedMove } from './queuedMove';
+import type { Tie } from './ties';
+
+type Props = { ties: Tie[] };
+
+/** Above a newer request for the same two apps, the refusal would seem to be about that request. */
+const isSuperseded = (move: Move, ties: Tie[]): boolean =>
+  (move.type === 'accept' || move.type === 'decline') &&
+  ties.some(
+    (tie) =>
+      tie.standing === 'incoming' && tie.id !== move.id && pairKeyOf(tie) === pairKeyOf(move),
+  );
 
 /** Why each undone move no longer applied. It stays until read, as it may come days after the tap. */
-export const RefusedMoves = () =>
+export const RefusedMoves = ({ ties }: Props) =>
   useOutboxEntries(queuedMove).map(({ id, payload, refusal }) =>
-    refusal ? (
+    refusal && !isSuperseded(payload, ties) ? (
       <Callout
         key={id}
         tone="danger"

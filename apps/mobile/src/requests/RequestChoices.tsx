@@ -4,7 +4,7 @@ import { ShortDayNote, WaitingMove } from '@/components/organisms/requests';
 import { outbox } from '@/offline';
 import { useMe } from '@/profile';
 import { icons } from '@/theme';
-import { fullnessOf } from './offers';
+import { getLimitWarning } from './partnershipLimit';
 import { answerRequest, cancelRequest } from './queuedMove';
 import type { Tie } from './ties';
 
@@ -13,7 +13,7 @@ type Props = { request: Tie };
 /** What can be done about a request that is still open. */
 export const RequestChoices = ({ request }: Props) => {
   const { waiting, direction, partner, partnerApp } = request;
-  const fullness = fullnessOf(useMe().activeCount, partner.activeCount);
+  const limitWarning = getLimitWarning(useMe().activeCount, partner.activeCount);
 
   if (waiting) {
     const undo = async () => {
@@ -24,9 +24,9 @@ export const RequestChoices = ({ request }: Props) => {
     return <WaitingMove move={waiting.move} onUndo={undo} />;
   }
 
-  const limitNote = fullness ? (
+  const limitNote = limitWarning ? (
     <Note icon={icons.hourglass} tone="warning">
-      {fullness}
+      {limitWarning}
     </Note>
   ) : null;
   if (direction === 'outgoing') {
@@ -55,7 +55,7 @@ export const RequestChoices = ({ request }: Props) => {
         <Button
           label="Accept"
           aria-label={`Accept ${partnerApp.name}`}
-          disabled={fullness !== undefined}
+          disabled={limitWarning !== undefined}
           onPress={() => answerRequest(request, 'accept')}
         />
       </ButtonRow>

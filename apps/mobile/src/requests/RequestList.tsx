@@ -18,7 +18,7 @@ import { NextDayReminder } from '@/reminders';
 import { icons } from '@/theme';
 import { EnoughPartners } from './EnoughPartners';
 import { pairKeyOf } from './moves';
-import { fullnessOf } from './offers';
+import { getLimitWarning } from './partnershipLimit';
 import { pendingQuery } from './queries';
 import { RefusedMoves } from './RefusedMoves';
 import { RequestChoices } from './RequestChoices';
@@ -42,7 +42,7 @@ export const RequestList = ({ direction, ties }: Props) => {
   const menu = useSafetyMenu();
   const { activeCount } = useMe();
   const isAcceptable = ({ standing, partner }: Tie) =>
-    standing === 'incoming' && !fullnessOf(activeCount, partner.activeCount);
+    standing === 'incoming' && !getLimitWarning(activeCount, partner.activeCount);
   const canAccept = direction === 'incoming' && ties.some(isAcceptable);
 
   const renderCard = (request: Tie | Partnership) => {
@@ -78,7 +78,7 @@ export const RequestList = ({ direction, ties }: Props) => {
         renderItem={({ item }) => renderCard(item)}
         header={
           <>
-            <RefusedMoves />
+            <RefusedMoves ties={ties} />
             {myApps?.map((app) => (
               <EnoughPartners key={app.id} app={app} ties={ties} />
             ))}

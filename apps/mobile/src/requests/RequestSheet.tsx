@@ -13,10 +13,12 @@ import {
 } from '@/components/molecules';
 import { ButtonCaption, DayOneNotice, PartnerSummary } from '@/components/organisms/requests';
 import { listingQuery } from '@/discover/queries';
+import { useQueryError } from '@/offline';
 import { useMe } from '@/profile';
 import { NextDayReminder } from '@/reminders';
 import { icons } from '@/theme';
-import { chooseOffer, fullnessOf, NOT_LOOKING, offersFor, type Offer, type Wanted } from './offers';
+import { chooseOffer, NOT_LOOKING, offersFor, type Offer, type Wanted } from './offers';
+import { getLimitWarning } from './partnershipLimit';
 import { answerRequest, sendRequest } from './queuedMove';
 import { roomToAsk } from './ties';
 import { useRequestNote } from './useRequestNote';
@@ -34,9 +36,11 @@ export const RequestSheet = ({ wanted, myApps, onClose }: Props) => {
   const { partner, partnerApp } = wanted;
   const ties = useTies();
   const isOffline = useConnection() === 'offline';
-  const { data: listing, error } = useQuery(listingQuery(partnerApp.id));
+  const query = useQuery(listingQuery(partnerApp.id));
+  const listing = query.data;
+  const error = useQueryError(query);
   const isGone = hasStatus(error, 404) || listing?.status === 'unlisted';
-  const fullness = fullnessOf(useMe().activeCount, listing?.owner.activeCount);
+  const limitWarning = getLimitWarning(useMe().activeCount, listing?.owner.activeCount);
   const note = useRequestNote(partnerApp.id);
   const [chosenId, setChosenId] = useState(wanted.myApp?.id);
 
@@ -59,7 +63,7 @@ export const RequestSheet = ({ wanted, myApps, onClose }: Props) => {
   const footer = crossing ? (
     <Button
       label="Accept their request"
-      disabled={fullness !== undefined}
+      disabled={limitWarning !== undefined}
       onPress={() => answerRequest(crossing, 'accept').then(onClose)}
     />
   ) : (
@@ -82,9 +86,9 @@ export const RequestSheet = ({ wanted, myApps, onClose }: Props) => {
       footer={footer}
     >
       <PartnerSummary app={partnerApp} owner={partner} />
-      {fullness ? (
+      {limitWarning ? (
         <Callout tone="warning" icon={icons.hourglass}>
-          {fullness}
+          {limitWarning}
         </Callout>
       ) : null}
       <RowGroup title="In return, they test">
@@ -102,7 +106,7 @@ export const RequestSheet = ({ wanted, myApps, onClose }: Props) => {
         ))}
       </RowGroup>
       {crossing?.note ? <Callout>{crossing.note}</Callout> : null}
-      {crossing && !fullness ? <DayOneNotice whenShort={<NextDayReminder />} /> : null}
+      {crossing && !limitWarning ? <DayOneNotice whenShort={<NextDayReminder />} /> : null}
       {crossing ? null : (
         <ControlledField
           control={note.control}

@@ -1,4 +1,4 @@
-import { MAX_ACTIVE_PARTNERSHIPS, TESTERS_NEEDED, type OwnApp } from '@turnabout/shared';
+import { TESTERS_NEEDED, type OwnApp } from '@turnabout/shared';
 import { pairKeyOf, type Pair } from './moves';
 import { peopleWho, type Tie } from './ties';
 
@@ -42,11 +42,4 @@ export const chooseOffer = (offers: Offer[], chosenAppId?: string): Offer | unde
     free.find(({ gainsTester }) => gainsTester) ??
     free[0]
   );
-};
-
-/** Why a swap could not start just now, if either of us has no room. */
-export const fullnessOf = (myActiveCount: number, theirActiveCount = 0): string | undefined => {
-  const limit = `${MAX_ACTIVE_PARTNERSHIPS} active partnerships, the most allowed. This one can start when one of those is over.`;
-  if (myActiveCount >= MAX_ACTIVE_PARTNERSHIPS) return `You have ${limit}`;
-  return theirActiveCount >= MAX_ACTIVE_PARTNERSHIPS ? `They have ${limit}` : undefined;
 };

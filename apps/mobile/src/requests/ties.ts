@@ -74,6 +74,9 @@ export const peopleWho = (ties: Tie[], myAppId: string, ...standings: Standing[]
       .map(({ partner }) => partner.id),
   );
 
+export const countTies = (ties: Tie[], standing: Standing): number =>
+  ties.filter((tie) => tie.standing === standing).length;
+
 /** How many more requests I may have waiting. */
 export const roomToAsk = (ties: Tie[]): number =>
-  MAX_OUTGOING_REQUESTS - ties.filter(({ standing }) => standing === 'requested').length;
+  MAX_OUTGOING_REQUESTS - countTies(ties, 'requested');

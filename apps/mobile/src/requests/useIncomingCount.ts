@@ -1,4 +1,4 @@
+import { countTies } from './ties';
 import { useTies } from './useTies';
 
-export const useIncomingCount = (): number =>
-  useTies().filter(({ standing }) => standing === 'incoming').length;
+export const useIncomingCount = (): number => countTies(useTies(), 'incoming');

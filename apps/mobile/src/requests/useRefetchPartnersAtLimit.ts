@@ -1,21 +1,23 @@
 import { useQuery } from '@tanstack/react-query';
-import { MAX_ACTIVE_PARTNERSHIPS } from '@turnabout/shared';
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import { isAtPartnershipLimit, type Partnership } from '@turnabout/shared';
+import { useIsFocused } from 'expo-router';
 import { pendingQuery } from './queries';
 
+const POLL_INTERVAL_MS = 10_000;
+
+const hasPartnerAtLimit = (requests: Partnership[] = []): boolean =>
+  requests.some(({ partner }) => isAtPartnershipLimit(partner.activeCount));
+
 /**
- * Refetches the pending requests on focus while a partner is at the limit, because no socket frame
- * reports a change in another user's `activeCount`.
+ * Polls the pending requests while the screen has focus and a partner is at the limit, because no
+ * socket frame reports a change in another user's `activeCount`.
  */
 export const useRefetchPartnersAtLimit = (): void => {
-  const { data: requests, refetch } = useQuery(pendingQuery);
-  const hasPartnerAtLimit = requests?.some(
-    ({ partner }) => partner.activeCount >= MAX_ACTIVE_PARTNERSHIPS,
-  );
-  useFocusEffect(
-    useCallback(() => {
-      if (hasPartnerAtLimit) void refetch();
-    }, [hasPartnerAtLimit, refetch]),
-  );
+  useQuery({
+    ...pendingQuery,
+    subscribed: useIsFocused(),
+    refetchOnMount: ({ state }) => hasPartnerAtLimit(state.data) && 'always',
+    refetchInterval: ({ state }) => hasPartnerAtLimit(state.data) && POLL_INTERVAL_MS,
+    notifyOnChangeProps: [],
+  });
 };

@@ -1,8 +1,14 @@
-import { countOf, MAX_ACTIVE_PARTNERSHIPS, MAX_OUTGOING_REQUESTS } from '@turnabout/shared';
+import {
+  countOf,
+  isAtPartnershipLimit,
+  MAX_ACTIVE_PARTNERSHIPS,
+  MAX_OUTGOING_REQUESTS,
+} from '@turnabout/shared';
 import { Button } from '@/components/atoms';
 import { ButtonRow } from '@/components/molecules';
 import { ButtonCaption } from '@/components/organisms/requests';
 import { useMe } from '@/profile';
+import { describeLimit } from '@/requests/partnershipLimit';
 import { icons } from '@/theme';
 
 type Props = {
@@ -15,9 +21,9 @@ type Props = {
 };
 
 const costOf = (count: number, activeCount: number) => {
+  if (isAtPartnershipLimit(activeCount))
+    return `${describeLimit('You')} New ones would have to wait.`;
   const free = MAX_ACTIVE_PARTNERSHIPS - activeCount;
-  if (free === 0)
-    return `You have ${MAX_ACTIVE_PARTNERSHIPS} active partnerships, the most allowed. New ones would have to wait.`;
   if (count > free)
     return `You have room for ${countOf(free, 'more swap')}. The rest would have to wait.`;
   const apps = countOf(count, activeCount > 0 ? 'more app' : 'app');

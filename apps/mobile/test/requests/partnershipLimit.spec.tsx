@@ -66,21 +66,33 @@ describe('a recipient at the limit of active partnerships', () => {
   });
 });
 
-it('enables Accept on returning to Requests once the requester is below the limit', async () => {
-  const [requester, recipient] = await Promise.all([createDeveloperAtLimit(), createDeveloper()]);
-  await sendRequest(requester, recipient);
-  const { items } = await requester.api.listPartnerships({ query: { status: 'active' } });
-  renderApp('/requests', { as: recipient });
-  await screen.findByRole('button', { name: 'Accept Tide Clock', disabled: true });
-  await press(/Inbox/, 'tab');
-  await findHeading('Inbox');
+describe('a request whose sender drops below the limit', () => {
+  let leavePartnership: () => Promise<unknown>;
+  const getAcceptButton = () => screen.getByRole('button', { name: 'Accept Tide Clock' });
 
-  await requester.api.leavePartnership({ params: { id: items[0].id }, body: {} });
-  await press(/Requests/, 'tab');
+  beforeEach(async () => {
+    const [requester, recipient] = await Promise.all([createDeveloperAtLimit(), createDeveloper()]);
+    await sendRequest(requester, recipient);
+    const { items } = await requester.api.listPartnerships({ query: { status: 'active' } });
+    leavePartnership = () =>
+      requester.api.leavePartnership({ params: { id: items[0].id }, body: {} });
+    renderApp('/requests', { as: recipient });
+    await screen.findByRole('button', { name: 'Accept Tide Clock', disabled: true });
+  });
 
-  await waitFor(() =>
-    expect(
-      screen.getByRole('button', { name: 'Accept Tide Clock', disabled: false }),
-    ).toBeOnTheScreen(),
-  );
+  it('can be accepted without leaving Requests', async () => {
+    await leavePartnership();
+
+    await waitFor(() => expect(getAcceptButton()).toBeEnabled());
+  });
+
+  it('can be accepted on returning to Requests', async () => {
+    await press(/Inbox/, 'tab');
+    await findHeading('Inbox');
+
+    await leavePartnership();
+    await press(/Requests/, 'tab');
+
+    await waitFor(() => expect(getAcceptButton()).toBeEnabled());
+  });
 });

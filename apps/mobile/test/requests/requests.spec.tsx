@@ -118,6 +118,25 @@ describe('Requests', () => {
     expect(await requestsOf(me)).toMatchObject([{ status: 'active' }]);
   });
 
+  it('hides a refused accept once the same apps have a new request', async () => {
+    const [me, imani] = await Promise.all([createDeveloper(), createDeveloper('Imani Okoro')]);
+    const { id, myApp, partnerApp } = await sendRequest(imani, me);
+    renderApp('/requests', { as: me });
+    await screen.findByRole('tab', { name: 'Incoming · 1' });
+    network.goOffline();
+    await press('Accept Tide Clock');
+    await imani.api.cancelRequest({ params: { id } });
+    network.goOnline();
+    await screen.findByRole('button', { name: 'OK' });
+
+    await imani.api.sendRequest({
+      body: { requesterAppId: myApp.id, recipientAppId: partnerApp.id },
+    });
+
+    await screen.findByRole('button', { name: 'Accept Tide Clock' });
+    expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+  });
+
   it('tells of a decline as it happens, and lets me ask again', async () => {
     const [me, imani] = await Promise.all([createDeveloper(), createDeveloper('Imani Okoro')]);
     const { id } = await sendRequest(me, imani);

@@ -5,6 +5,7 @@ import type { Standing } from '@/components/organisms/requests';
 import { TabScreen } from '@/navigation';
 import { pendingQuery } from '@/requests/queries';
 import { RequestList } from '@/requests/RequestList';
+import { countTies } from '@/requests/ties';
 import { useRefetchPartnersAtLimit } from '@/requests/useRefetchPartnersAtLimit';
 import { useTies } from '@/requests/useTies';
 
@@ -15,7 +16,7 @@ export default function RequestsScreen() {
   useRefetchPartnersAtLimit();
 
   const withCount = (name: string, standing: Standing) => {
-    const count = ties.filter((tie) => tie.standing === standing).length;
+    const count = countTies(ties, standing);
     return count > 0 ? `${name} · ${count}` : name;
   };
 
