@@ -46,6 +46,7 @@ test('a double tap approves one proof, and Undo takes that back unsent', async (
   const phone = await open({ as: owner, path: '/tests' });
   await phone.clock.install();
   await phone.visit('/review');
+  await expect(button(phone, 'Approve and next')).toBeEnabled();
   await button(phone, 'Approve and next').hover();
 
   await expect(() => phone.clock.pauseAt(Date.now() + 2000)).toPass();
@@ -74,7 +75,7 @@ test('reviews made offline outlive a restart, and one that is refused says so', 
   const { owner, swaps } = await ownerWithProofs(server, 2);
   const phone = await open({ as: owner, path: '/review' });
   phone.allowConsole(/status of 409/);
-  await button(phone, 'Approve and next').hover();
+  await expect(button(phone, 'Approve and next')).toBeEnabled();
   await phone.waitForNetworkIdle();
   await phone.context().setOffline(true);
 
@@ -102,7 +103,7 @@ test('screenshots turn by swipe and arrow key, zoom on a double tap, and stay re
   const phone = await open({ as: owner, path: '/review' });
   const shot = (n) => phone.getByRole('img', { name: `Screenshot ${n} of 2` });
   const widthOf = async (n) => Math.round((await shot(n).boundingBox()).width);
-  await button(phone, 'Approve').hover();
+  await expect(button(phone, 'Approve')).toBeEnabled();
   const fitted = await widthOf(1);
 
   await phone.mouse.move(340, 300);

@@ -94,8 +94,7 @@ test('approving evidence works by keyboard', async ({ server, open }) => {
   const phone = await open({ as: recipient, path: `/partnerships/${id}` });
 
   await tabAndPress(button(phone, 'Review partner evidence'), 'Enter');
-  // Approve ignores input during its double-tap guard. `hover` waits until it receives events.
-  await button(phone, 'Approve').hover();
+  await expect(button(phone, 'Approve')).toBeEnabled();
   await tabAndPress(button(phone, 'Approve'), 'Enter');
   await tabAndPress(button(phone, 'Done'), 'Enter');
 

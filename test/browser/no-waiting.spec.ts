@@ -34,8 +34,7 @@ test('a message shows as it is sent', async ({ server, open }) => {
 
 test('an approval shows as it is tapped', async ({ server, open }) => {
   const { phone, stall } = await stallablePhone({ server, open }, () => '/review');
-  // `hover` waits out the double-tap guard. After that, enabled means that the screenshot has loaded.
-  await button(phone, 'Approve').hover();
+
   await expect(button(phone, 'Approve')).toBeEnabled();
   stall();
   await button(phone, 'Approve').click();

@@ -1,6 +1,7 @@
 import type { EvidencePicture } from '@turnabout/shared';
 import { Fragment, useState } from 'react';
 import { AuthorizedImage } from './AuthorizedImage';
+import { PrivateShot } from './PrivateShot';
 import { useImageRetry } from './useImageRetry';
 import { Spinner } from '@/components/atoms';
 import { Callout } from '@/components/molecules';
@@ -27,7 +28,7 @@ export const ShotViewer = ({ pictures, startAt = 0, onShown }: Props) => {
     const onLoad = index === startAt ? show : undefined;
     return (
       <Fragment key={retryCount}>
-        <AuthorizedImage url={thumbnailUrl} alt="" onLoad={onLoad} />
+        <PrivateShot url={thumbnailUrl} alt="" onLoad={onLoad} />
         <AuthorizedImage
           url={url}
           alt={`Screenshot ${index + 1} of ${pictures.length}`}

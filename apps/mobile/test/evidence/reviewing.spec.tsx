@@ -1,10 +1,14 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { REVIEW_WINDOW_MS } from '@turnabout/shared';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { useConnectionFacts } from '@/api/connection';
 import { Picture } from '@/components/atoms';
+import { DOUBLE_TAP_GUARD_MS } from '@/components/organisms/review/VerdictButtons';
 import {
   createDeveloper,
   findHeading,
   network,
+  press,
   renderApp,
   restartApp,
   setAppState,
@@ -28,8 +32,9 @@ beforeEach(async () => {
   await findHeading(/Dewi Lestari/);
 });
 
-const drawn = (address: string) =>
-  screen.UNSAFE_getAllByType(Picture).find(({ props }) => props.uri.endsWith(address))?.props;
+const getPicture = (url: string) =>
+  screen.UNSAFE_getAllByType(Picture).find(({ props }) => props.uri.endsWith(url));
+const drawn = (url: string) => getPicture(url)?.props;
 const approveButton = () => screen.getByRole('button', { name: /^Approve/ });
 
 it('draws the thumbnail, the full pixels and the next proof, each with the token', () => {
@@ -47,15 +52,26 @@ it('tries a failed screenshot with a new token, then offers Retry and no verdict
     act(() => drawn(first.imageUrls[0]).onError());
     expect(screen.getByText('A screenshot didn’t load')).toBeOnTheScreen();
   });
-  await waitFor(() => expect(approveButton()).toBeDisabled());
+  await act(() => sleep(DOUBLE_TAP_GUARD_MS));
+  expect(approveButton()).toBeDisabled();
+});
+
+it('loads a failed thumbnail again on reconnection', async () => {
+  const getThumbnail = () => getPicture(first.screenshots[0].thumbnailUrl);
+  network.goOffline();
+  await waitFor(() => expect(useConnectionFacts.getState().isReachable).toBe(false));
+  const failedThumbnail = getThumbnail();
+  await act(async () => failedThumbnail.props.onError());
+
+  network.goOnline();
+
+  await waitFor(() => expect(getThumbnail() === failedThumbnail).toBe(false));
 });
 
 it('sends an approval after the app was closed while it could still be undone', async () => {
   act(() => drawn(first.imageUrls[0]).onLoad());
-  await waitFor(() => {
-    fireEvent.press(approveButton());
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
-  });
+  await press(/^Approve/);
+  await screen.findByRole('button', { name: 'Undo' });
 
   await restartApp('/review');
 

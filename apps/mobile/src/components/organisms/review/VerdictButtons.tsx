@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { icons, useLargeText } from '@/theme';
 import { Button } from '../../atoms';
 import { ButtonRow } from '../../molecules';
 
-/** Longer than the gap between the two halves of a double tap. */
-const SETTLE_MS = 500;
+/** Longer than the interval between the two taps of a double tap. */
+export const DOUBLE_TAP_GUARD_MS = 500;
 
 type Props = {
   /** False until a screenshot is on screen. */
@@ -15,39 +14,33 @@ type Props = {
   onApprove: () => unknown;
 };
 
-/** Mounted afresh for each proof. At first it takes no taps: they were meant for the one before. */
+/** Mounted once for each proof. It starts disabled, so that a double tap reviews only one proof. */
 export const VerdictButtons = ({ isSeen, isLast, onReject, onApprove }: Props) => {
-  const [isSettled, setSettled] = useState(false);
+  const [isGuardActive, setGuardActive] = useState(true);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
+    const timer = setTimeout(() => setGuardActive(false), DOUBLE_TAP_GUARD_MS);
     return () => clearTimeout(timer);
   }, []);
 
   const isTextLarge = useLargeText();
   const label = isLast ? 'Approve' : 'Approve and next';
-  const disabled = isSettled && !isSeen;
+  const disabled = isGuardActive || !isSeen;
   return (
-    <View style={isSettled ? null : styles.settling}>
-      <ButtonRow favourLast>
-        <Button
-          label="Reject"
-          icon={icons.x}
-          variant="danger"
-          disabled={disabled}
-          onPress={onReject}
-        />
-        <Button
-          label={isTextLarge ? 'Approve' : label}
-          aria-label={label}
-          icon={icons.check}
-          disabled={disabled}
-          onPress={() => (isSettled ? onApprove() : undefined)}
-        />
-      </ButtonRow>
-    </View>
+    <ButtonRow favourLast>
+      <Button
+        label="Reject"
+        icon={icons.x}
+        variant="danger"
+        disabled={disabled}
+        onPress={onReject}
+      />
+      <Button
+        label={isTextLarge ? 'Approve' : label}
+        aria-label={label}
+        icon={icons.check}
+        disabled={disabled}
+        onPress={onApprove}
+      />
+    </ButtonRow>
   );
 };
-
-const styles = StyleSheet.create({
-  settling: { opacity: 0.65, pointerEvents: 'none' },
-});
