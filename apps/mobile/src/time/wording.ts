@@ -1,11 +1,17 @@
 import type { Instant } from '@turnabout/shared';
 import dayjs from 'dayjs';
 
+/** Keeps a number on the same line as its unit. */
+const NO_BREAK_SPACE = '\u00a0';
+
+const formatQuantity = (count: number, unit: string): string => `${count}${NO_BREAK_SPACE}${unit}`;
+
 const calendarDaysAgo = (moment: Instant, now: Instant): number =>
   dayjs(now).startOf('day').diff(dayjs(moment).startOf('day'), 'day');
 
 /** "5:30 am", in the phone's time zone, like all the wording here. */
-export const clockTime = (moment: Instant): string => dayjs(moment).format('h:mm a');
+export const clockTime = (moment: Instant): string =>
+  dayjs(moment).format(`h:mm${NO_BREAK_SPACE}a`);
 
 /** "3 January", with the year when it is another one. */
 export const calendarDate = (moment: Instant, now: Instant): string =>
@@ -41,14 +47,11 @@ export const timeAgo = (moment: Instant, now: Instant): string => {
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);
   if (minutes < 1) return 'just now';
-  if (hours < 1) return `${minutes} min ago`;
-  if (days < 1) return `${hours} h ago`;
-  if (days === 1) return '1 day ago';
-  return days <= 30 ? `${days} days ago` : `on ${calendarDate(moment, now)}`;
+  if (hours < 1) return `${formatQuantity(minutes, 'min')} ago`;
+  if (days < 1) return `${formatQuantity(hours, 'h')} ago`;
+  if (days === 1) return `${formatQuantity(days, 'day')} ago`;
+  return days <= 30 ? `${formatQuantity(days, 'days')} ago` : `on ${calendarDate(moment, now)}`;
 };
-
-/** The no-break space keeps `unit` on the same line as `count`. */
-const formatQuantity = (count: number, unit: string): string => `${count}\u00a0${unit}`;
 
 /** "under a minute", "12 min", "7 h 12 min", "41 h" or "6 days". It never overstates. */
 export const timeLeft = (deadline: Instant, now: Instant): string => {

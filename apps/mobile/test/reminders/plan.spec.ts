@@ -22,12 +22,12 @@ const localTimes = (reminders) => reminders.map(({ at }) => dayjs(at).format('D 
 
 describe.each([
   // The daily reminder and last call for 7 January UTC, its end, and the next day's start.
-  ['America/Los_Angeles', '6 20:00', '7 13:00', '4:00 pm', '7 16:00'],
-  ['UTC', '7 20:00', '7 21:00', '12:00 am', '8 07:00'],
-  ['Europe/Berlin', '7 20:00', '7 21:00', '1:00 am', '8 07:00'],
-  ['Asia/Kolkata', '7 20:00', '7 21:00', '5:30 am', '8 07:00'],
-  ['Asia/Tokyo', '7 20:00', '7 21:00', '9:00 am', '8 09:00'],
-  ['Pacific/Auckland', '7 20:00', '8 10:00', '1:00 pm', '8 13:00'],
+  ['America/Los_Angeles', '6 20:00', '7 13:00', '4:00\u00a0pm', '7 16:00'],
+  ['UTC', '7 20:00', '7 21:00', '12:00\u00a0am', '8 07:00'],
+  ['Europe/Berlin', '7 20:00', '7 21:00', '1:00\u00a0am', '8 07:00'],
+  ['Asia/Kolkata', '7 20:00', '7 21:00', '5:30\u00a0am', '8 07:00'],
+  ['Asia/Tokyo', '7 20:00', '7 21:00', '9:00\u00a0am', '8 09:00'],
+  ['Pacific/Auckland', '7 20:00', '8 10:00', '1:00\u00a0pm', '8 13:00'],
 ])('in %s', (zone, daily, lastCall, deadline, nextDay) => {
   livingIn(zone);
 
@@ -72,7 +72,7 @@ describe('a plan', () => {
 
   it('counts only the apps that are still due', () => {
     const [first] = plan([swap(), swap(), withDayOne('submitted')]);
-    expect(first.body).toBe('Send your evidence for 2 apps by 4:00 pm.');
+    expect(first.body).toBe('Send your evidence for 2 apps by 4:00\u00a0pm.');
   });
 
   it('is empty with no swap, or with the reminder off', () => {
