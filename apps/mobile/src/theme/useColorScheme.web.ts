@@ -5,8 +5,9 @@ import { Appearance } from 'react-native';
  * Chromium skips a MediaQueryList's change event if its `matches` was read since the change. Every
  * render reads the list of `Appearance`, so the subscription uses a separate one.
  */
+const mediaQueryList = window.matchMedia('(prefers-color-scheme: dark)');
+
 const subscribeToColorScheme = (listener: () => void) => {
-  const mediaQueryList = window.matchMedia('(prefers-color-scheme: dark)');
   mediaQueryList.addEventListener('change', listener);
   return () => mediaQueryList.removeEventListener('change', listener);
 };

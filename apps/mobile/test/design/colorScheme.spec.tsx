@@ -1,15 +1,17 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { useLayoutEffect } from 'react';
 import { Appearance } from 'react-native';
-import { useColorScheme } from '@/theme/useColorScheme.web';
 
 const mediaQueryList = new EventTarget();
+// The module calls `matchMedia` when it loads.
+window.matchMedia = () => mediaQueryList;
+const { useColorScheme } = jest.requireActual('@/theme/useColorScheme.web');
+
 let systemScheme: string;
 
 beforeEach(() => {
   systemScheme = 'light';
   jest.spyOn(Appearance, 'getColorScheme').mockImplementation(() => systemScheme);
-  window.matchMedia = () => mediaQueryList;
 });
 
 it('returns a color scheme that changed before the subscription', () => {
