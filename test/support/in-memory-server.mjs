@@ -11,6 +11,7 @@ import {
   MovableClock,
   Outbox,
 } from '@turnabout/dev';
+import { HOUR_MS, todayEndsAt } from '@turnabout/shared';
 import { createPostgresDatabase, onPostgres, openInMemoryDatabase } from './databases.mjs';
 
 const TEST_SETTINGS = {
@@ -25,6 +26,15 @@ const TEST_SETTINGS = {
   OPERATOR_CONTACT: 'operator@example.com',
 };
 
+/** To 09:00 UTC tomorrow, so that no test depends on the real time of day. One process has one offset. */
+const CLOCK_OFFSET_MS = todayEndsAt(Date.now()).getTime() + 9 * HOUR_MS - Date.now();
+
+async function createClock() {
+  const clock = new MovableClock();
+  await clock.advance(CLOCK_OFFSET_MS);
+  return clock;
+}
+
 /**
  * The real server, with fake adapters, a movable clock and the /dev routes, on a free port.
  * Its database is new: in memory, or on the PostgreSQL server that TEST_DATABASE_URL names.
@@ -33,7 +43,7 @@ export async function startInMemoryServer({ settings = {}, adapters = {}, module
   const dataDir = await mkdtemp(join(tmpdir(), 'turnabout-test-'));
   const needsDatabase = !settings.DATABASE_URL && !settings.DATA_DIR;
   const postgres = needsDatabase && onPostgres ? await createPostgresDatabase() : undefined;
-  const clock = adapters.clock ?? new MovableClock();
+  const clock = adapters.clock ?? (await createClock());
   const outbox = new Outbox();
   let app;
 

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DAY_MS } from '@turnabout/shared';
 import { billing } from '@/adapters/billing';
 import { signOut } from '@/auth';
+import { serverNow } from '@/time';
 import {
   callServer,
   codesSentTo,
@@ -22,7 +23,7 @@ const openBoost = async (status = 'listed') => {
   renderApp(`/apps/${id}/boost`, { as: me });
   const daysLeft = async () =>
     (await me.api.listMyApps()).items.map(({ boostUntil }) =>
-      boostUntil ? Math.round((Date.parse(boostUntil) - Date.now()) / DAY_MS) : 0,
+      boostUntil ? Math.round((Date.parse(boostUntil) - serverNow()) / DAY_MS) : 0,
     );
   return { me, id, daysLeft };
 };

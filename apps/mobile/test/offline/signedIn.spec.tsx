@@ -121,7 +121,7 @@ it('leaves nothing of a user behind at sign-out, even offline', async () => {
 
   await waitFor(() => expect(clearImages).toHaveBeenCalled());
   const ofTheDevice = ['local-push-token'];
-  await waitFor(() => expect([...storedKeys(), ...keystore.keys()]).toEqual(ofTheDevice));
+  await waitFor(() => expect([...storedKeys().sort(), ...keystore.keys()]).toEqual(ofTheDevice));
   network.goOnline();
   await signInAs((await createDeveloper('Imani Okoro')).email);
   await waitFor(() => expect(screen.getByRole('heading', { name: 'Discover' })).toBeOnTheScreen());

@@ -5,7 +5,7 @@ import dayjs from 'dayjs';
 import { Linking } from 'react-native';
 import { signOut } from '@/auth';
 import { tray } from '@/notifications';
-import { noteServerTime } from '@/time/serverClock';
+import { noteServerTime, serverNow, toServerTime } from '@/time/serverClock';
 import { openApp, partners, sendEvidence } from '../notifications/steps';
 import {
   createDeveloper,
@@ -21,9 +21,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
-const inAWeek = () => shade.scheduled.get(`daily:${utcDateOf(Date.now() + 7 * DAY_MS)}`);
-const expectDailyAt = (time: string) =>
-  waitFor(() => expect(dayjs(inAWeek().trigger.date).add(1, 'second').format('HH:mm')).toBe(time));
+const inAWeek = () => shade.scheduled.get(`daily:${utcDateOf(serverNow() + 7 * DAY_MS)}`);
+/** Triggers are in device time, which differs from the test server's. */
+const getDailyTime = () =>
+  dayjs(toServerTime(inAWeek().trigger.date)).add(1, 'second').format('HH:mm');
+const expectDailyAt = (time: string) => waitFor(() => expect(getDailyTime()).toBe(time));
 
 it('sets reminders ahead, leaves them when the app closes, and clears them at sign-out', async () => {
   const { me } = await partners();
@@ -46,7 +48,7 @@ it('takes down today’s reminder once the evidence is in, and keeps the later o
   const { me, id } = await partners();
   await openApp('/my-apps', me);
   await expectDailyAt('20:00');
-  const today = utcDateOf(Date.now());
+  const today = utcDateOf(serverNow());
   await tray.show({
     id: `daily:${today}`,
     channel: 'reminders',
