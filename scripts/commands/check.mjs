@@ -21,7 +21,7 @@ async function check(command) {
     env: { npm_config_loglevel: 'silent', UI_TEST_RETRIES },
   });
   console.log(`\n=== ${code === 0 ? 'Passed' : 'FAILED'}: ${command} (${secondsSince(startedAt)})`);
-  console.log(output.replace(CLOSING_LINE, '').trim());
+  console.log(output.replace(CLOSING_LINE, '').replace(FAILURE_LINE, '').trim());
 
   const [, passed = 0, failed = 0] = CLOSING_LINE.exec(output) ?? [];
   return {
