@@ -168,7 +168,8 @@ describe('the code screen', () => {
 
     await press('Change email address');
 
-    await waitFor(() => expect(screen.getByLabelText('Email address')).toHaveDisplayValue(email));
+    await screen.findByLabelText('Email address');
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue(email);
   });
 });
 

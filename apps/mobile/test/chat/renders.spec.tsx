@@ -14,6 +14,13 @@ jest.mock('@/components/organisms/chat', () =>
   ),
 );
 
+// A new minute would render every row that shows a relative time.
+jest.mock('@/time/useNow', () => {
+  const { useState } = jest.requireActual('react');
+  const { serverNow } = jest.requireActual('@/time/serverClock');
+  return { useNow: () => useState(new Date(serverNow()))[0] };
+});
+
 const ROWS = [
   'ChatIntro',
   'DayDivider',
@@ -75,15 +82,14 @@ it('draws only one conversation of the inbox when a message arrives', async () =
   await partner.say('One');
   await screen.findByText('One');
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-  const [{ now }] = parts.ConversationRow.mock.lastCall;
+
   parts.ConversationRow.mockClear();
 
   await partner.say('Two');
   await screen.findByLabelText('2 unread');
 
-  // A new minute draws every row's time again.
-  const drawn = parts.ConversationRow.mock.calls.filter(([props]) => props.now === now);
-  expect(drawn.map(([{ conversation }]) => conversation.partner.displayName)).not.toContain(
-    'Luka Bell',
+  const renderedNames = parts.ConversationRow.mock.calls.map(
+    ([{ conversation }]) => conversation.partner.displayName,
   );
+  expect(new Set(renderedNames)).toEqual(new Set(['Imani Okoro']));
 });

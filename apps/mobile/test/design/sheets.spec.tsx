@@ -70,9 +70,8 @@ it('says why a confirmed action failed, and lets it be tried again', async () =>
   );
   fireEvent.press(screen.getByRole('button', { name: 'Leave' }));
   await waitFor(() => expect(screen.getByText('No connection.')).toBeOnTheScreen());
-  await waitFor(() =>
-    expect(screen.getByRole('button', { name: 'Leave', busy: false })).toBeEnabled(),
-  );
+  await screen.findByRole('button', { name: 'Leave', busy: false });
+  expect(screen.getByRole('button', { name: 'Leave' })).toBeEnabled();
 });
 
 it('keeps toasts clear of the system bars', () => {

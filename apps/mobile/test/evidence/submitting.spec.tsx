@@ -74,6 +74,7 @@ it('explains a denied gallery, links to settings, and still offers the picker', 
   expect(openSettings).toHaveBeenCalled();
   await press('Choose screenshots');
   await findPreview();
+  expect(screen.getAllByRole('button', { name: /^Remove screenshot/ })).toHaveLength(1);
 });
 
 it('learns that an upload arrived although its reply was lost', async () => {

@@ -89,7 +89,8 @@ describe('Add app', () => {
     await press('Discard');
     await findHeading('Discover');
     await restartApp('/apps/new');
-    await waitFor(() => expect(screen.getByLabelText('App name')).toHaveDisplayValue(''));
+    await screen.findByLabelText('App name');
+    expect(screen.getByLabelText('App name')).toHaveDisplayValue('');
   });
 
   test('makes one app, with the latest typing, when a reply is lost', async () => {
@@ -115,7 +116,8 @@ describe('Add app', () => {
     await restartApp('/my-apps');
     await screen.findByText('1 of 5 apps');
     await press('Add an app');
-    await waitFor(() => expect(screen.getByLabelText('App name')).toHaveDisplayValue(''));
+    await screen.findByLabelText('App name');
+    expect(screen.getByLabelText('App name')).toHaveDisplayValue('');
   });
 
   test('names the app that already has the package', async () => {
@@ -142,7 +144,8 @@ describe('Add app', () => {
     await Promise.all([1, 2, 3, 4, 5].map(() => listApp(me)));
     renderApp('/apps/new', { as: me });
     await press('Go to My Apps');
-    await waitFor(() => expect(screen.getByRole('button', { name: 'Add an app' })).toBeDisabled());
+    await screen.findByRole('button', { name: 'Add an app' });
+    expect(screen.getByRole('button', { name: 'Add an app' })).toBeDisabled();
   });
 });
 

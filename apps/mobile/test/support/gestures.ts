@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-/** Each waits for its element to appear. */
-export const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
+// Each gesture queries again after waiting, because an event on an unmounted element is ignored.
 
-export const fill = async (label: string | RegExp, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+export const press = async (name: string | RegExp, role = 'button') => {
+  const options = { name, disabled: false, busy: false };
+  await screen.findByRole(role, options);
+  return fireEvent.press(screen.getByRole(role, options));
+};
+
+export const fill = async (label: string | RegExp, text: string) => {
+  await screen.findByLabelText(label);
+  fireEvent.changeText(screen.getByLabelText(label), text);
+};
 
 export const findHeading = (name: string | RegExp) => screen.findByRole('heading', { name });
