@@ -120,7 +120,7 @@ it('leaves nothing of a user behind at sign-out, even offline', async () => {
   await press('Sign out');
 
   await waitFor(() => expect(clearImages).toHaveBeenCalled());
-  const ofTheDevice = ['local-push-token'];
+  const ofTheDevice = ['clock-offset', 'local-push-token'];
   await waitFor(() => expect([...storedKeys().sort(), ...keystore.keys()]).toEqual(ofTheDevice));
   network.goOnline();
   await signInAs((await createDeveloper('Imani Okoro')).email);
