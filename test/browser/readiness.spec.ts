@@ -207,3 +207,17 @@ test('the release sheet keeps its advice when the response is lost', async ({ se
   await expect(phone.getByTestId('readiness')).toContainText('Released');
   await expect(phone.getByRole('dialog')).toContainText('Wait for Google’s answer first.');
 });
+
+test('one tap asks every finished tester to stay', async ({ server, open }) => {
+  const fernlog = await closedTest(server);
+  const swaps = await fernlog.optedIn(2, { promising: false });
+  await fernlog.goTo(16, 9);
+  const owner = await open({ as: fernlog.owner, path: `${fernlog.path}/testers` });
+
+  await button(owner, 'Ask them').click();
+
+  await expect(owner.getByText(/^You have asked .* to stay/)).toBeVisible();
+  for (const { tester } of swaps) {
+    expect(await fernlog.noticesOf('stay_asked', tester)).toHaveLength(1);
+  }
+});
