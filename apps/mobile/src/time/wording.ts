@@ -1,7 +1,7 @@
 import type { Instant } from '@turnabout/shared';
 import dayjs from 'dayjs';
 
-/** Keeps a number on the same line as its unit. */
+/** Keeps a number on the same line as its unit or month. */
 const NO_BREAK_SPACE = '\u00a0';
 
 const formatQuantity = (count: number, unit: string): string => `${count}${NO_BREAK_SPACE}${unit}`;
@@ -14,8 +14,11 @@ export const clockTime = (moment: Instant): string =>
   dayjs(moment).format(`h:mm${NO_BREAK_SPACE}a`);
 
 /** "3 January", with the year when it is another one. */
-export const calendarDate = (moment: Instant, now: Instant): string =>
-  dayjs(moment).format(dayjs(moment).isSame(now, 'year') ? 'D MMMM' : 'D MMMM YYYY');
+export const calendarDate = (moment: Instant, now: Instant): string => {
+  const date = dayjs(moment);
+  const dayAndMonth = date.format(`D${NO_BREAK_SPACE}MMMM`);
+  return date.isSame(now, 'year') ? dayAndMonth : `${dayAndMonth} ${date.year()}`;
+};
 
 /** "Today", "Yesterday", "Tomorrow" or "3 January". */
 export const dayLabel = (moment: Instant, now: Instant): string => {
