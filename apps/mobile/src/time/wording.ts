@@ -13,12 +13,19 @@ const calendarDaysAgo = (moment: Instant, now: Instant): number =>
 export const clockTime = (moment: Instant): string =>
   dayjs(moment).format(`h:mm${NO_BREAK_SPACE}a`);
 
-/** "3 January", with the year when it is another one. */
-export const calendarDate = (moment: Instant, now: Instant): string => {
+const formatDate = (moment: Instant, now: Instant, monthFormat: 'MMM' | 'MMMM'): string => {
   const date = dayjs(moment);
-  const dayAndMonth = date.format(`D${NO_BREAK_SPACE}MMMM`);
+  const dayAndMonth = date.format(`D${NO_BREAK_SPACE}${monthFormat}`);
   return date.isSame(now, 'year') ? dayAndMonth : `${dayAndMonth} ${date.year()}`;
 };
+
+/** "3 January", with the year when it is another one. */
+export const calendarDate = (moment: Instant, now: Instant): string =>
+  formatDate(moment, now, 'MMMM');
+
+/** "3 Jan", with the year when it is another one. */
+export const formatShortDate = (moment: Instant, now: Instant): string =>
+  formatDate(moment, now, 'MMM');
 
 /** "Today", "Yesterday", "Tomorrow" or "3 January". */
 export const dayLabel = (moment: Instant, now: Instant): string => {
@@ -34,7 +41,7 @@ export const shortStamp = (moment: Instant, now: Instant): string => {
   if (daysAgo <= 0) return clockTime(moment);
   if (daysAgo === 1) return 'Yesterday';
   if (daysAgo < 7) return dayjs(moment).format('ddd');
-  return dayjs(moment).format(dayjs(moment).isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
+  return formatShortDate(moment, now);
 };
 
 /** For the end of a sentence: "at 10:04 pm", "yesterday at 10:04 pm" or "on 3 January". */

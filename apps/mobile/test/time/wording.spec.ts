@@ -24,7 +24,7 @@ it.each([
   [shortStamp, '2027-01-07T00:02', '12:02\u00a0am'],
   [shortStamp, '2027-01-06T23:00', 'Yesterday'],
   [shortStamp, '2027-01-05T12:00', 'Tue'],
-  [shortStamp, '2026-12-31T12:00', '31 Dec 2026'],
+  [shortStamp, '2026-12-31T12:00', '31\u00a0Dec 2026'],
   [whenItWas, '2027-01-07T22:04', 'at 10:04\u00a0pm'],
   [whenItWas, '2027-01-06T22:04', 'yesterday at 10:04\u00a0pm'],
   [whenItWas, '2027-01-03T22:04', 'on 3\u00a0January'],

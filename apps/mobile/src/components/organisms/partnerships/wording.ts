@@ -6,7 +6,7 @@ import {
   type Partnership,
 } from '@turnabout/shared';
 import dayjs from 'dayjs';
-import { calendarDate } from '@/time';
+import { calendarDate, formatShortDate } from '@/time';
 
 /** "3 to 16 January" or "26 Jan to 8 Feb", by the phone's calendar. */
 export const datesOf = ({ startDate, acceptedAt, closedAt }: Partnership, now: Instant): string => {
@@ -15,7 +15,7 @@ export const datesOf = ({ startDate, acceptedAt, closedAt }: Partnership, now: I
   const last = dayjs(closedAt ?? completesAt(startDate)).subtract(1, 'ms');
   if (!first.isBefore(last, 'day')) return calendarDate(acceptedAt, now);
   if (first.isSame(last, 'month')) return `${first.date()} to ${calendarDate(last.toDate(), now)}`;
-  return `${first.format('D MMM')} to ${last.format(last.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY')}`;
+  return `${formatShortDate(acceptedAt, last.toDate())} to ${formatShortDate(last.toDate(), now)}`;
 };
 
 /** Keeps a right-to-left name from turning round the sentence that it opens. */
