@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Callout } from '@/components/molecules';
 import { outbox, useOutboxEntries } from '@/offline';
 import { icons } from '@/theme';
@@ -16,9 +17,16 @@ const isSuperseded = (move: Move, ties: Tie[]): boolean =>
   );
 
 /** Why each undone move no longer applied. It stays until read, as it may come days after the tap. */
-export const RefusedMoves = ({ ties }: Props) =>
-  useOutboxEntries(queuedMove).map(({ id, payload, refusal }) =>
-    refusal && !isSuperseded(payload, ties) ? (
+export const RefusedMoves = ({ ties }: Props) => {
+  const entries = useOutboxEntries(queuedMove);
+  useEffect(() => {
+    for (const { id, payload, refusal } of entries) {
+      if (refusal && isSuperseded(payload, ties)) void outbox.discard(id);
+    }
+  }, [entries, ties]);
+
+  return entries.map(({ id, payload, refusal }) =>
+    refusal ? (
       <Callout
         key={id}
         tone="danger"
@@ -30,3 +38,4 @@ export const RefusedMoves = ({ ties }: Props) =>
       </Callout>
     ) : null,
   );
+};

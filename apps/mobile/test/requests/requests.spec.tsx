@@ -9,6 +9,7 @@ import {
   press,
   renderApp,
   sendRequest,
+  storedKeys,
 } from '../support';
 
 const requestsOf = async (developer) => (await developer.api.listPartnerships({ query: {} })).items;
@@ -118,7 +119,7 @@ describe('Requests', () => {
     expect(await requestsOf(me)).toMatchObject([{ status: 'active' }]);
   });
 
-  it('hides a refused accept once the same apps have a new request', async () => {
+  it('discards a refused accept once the same apps have a new request', async () => {
     const [me, imani] = await Promise.all([createDeveloper(), createDeveloper('Imani Okoro')]);
     const { id, myApp, partnerApp } = await sendRequest(imani, me);
     renderApp('/requests', { as: me });
@@ -134,7 +135,8 @@ describe('Requests', () => {
     });
 
     await screen.findByRole('button', { name: 'Accept Tide Clock' });
-    expect(screen.queryByRole('button', { name: 'OK' })).toBeNull();
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'OK' })).not.toBeOnTheScreen());
+    await waitFor(() => expect(storedKeys('outbox:')).toEqual([]));
   });
 
   it('tells of a decline as it happens, and lets me ask again', async () => {
