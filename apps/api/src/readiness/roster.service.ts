@@ -5,11 +5,11 @@ import {
   canCountAgain,
   DAY_MS,
   foldForSearch,
-  isSameUtcDay,
   MAX_OUTSIDE_TESTERS,
   MINUTE_MS,
   type NotificationType,
   type TesterGroup,
+  wasAskedToStayToday,
 } from '@turnabout/shared';
 import { and, eq, isNull } from 'drizzle-orm';
 import { OwnApps } from '../apps/own-apps';
@@ -56,7 +56,7 @@ export class RosterService {
       const selected = testerId ? [requirePartner(roster, testerId)] : testersByGroup[group];
       const asked = selected
         .filter(canBeAskedToStay)
-        .filter(({ askedToStayAt }) => !isSameUtcDay(askedToStayAt, now));
+        .filter((tester) => !wasAskedToStayToday(tester, now));
       await mark(tx, appId, asked, { askedToStayAt: now, hasAnswered: false, releasedAt: null });
       await this.tell(tx, ownerId, asked, 'stay_asked');
     });

@@ -1,6 +1,6 @@
 import {
   canBeAskedToStay,
-  isSameUtcDay,
+  wasAskedToStayToday,
   type PartnerTester,
   type Readiness,
 } from '@turnabout/shared';
@@ -60,7 +60,7 @@ const movesOn = (id: string, { id: testerId, partner }: Tester, now: Date): Menu
   }
   const setCounted = (isCounted: boolean, doneMessage: string) => () =>
     reportMove(id, api.setTesterCounted({ params, body: { isCounted } }), doneMessage);
-  const isAsked = isSameUtcDay(partner.askedToStayAt, now);
+  const isAsked = wasAskedToStayToday(partner, now);
   const ask = {
     label: 'Ask to stay',
     detail: isAsked ? 'You asked today' : undefined,

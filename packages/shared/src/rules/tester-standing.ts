@@ -1,11 +1,16 @@
 import type { PartnerTester } from '../contracts/readiness';
-import type { Instant } from './days';
+import { isSameUtcDay, type Instant } from './days';
 
 type Standing<Fact extends keyof PartnerTester> = Pick<PartnerTester, 'standing' | Fact>;
 
 /** Whether a promise of theirs would keep them on the count, or bring them back to it. */
 export const canBeAskedToStay = (tester: Standing<'isPromised' | 'isReachable'>): boolean =>
   tester.isReachable && !tester.isPromised && !['left', 'uncounted'].includes(tester.standing);
+
+export const wasAskedToStayToday = (
+  tester: { askedToStayAt: Instant | null },
+  now: Instant,
+): boolean => isSameUtcDay(tester.askedToStayAt, now);
 
 /** Whether a late promise would keep their opt-in date, which no replacement can. */
 export const canCountAgain = (

@@ -1,4 +1,4 @@
-import { countOf, isSameUtcDay, type PartnerTester } from '@turnabout/shared';
+import { countOf, wasAskedToStayToday, type PartnerTester } from '@turnabout/shared';
 import { icons } from '@/theme';
 import { Callout } from '../../molecules';
 import { formatNames } from './formatNames';
@@ -11,7 +11,9 @@ export const AtRiskCallout = ({ partners, now, onAsk }: Props) => {
   if (atRisk.length === 0) return null;
   const declined = atRisk.filter(({ hasDeclinedToStay }) => hasDeclinedToStay);
   const undecided = atRisk.filter(({ hasDeclinedToStay }) => !hasDeclinedToStay);
-  const canAsk = undecided.some((one) => one.isReachable && !isSameUtcDay(one.askedToStayAt, now));
+  const canAsk = undecided.some(
+    (tester) => tester.isReachable && !wasAskedToStayToday(tester, now),
+  );
   const sentences = [
     declined.length > 0 && `${formatNames(declined)} said no to staying.`,
     canAsk && `No promise yet from ${formatNames(undecided)}.`,

@@ -1,4 +1,4 @@
-import { canCountAgain, countOf, isSameUtcDay, type Readiness } from '@turnabout/shared';
+import { canCountAgain, countOf, wasAskedToStayToday, type Readiness } from '@turnabout/shared';
 import { icons } from '@/theme';
 import { Callout } from '../../molecules';
 import { formatNames } from './formatNames';
@@ -11,7 +11,7 @@ export const FinishedTestersCallout = ({ readiness, now, onAsk }: Props) => {
   if (finishedTesters.length === 0 || readiness.toFindCount === 0) return null;
 
   const names = formatNames(finishedTesters);
-  const canAsk = finishedTesters.some(({ askedToStayAt }) => !isSameUtcDay(askedToStayAt, now));
+  const canAsk = finishedTesters.some((tester) => !wasAskedToStayToday(tester, now));
   const status = canAsk
     ? `${names} finished with no promise to stay.`
     : `You have asked ${names} to stay.`;
