@@ -2,7 +2,7 @@ import { MovableClock } from '@turnabout/dev';
 import { expect, test } from './support';
 
 // The page shows the clock's offset from real time, so this server starts with none.
-test.override('serverOptions', { adapters: { clock: new MovableClock() } });
+test.override('serverOptions', ({}) => ({ adapters: { clock: new MovableClock() } }));
 
 test('the /dev page shows a code as it arrives, copies it, and moves the clock', async ({
   server,

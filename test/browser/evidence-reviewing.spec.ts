@@ -178,6 +178,8 @@ test('a screenshot that does not load offers Retry, and no verdict until it has'
 
   await button(phone, 'Review 1').click();
   await expect(phone.getByText('A screenshot didn’t load')).toBeVisible();
+  // Longer than the double-tap guard, which also disables the button.
+  await phone.waitForTimeout(1000);
   await expect(button(phone, 'Approve')).toBeDisabled();
   await phone.unroute('**/screenshots/**');
   await button(phone, 'Retry').click();

@@ -120,8 +120,8 @@ it('leaves nothing of a user behind at sign-out, even offline', async () => {
   await press('Sign out');
 
   await waitFor(() => expect(clearImages).toHaveBeenCalled());
-  const ofTheDevice = ['clock-offset', 'local-push-token'];
-  await waitFor(() => expect([...storedKeys().sort(), ...keystore.keys()]).toEqual(ofTheDevice));
+  const deviceKeys = ['clock-offset', 'local-push-token'];
+  await waitFor(() => expect([...storedKeys().sort(), ...keystore.keys()]).toEqual(deviceKeys));
   network.goOnline();
   await signInAs((await createDeveloper('Imani Okoro')).email);
   await waitFor(() => expect(screen.getByRole('heading', { name: 'Discover' })).toBeOnTheScreen());

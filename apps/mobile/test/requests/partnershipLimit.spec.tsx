@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 import { MAX_ACTIVE_PARTNERSHIPS } from '@turnabout/shared';
 import {
@@ -80,6 +81,8 @@ describe('a request whose sender drops below the limit', () => {
     await screen.findByRole('button', { name: 'Accept Tide Clock', disabled: true });
   });
 
+  afterEach(() => focusManager.setFocused(undefined));
+
   it('can be accepted without leaving Requests', async () => {
     await leavePartnership();
 
@@ -87,6 +90,8 @@ describe('a request whose sender drops below the limit', () => {
   });
 
   it('can be accepted on returning to Requests', async () => {
+    // Pauses polling, so that only the refetch on navigation can enable the button.
+    focusManager.setFocused(false);
     await press(/Inbox/, 'tab');
     await findHeading('Inbox');
 
