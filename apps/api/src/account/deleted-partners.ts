@@ -14,11 +14,13 @@ export class DeletedPartners {
   constructor({ db }: Database) {
     const { requesterId, recipientId } = partnerships;
     const partnerId = sql`case ${requesterId} when ${sql.placeholder('userId')} then ${recipientId} else ${requesterId} end`;
+    // A literal, because a generic plan cannot match a parameter to the partial index.
+    const isDeleted = sql`${users.status} = 'deleted'`;
     this.latest = db
       .select({ partnerId: users.id, partnershipId: partnerships.id })
       .from(partnerships)
       .innerJoin(users, eq(users.id, partnerId))
-      .where(and(hasMember(sql.placeholder('userId')), eq(users.status, 'deleted')))
+      .where(and(hasMember(sql.placeholder('userId')), isDeleted))
       .orderBy(desc(users.deletedAt))
       .limit(LATEST)
       .prepare('deleted_partners');

@@ -56,6 +56,9 @@ export const evidence = pgTable(
     index('evidence_awaiting_review')
       .on(proof.appId, proof.submittedAt)
       .where(sql`${proof.state} = 'submitted'`),
+    index('evidence_with_note')
+      .on(proof.appId, proof.submittedAt, proof.id)
+      .where(sql`${proof.note} is not null`),
     check(
       'evidence_day_in_test',
       sql`${proof.dayNumber} between 1 and ${TEST_DAYS}`.inlineParams(),

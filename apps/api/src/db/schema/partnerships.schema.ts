@@ -100,7 +100,7 @@ export const sides = pgTable(
   },
   (side) => [
     primaryKey({ columns: [side.partnershipId, side.userId] }),
-    index('sides_by_user').on(side.userId),
+    index('sides_by_user').on(side.userId, side.partnershipId),
     index('sides_by_tested_app').on(side.testedAppId),
   ],
 );

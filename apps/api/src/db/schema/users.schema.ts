@@ -59,6 +59,9 @@ export const users = pgTable(
     reliabilityRank: integer().notNull().generatedAlwaysAs(wilsonRank),
   },
   (user) => [
+    index('users_deleted')
+      .on(user.id)
+      .where(sql`${user.status} = 'deleted'`),
     check('users_approved_within_due', sql`${user.approvedDays} between 0 and ${user.dueDays}`),
     check(
       'users_active_cap',
