@@ -171,4 +171,24 @@ describe('searching messages', async () => {
     expect(new Set([...textsOf(first), ...textsOf(second)]).size).toBe(40);
     expect(first.items[0].partnershipId).toBe(other.id);
   });
+
+  it('returns the newest match first when a more recently active conversation fills a page', async () => {
+    const other = await openChat(server, { recipient: ben });
+    await ada.sayAll(numbered(35, 'Export'));
+    await server.advance(1000);
+    await other.ada.say('Export again');
+    await server.advance(1000);
+    await ada.say('Unrelated');
+
+    expect(textsOf(await search('export'))[0]).toBe('Export again');
+  });
+
+  it('returns the newest matches of a conversation that has more than a page of them', async () => {
+    const other = await openChat(server, { recipient: ben });
+    await other.ada.sayAll(numbered(35, 'Backup'));
+    await server.advance(1000);
+    await other.ada.say('Backup again');
+
+    expect(textsOf(await search('backup'))[0]).toBe('Backup again');
+  });
 });

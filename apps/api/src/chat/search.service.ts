@@ -4,28 +4,53 @@ import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import { containing } from '../db/containing';
 import { Database } from '../db/database';
 import type { Db } from '../db/driver';
-import { messages, sides, users } from '../db/schema';
+import { fixedLimit } from '../db/fixed-limit';
+import { EXPECT_FEW, given } from '../db/given';
+import { conversations, messages, sides, users } from '../db/schema';
 import { decodeCursor, timeAndId, toPage } from '../http/cursor';
 import { messageColumns } from './message.columns';
 
 const PAGE_SIZE = 30;
 
-/** It reads only the caller's own messages, so it needs no text index for every send to update. */
+const latestActivityFirst = sql`order by last_activity_at desc`;
+const ownConversations = sql`
+  select partnership_id, partner_id, last_activity_at
+  from ${sides} join ${conversations} using (partnership_id)
+  where ${sides.userId} = ${given('userId', 'uuid')}`;
+
+/**
+ * Scans the caller's conversations, most recently active first, until `first_matches` overflows a
+ * page. Of the remaining conversations, only those active since its oldest row can hold a newer
+ * match, so the others are skipped. There is no text index, which every send would have to update.
+ */
 function selectMatches(db: Db, which?: SQL) {
+  const hasEveryWord = sql`${messages.searchText} like all (${given('patterns', 'text[]')})`;
+  const matches = sql`
+    select id, sent_at, partner_id, last_activity_at
+    from (select * from own_conversations ${latestActivityFirst}) as conversation
+    cross join lateral (
+      select id, sent_at from ${messages}
+      where partnership_id = conversation.partnership_id and ${and(hasEveryWord, which)}
+      ${EXPECT_FEW}
+    ) as matching`;
+  // Empty unless `first_matches` reached its limit, since otherwise it holds every match.
+  const remainingMatches = sql`${matches}
+    where exists (select from first_matches offset ${sql.raw(String(PAGE_SIZE))})
+      and last_activity_at <= (select min(last_activity_at) from first_matches)
+      and last_activity_at >= (select min(sent_at) from first_matches)`;
+  const page = sql`(
+    with own_conversations as (${ownConversations}),
+      first_matches as (${matches} ${latestActivityFirst} ${fixedLimit(PAGE_SIZE + 1)})
+    select * from first_matches union ${remainingMatches}
+    order by sent_at desc, id desc ${fixedLimit(PAGE_SIZE + 1)}
+  ) as page`;
+
   return db
     .select({ ...messageColumns, partner: { id: users.id, displayName: users.displayName } })
-    .from(sides)
-    .innerJoin(users, eq(users.id, sides.partnerId))
-    .innerJoin(messages, eq(messages.partnershipId, sides.partnershipId))
-    .where(
-      and(
-        eq(sides.userId, sql.placeholder('userId')),
-        sql`${messages.searchText} like all(${sql.placeholder('patterns')}::text[])`,
-        which,
-      ),
-    )
-    .orderBy(desc(messages.sentAt), desc(messages.id))
-    .limit(PAGE_SIZE + 1);
+    .from(page)
+    .innerJoin(messages, eq(messages.id, sql`page.id`))
+    .innerJoin(users, eq(users.id, sql`page.partner_id`))
+    .orderBy(desc(messages.sentAt), desc(messages.id));
 }
 
 @Injectable()

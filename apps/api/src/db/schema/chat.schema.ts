@@ -24,6 +24,7 @@ export const messageTag = pgEnum('message_tag', MESSAGE_TAGS);
 export const conversations = pgTable('conversations', {
   partnershipId: partnershipRef().primaryKey(),
   lastSeq: counter(),
+  /** Never earlier than the `sentAt` of any of its messages. Message search relies on that. */
   lastActivityAt: instant().notNull(),
   revision: counter(),
   /** A member has deleted their account. It is on this row so that a waiting send sees it. */
