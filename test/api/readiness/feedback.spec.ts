@@ -108,3 +108,13 @@ it('records testers by number, with each day tested counted once', async () => {
   ]);
   expect(JSON.stringify(body)).not.toMatch(/Developer|Friend|[\da-f]{8}-[\da-f]{4}/);
 });
+
+it('excludes feedback from the record when it predates a new package name', async () => {
+  const { owner, path, theirs } = await testWithFeedback();
+  await server.advance(1000);
+  await owner.patch(path, { packageName: 'com.example.restarted' });
+  await theirs.say('The new build opens', { tag: 'praise' });
+
+  const { body } = await owner.get(`${path}/record`);
+  expect(body.feedback).toMatchObject([{ text: 'The new build opens' }]);
+});

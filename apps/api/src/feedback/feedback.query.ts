@@ -4,22 +4,34 @@ import type { Db } from '../db/driver';
 import { fixedLimit } from '../db/fixed-limit';
 import { evidence, fixes, messages, sides, users } from '../db/schema';
 
-/** Nothing is copied, so untagging a message or erasing its author takes it out of the log. */
-const given = sql`
-  select said.*, ${sides.partnershipId}, ${sides.userId} as author_id,
-    (given_at < ${sides.restartedAt}) is not true as is_current
-  from ${sides} cross join lateral (
-    select id, tag::text as kind, text, seq, null::int as day_number, sent_at as given_at
-    from ${messages}
-    where ${messages.partnershipId} = ${sides.partnershipId} and sender_id = ${sides.userId}
-      and tag is not null
-    union all
-    select id, 'note', note, null, day_number, submitted_at
-    from ${evidence}
-    where ${evidence.partnershipId} = ${sides.partnershipId} and tester_id = ${sides.userId}
-      and note is not null
-  ) as said
-  where ${sides.testedAppId} = ${sql.placeholder('appId')}`;
+const appId = sql.placeholder('appId');
+
+const taggedMessages = sql`
+  select id, tag::text as kind, text, seq, null::int as day_number, sent_at as given_at,
+    ${sides.partnershipId}, sender_id as author_id
+  from ${sides} join ${messages}
+    on ${messages.partnershipId} = ${sides.partnershipId} and sender_id = ${sides.userId}
+  where ${sides.testedAppId} = ${appId} and tag is not null`;
+
+const evidenceNotes = sql`
+  select id, 'note'::text as kind, note as text, null::int as seq, day_number,
+    submitted_at as given_at, partnership_id, tester_id as author_id
+  from ${evidence}
+  where app_id = ${appId} and note is not null`;
+
+const newestFirst = sql`order by given_at desc, id desc`;
+
+/**
+ * Nothing is copied, so untagging a message or erasing its author takes it out of the log.
+ * Each branch is ordered, so that PostgreSQL can merge them and stop at the end of a page.
+ */
+const given = sql`(${taggedMessages} ${newestFirst}) union all (${evidenceNotes} ${newestFirst})`;
+
+/** A condition for `selectFeedback` that excludes entries from before the test was restarted. */
+export const isOfCurrentTest = sql`(given_at < (
+  select ${sides.restartedAt} from ${sides}
+  where ${sides.partnershipId} = given.partnership_id and ${sides.userId} = author_id
+)) is not true`;
 
 /** What testers have said of the app in the `appId` placeholder, newest first. */
 export function selectFeedback(db: Db, which: SQL | undefined, count: number | 'all') {
@@ -42,7 +54,7 @@ export function selectFeedback(db: Db, which: SQL | undefined, count: number | '
         select given.*, version, fixed_at
         from (${given}) as given left join ${fixes} on ${fixes.feedbackId} = given.id
         where ${which}
-        order by given_at desc, id desc ${fixedLimit(count)}
+        ${newestFirst} ${fixedLimit(count)}
       ) as log`,
       sql`${users.id} = log.author_id`,
     )

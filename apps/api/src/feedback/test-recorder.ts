@@ -8,7 +8,7 @@ import { jsonRows } from '../db/json';
 import { apps, evidence, partnerships, sides } from '../db/schema';
 import { callRoll } from '../testers/roll-call';
 import { testFacts } from '../testers/test-facts';
-import { selectFeedback } from './feedback.query';
+import { isOfCurrentTest, selectFeedback } from './feedback.query';
 
 const proofs = jsonRows(
   {
@@ -40,7 +40,7 @@ export class TestRecorder {
       .from(apps)
       .where(isOwnersApp)
       .prepare('test_to_record');
-    this.feedback = selectFeedback(db, sql`is_current`, 'all').prepare('feedback_to_record');
+    this.feedback = selectFeedback(db, isOfCurrentTest, 'all').prepare('feedback_to_record');
   }
 
   async recordOf(ownerId: string, appId: string) {
