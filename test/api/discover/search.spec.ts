@@ -124,6 +124,13 @@ describe('search', () => {
     expect(await find('quiz', { category: 'games' })).toEqual(['Quiz One', 'Quiz Two']);
   });
 
+  it('filters by category when the matches come from the search index', async () => {
+    await listByNewcomer(server, { name: 'Barometer One', category: 'weather' });
+    await listByNewcomer(server, { name: 'Barometer Two', category: 'education' });
+    await buryApps(server, 'weather');
+    expect(await find('barometer', { category: 'weather' })).toEqual(['Barometer One']);
+  });
+
   it('follows an edit to the app and a change of its developer’s name', async () => {
     const app = await listByNewcomer(server, { name: 'Fernlog', displayName: 'Noor Rahman' });
     await app.owner.patch(`/apps/${app.id}`, { name: 'Mossbook' });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { EXPECT_FEW, given } from '../db/given';
 import { appRanks, apps } from '../db/schema';
 import { cursorInstant } from '../http/cursor';
-import { hasSearchKeys, type Match, MATCHES } from './search';
+import { hasCategoryKey, hasSearchKeys, type Match, MATCHES } from './search';
 
 /** Where an app stands in Discover, which runs from the highest place to the lowest. */
 export const placeSchema = z.object({
@@ -118,5 +118,6 @@ function allMatches(shape: Shape, matches: SQL): SQL {
       case when ${isBoosted} then ${apps.boostedAt} else ${apps.createdAt} end as at,
       ${apps.id} as app_id
     from ${apps}
-    where ${apps.status} = 'listed' and ${hasSearchKeys} and ${matches}`;
+    where ${apps.status} = 'listed' and ${hasSearchKeys} and ${matches}
+      and ${shape.inCategory ? hasCategoryKey : sql`true`}`;
 }

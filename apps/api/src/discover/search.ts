@@ -33,6 +33,12 @@ export type Match = keyof typeof MATCHES;
 /** True of every match and of little else. Unlike `MATCHES`, it is answered from an index. */
 export const hasSearchKeys = sql`${searchKeysOf(apps)} @@ ${given('keys', 'tsquery')}`;
 
+/**
+ * A separate index condition from `hasSearchKeys`. Given both in one `tsquery`, the GIN scan
+ * evaluates it for every app in the category.
+ */
+export const hasCategoryKey = sql`${searchKeysOf(apps)} @@ ${given('categoryKey', 'tsquery')}`;
+
 /** Fills the placeholders above. */
 export function searchValues(words: string[], match: Match, category?: Category) {
   const spellingsOf = (word: string) => (match === 'close' ? oneTypoAway(word) : []);
@@ -49,7 +55,8 @@ export function searchValues(words: string[], match: Match, category?: Category)
       .map((spellings) =>
         spellings.length > 0 ? `(?:^| )(?:${spellings.join('|')})(?: |$)` : null,
       ),
-    keys: [...wordKeys, ...(category ? [quote(`  ${category}`)] : [])].join(' & '),
+    keys: wordKeys.join(' & '),
+    categoryKey: category && quote(`  ${category}`),
   };
 }
 
