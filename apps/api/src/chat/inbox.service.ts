@@ -16,18 +16,23 @@ const PAGE_SIZE = 50;
 const userId = sql.placeholder('userId');
 const myApps = alias(apps, 'my_apps');
 const partnerApps = alias(apps, 'partner_apps');
-const partnerMarkers = alias(readMarkers, 'partner_markers');
 const latestFirst = [desc(conversations.lastActivityAt), desc(conversations.partnershipId)];
 
+/** A subquery, because as a join it can be planned as a scan of all the partner's markers. */
+const partnerReadSeq = sql<number>`(
+  select marker.last_read_seq from ${readMarkers} marker
+  where marker.user_id = ${sides.partnerId} and marker.partnership_id = ${sides.partnershipId}
+)`;
+
 function selectMine(db: Db, which?: SQL) {
-  // The page is chosen first, so that a long past adds no rows to the joins.
+  // The page is chosen first, so that a long past adds no rows to the joins. Its alias stands in
+  // for the table: joined again by `userId`, `sides` can be rescanned for each row of the page.
   const page = sql`(
-    select ${conversations.partnershipId} as id from ${readMarkers}
-    join ${conversations} on ${conversations.partnershipId} = ${readMarkers.partnershipId}
-    where ${and(eq(readMarkers.userId, userId), which)}
+    select ${sides}.* from ${sides} join ${conversations} using (partnership_id)
+    where ${and(eq(sides.userId, userId), which)}
     order by ${sql.join(latestFirst, sql`, `)} ${fixedLimit(PAGE_SIZE + 1)}
-  ) as page`;
-  const pageId = sql`page.id`;
+  ) as ${sides}`;
+  const pageId = sides.partnershipId;
 
   return db
     .select({
@@ -39,21 +44,16 @@ function selectMine(db: Db, which?: SQL) {
       lastActivityAt: conversations.lastActivityAt,
       unreadCount: readMarkers.unreadCount,
       readSeq: readMarkers.lastReadSeq,
-      seenSeq: partnerMarkers.lastReadSeq,
+      seenSeq: partnerReadSeq,
       revision: conversations.revision,
       readOnly: readOnlyReason,
       totalUnread: totalUnread(userId),
     })
     .from(page)
     .innerJoin(conversations, eq(conversations.partnershipId, pageId))
-    .innerJoin(sides, and(eq(sides.partnershipId, pageId), eq(sides.userId, userId)))
     .innerJoin(
       readMarkers,
       and(eq(readMarkers.partnershipId, pageId), eq(readMarkers.userId, sides.userId)),
-    )
-    .innerJoin(
-      partnerMarkers,
-      and(eq(partnerMarkers.partnershipId, pageId), eq(partnerMarkers.userId, sides.partnerId)),
     )
     .innerJoin(users, eq(users.id, sides.partnerId))
     .innerJoin(myApps, eq(myApps.id, sides.ownAppId))
