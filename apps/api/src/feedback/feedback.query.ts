@@ -25,7 +25,7 @@ const newestFirst = sql`order by given_at desc, id desc`;
  * Nothing is copied, so untagging a message or erasing its author takes it out of the log.
  * Each branch is ordered, so that PostgreSQL can merge them and stop at the end of a page.
  */
-const given = sql`(${taggedMessages} ${newestFirst}) union all (${evidenceNotes} ${newestFirst})`;
+const feedbackEntries = sql`(${taggedMessages} ${newestFirst}) union all (${evidenceNotes} ${newestFirst})`;
 
 /** A condition for `selectFeedback` that excludes entries from before the test was restarted. */
 export const isOfCurrentTest = sql`(given_at < (
@@ -52,7 +52,7 @@ export function selectFeedback(db: Db, which: SQL | undefined, count: number | '
     .innerJoin(
       sql`(
         select given.*, version, fixed_at
-        from (${given}) as given left join ${fixes} on ${fixes.feedbackId} = given.id
+        from (${feedbackEntries}) as given left join ${fixes} on ${fixes.feedbackId} = given.id
         where ${which}
         ${newestFirst} ${fixedLimit(count)}
       ) as log`,
