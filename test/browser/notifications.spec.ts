@@ -119,7 +119,8 @@ test('an open page reminds at the chosen time, and says that a closed one cannot
   await expect(phone.getByRole('heading', { name: 'My Tests' })).toBeVisible();
 });
 
-test('a late accept offers a reminder for the next day', async ({ server, open }) => {
+/** Accepts a request ten minutes before midnight UTC, with the next-day reminder switched on. */
+async function acceptWithReminder(server, open) {
   await toNextDay(server);
   await server.advance(23 * HOUR_MS - TEN_MINUTES);
   const { recipient } = await pendingRequest(server);
@@ -132,7 +133,26 @@ test('a late accept offers a reminder for the next day', async ({ server, open }
   await expect(phone.getByRole('alert').getByText(/are partners$/)).toBeVisible();
   // The badge and the reminders are computed from the same query.
   await expect(tab(phone, 'My Tests')).toContainText('1');
+  return phone;
+}
+
+test('a late accept offers a reminder for the next day', async ({ server, open }) => {
+  const phone = await acceptWithReminder(server, open);
+
   await phone.fastForwardOffline(TEN_MINUTES);
+
+  await expect(notice(phone, /A new testing day has started/)).toBeVisible();
+});
+
+test('a reminder whose timer is late survives a return to the page', async ({ server, open }) => {
+  const phone = await acceptWithReminder(server, open);
+  await phone.setOffline(true);
+  // Unlike `fastForward`, this fires no timer.
+  await phone.clock.setSystemTime((await phone.evaluate(() => Date.now())) + 2 * TEN_MINUTES);
+
+  await phone.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await phone.clock.fastForward(TEN_MINUTES);
+
   await expect(notice(phone, /A new testing day has started/)).toBeVisible();
 });
 

@@ -44,7 +44,7 @@ export type Tray = {
   permission(): Promise<Permission>;
   askPermission(): Promise<Permission>;
   show(notice: Notice): Promise<void>;
-  /** Makes these the only notices that are waiting for their time. */
+  /** Schedules `notices` and cancels all others. One whose `at` has passed is left as it is. */
   schedule(notices: TimedNotice[]): Promise<void>;
   /** Takes down those on show that are out of date. */
   withdraw(isStale: (notice: Pick<Notice, 'id' | 'channel'>) => boolean): Promise<void>;

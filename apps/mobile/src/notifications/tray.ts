@@ -88,8 +88,11 @@ export const tray: Tray = {
   schedule: (notices) =>
     inTurn(async () => {
       await makeChannels();
-      // An alarm goes by the phone's clock, which may be wrong.
-      for (const notice of notices) await post(notice, Date.now() + notice.at - serverNow());
+      for (const notice of notices) {
+        const delayMs = notice.at - serverNow();
+        // An alarm goes by the phone's clock, which may be wrong.
+        if (delayMs > 0) await post(notice, Date.now() + delayMs);
+      }
       for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
         const isWanted = notices.some(({ id }) => id === identifier);
         if (!isWanted) await Notifications.cancelScheduledNotificationAsync(identifier);

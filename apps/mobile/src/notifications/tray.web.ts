@@ -2,7 +2,7 @@ import { serverNow } from '@/time';
 import type { Tray } from './notice';
 import { toastNotice } from './toastNotice';
 
-let timers: ReturnType<typeof setTimeout>[] = [];
+const timersById = new Map<string, ReturnType<typeof setTimeout>>();
 
 /** A page can only speak for itself while it is open, and needs no permission to. */
 export const tray: Tray = {
@@ -16,10 +16,17 @@ export const tray: Tray = {
   },
 
   schedule: (notices) => {
-    timers.forEach(clearTimeout);
-    timers = notices.map((notice) =>
-      setTimeout(() => toastNotice(notice), notice.at - serverNow()),
-    );
+    const now = serverNow();
+    for (const [id, timer] of timersById) {
+      const isOverdue = notices.some((notice) => notice.id === id && notice.at <= now);
+      if (isOverdue) continue;
+      clearTimeout(timer);
+      timersById.delete(id);
+    }
+    for (const notice of notices.filter(({ at }) => at > now)) {
+      const timer = setTimeout(() => toastNotice(notice), notice.at - now);
+      timersById.set(notice.id, timer);
+    }
     return Promise.resolve();
   },
 

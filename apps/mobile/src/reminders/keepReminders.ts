@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { useAuth } from '@/auth';
 import { tray } from '@/notifications';
+import type { TimedNotice } from '@/notifications/notice';
 import { queryClient } from '@/offline';
 import { openPartnershipsQuery } from '@/partnerships/queries';
 import { onForeground } from '@/platform/foreground';
@@ -16,6 +17,10 @@ export const keepReminders = (userId: string): (() => void) => {
     enabled: false,
   });
   let lastPlan: string | undefined;
+  let scheduledReminders: TimedNotice[] = [];
+
+  const isScheduled = ({ id, at }: TimedNotice) =>
+    scheduledReminders.some((reminder) => reminder.id === id && reminder.at === at);
 
   const replan = () => {
     const { key, choices } = useChoices.getState();
@@ -29,7 +34,9 @@ export const keepReminders = (userId: string): (() => void) => {
     lastPlan = plan;
 
     const ids = new Set(reminders.map(({ id }) => id));
-    void tray.schedule(reminders.filter(({ at }) => at > now));
+    // An overdue reminder stays scheduled, because alarms and timers can fire late.
+    scheduledReminders = reminders.filter((reminder) => reminder.at > now || isScheduled(reminder));
+    void tray.schedule(scheduledReminders);
     void tray.withdraw(({ id, channel }) => channel === 'reminders' && !ids.has(id));
   };
 

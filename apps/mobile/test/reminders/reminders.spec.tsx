@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { DAY_MS, HOUR_MS, utcDateOf } from '@turnabout/shared';
+import { DAY_MS, HOUR_MS, MINUTE_MS, utcDateOf } from '@turnabout/shared';
 import dayjs from 'dayjs';
 import { Linking } from 'react-native';
 import { signOut } from '@/auth';
@@ -9,6 +9,7 @@ import { noteServerTime, serverNow, toServerTime } from '@/time/serverClock';
 import { openApp, partners, sendEvidence } from '../notifications/steps';
 import {
   createDeveloper,
+  network,
   press,
   restartApp,
   sendRequest,
@@ -77,6 +78,28 @@ it('moves to the time that is picked, remembers it, and can be switched off', as
   await screen.findByText('7:45 am');
   await press(/Daily reminder/, 'switch');
   await waitFor(() => expect(shade.scheduled.size).toBe(0));
+});
+
+it('keeps an overdue alarm that Android has not delivered yet', async () => {
+  const { me } = await partners();
+  await openApp('/my-apps', me);
+  await expectDailyAt('20:00');
+  const { identifier, trigger } = inAWeek();
+  const earlierDayId = `daily:${utcDateOf(serverNow() + 6 * DAY_MS)}`;
+  network.goOffline();
+  setAppState('background');
+
+  const getRealTime = Date.now;
+  const jumpMs = trigger.date + MINUTE_MS - getRealTime();
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + jumpMs);
+  try {
+    setAppState('active');
+    await waitFor(() => expect(shade.scheduled.has(earlierDayId)).toBe(false));
+  } finally {
+    clock.mockRestore();
+  }
+
+  expect(shade.scheduled.has(identifier)).toBe(true);
 });
 
 it('rings by the server’s time on a phone whose clock is wrong', async () => {
