@@ -133,7 +133,8 @@ export class SampleWorld implements OnModuleInit, OnModuleDestroy {
     while (!signal.aborted) {
       // While the database is away, its own errors say so.
       const isLead = await this.lead.isMine().catch(() => false);
-      if (isLead && !this.travel.isUnderWay) town.tick();
+      const isClockMoving = await this.travel.isInProgress().catch(() => true);
+      if (isLead && !isClockMoving) town.tick();
       await sleep(TICK_MS, undefined, { signal }).catch(() => undefined);
     }
     await town.finished();

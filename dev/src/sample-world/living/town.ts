@@ -67,6 +67,8 @@ export class Town {
   /** One day's chores before the clock leaves it. Only those in a swap need the day after. */
   stopover(residents?: Resident[]): Stopover {
     return async () => {
+      // The clock must not step during a background call.
+      await this.finished();
       const present = residents ?? this.residents;
       const inSwap = await Promise.all(
         present.map(({ actor }) =>
