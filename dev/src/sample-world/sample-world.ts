@@ -14,6 +14,7 @@ import {
   StartupError,
 } from '@turnabout/api';
 import type { FastifyInstance } from 'fastify';
+import { AdvisoryLock } from '../advisory-lock';
 import { FakeStore } from '../billing/fake.store';
 import { MovableClock } from '../clock/movable.clock';
 import { TimeTravel } from '../clock/time-travel';
@@ -24,7 +25,6 @@ import type { Stage } from './client/stage';
 import { isSampleAddress } from './client/transport';
 import { historyOf } from './history/history';
 import { HISTORY_DAYS, playScenes } from './history/scene';
-import { Lead } from './lead';
 import { Ledger } from './ledger';
 import { Town } from './living/town';
 
@@ -39,7 +39,8 @@ export class SampleWorld implements OnModuleInit, OnModuleDestroy {
   /** Told what start-up is waiting for. */
   onProgress?: (state: string) => void;
   private readonly stopping = new AbortController();
-  private readonly lead: Lead;
+  /** The instance that holds this lock runs the samples. */
+  private readonly leaderLock: AdvisoryLock;
   private town?: Promise<Town | undefined>;
   private living?: Promise<unknown>;
 
@@ -55,7 +56,7 @@ export class SampleWorld implements OnModuleInit, OnModuleDestroy {
     private readonly jobs: Jobs,
     private readonly log: Log,
   ) {
-    this.lead = new Lead(settings.DATABASE_URL);
+    this.leaderLock = new AdvisoryLock('turnabout sample world', settings.DATABASE_URL);
     setMaxListeners(0, this.stopping.signal);
   }
 
@@ -91,7 +92,7 @@ export class SampleWorld implements OnModuleInit, OnModuleDestroy {
   async onModuleDestroy(): Promise<void> {
     this.stopping.abort();
     await this.living;
-    await this.lead.giveUp();
+    await this.leaderLock.close();
   }
 
   private async prepare(stage: Stage): Promise<Town | undefined> {
@@ -101,9 +102,9 @@ export class SampleWorld implements OnModuleInit, OnModuleDestroy {
     await this.ledger.open();
     for (;;) {
       // In this order, no other instance can finish a world between the two answers.
-      const isLead = await this.lead.isMine();
+      const isLeader = await this.leaderLock.tryAcquire();
       if (!(await this.ledger.isVacant())) break;
-      if (isLead) {
+      if (isLeader) {
         await this.make(stage, troupe);
       } else {
         this.onProgress?.('in another instance');
@@ -131,12 +132,15 @@ export class SampleWorld implements OnModuleInit, OnModuleDestroy {
   private async live(town: Town): Promise<void> {
     const { signal } = this.stopping;
     while (!signal.aborted) {
-      // While the database is away, its own errors say so.
-      const isLead = await this.lead.isMine().catch(() => false);
-      const isClockMoving = await this.travel.isInProgress().catch(() => true);
-      if (isLead && !isClockMoving) town.tick();
+      // Only the locks can fail here, on a lost database, which the server's pool logs.
+      await this.runTickIfLeader(town).catch(() => undefined);
       await sleep(TICK_MS, undefined, { signal }).catch(() => undefined);
     }
-    await town.finished();
+  }
+
+  private async runTickIfLeader(town: Town): Promise<void> {
+    const isLeader = await this.leaderLock.tryAcquire();
+    if (!isLeader || this.stopping.signal.aborted) return;
+    await this.travel.runBetweenMoves(() => town.runTick());
   }
 }

@@ -21,9 +21,6 @@ export interface Credentials {
 
 const ADDRESS_PREFIX = '127.77.0.';
 
-/** The development clock advances a day at a time, and each step expires a token that was just issued. */
-const MAX_TOKEN_RENEWALS = 10;
-
 export const isSampleAddress = (address: string) => address.startsWith(ADDRESS_PREFIX);
 
 export class Refusal extends Error {
@@ -79,11 +76,7 @@ export function apiFor(fastify: FastifyInstance, handle: Handle, credentials?: C
       };
 
       let reply = await send();
-      let renewalCount = 0;
-      while (credentials && reply.statusCode === 401 && renewalCount < MAX_TOKEN_RENEWALS) {
-        renewalCount += 1;
-        reply = await send();
-      }
+      if (credentials && reply.statusCode === 401) reply = await send();
       if (reply.statusCode >= 400) {
         throw new Refusal(
           `${method} ${path}`,

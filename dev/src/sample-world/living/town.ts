@@ -1,24 +1,22 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Log } from '@turnabout/api';
 import { utcDateOf } from '@turnabout/shared';
 import type { Stopover } from '../../clock/time-travel';
 import { GUEST, HANDLES } from '../cast/people';
 import type { Troupe } from '../client/actor';
 import type { Stage } from '../client/stage';
+import { BackgroundTask } from './background-task';
 import { doChores } from './chores';
-import { Errand } from './errand';
 import type { Facts } from './facts';
 import { Resident } from './resident';
 import { HOSTS, Welcoming } from './welcoming';
 
-const TICKS_PER_LOOK = 3;
-const RETRY_MS = 5000;
+const TICKS_PER_SCAN = 3;
 const PLAYED = HANDLES.filter((handle) => handle !== GUEST);
 
 /** The samples, from the end of the history on. */
 export class Town {
   private residents: Resident[];
-  private readonly lookOut: Errand;
+  private readonly newcomerScan: BackgroundTask;
   private ticks = 0;
   private today?: string;
 
@@ -29,14 +27,11 @@ export class Town {
     troupe: Troupe,
     welcoming: Welcoming,
   ) {
-    const recover = async (error: unknown) => {
-      this.report(error);
-      await sleep(RETRY_MS, undefined, { signal: stage.signal }).catch(() => undefined);
-    };
+    const onError = (error: unknown) => this.report(error);
     const hosts = () =>
       this.residents.map(({ actor }) => actor).filter(({ handle }) => HOSTS.includes(handle));
-    this.residents = PLAYED.map((handle) => new Resident(troupe(handle), facts, recover));
-    this.lookOut = new Errand(() => welcoming.greetNewcomers(hosts()), recover);
+    this.residents = PLAYED.map((handle) => new Resident(troupe(handle), facts, onError));
+    this.newcomerScan = new BackgroundTask(() => welcoming.greetNewcomers(hosts()), onError);
   }
 
   /** Resolves to nothing if this database has no finished world. */
@@ -53,22 +48,21 @@ export class Town {
     return new Town(stage, log, facts, troupe, new Welcoming(ledger, known, Date.parse(madeAt)));
   }
 
-  /** Starts whatever is wanted. Most ticks find nothing, and make no call. */
-  tick(): void {
+  /** Runs the requested tasks concurrently. Most ticks have none, and make no API call. */
+  async runTick(): Promise<void> {
     this.residents = this.residents.filter(({ hasLeft }) => !hasLeft);
     const today = utcDateOf(this.stage.clock.now());
-    if (this.today !== today) for (const { chores } of this.residents) chores.want();
-    if (this.ticks % TICKS_PER_LOOK === 0) this.lookOut.want();
+    if (this.today !== today) for (const { chores } of this.residents) chores.requestRun();
+    if (this.ticks % TICKS_PER_SCAN === 0) this.newcomerScan.requestRun();
     this.today = today;
     this.ticks += 1;
-    for (const errand of this.errands()) errand.startIfWanted();
+    const tasks = [this.newcomerScan, ...this.residents.flatMap((resident) => resident.tasks)];
+    await Promise.all(tasks.map((task) => task.runIfRequested()));
   }
 
   /** One day's chores before the clock leaves it. Only those in a swap need the day after. */
   stopover(residents?: Resident[]): Stopover {
     return async () => {
-      // The clock must not step during a background call.
-      await this.finished();
       const present = residents ?? this.residents;
       const inSwap = await Promise.all(
         present.map(({ actor }) =>
@@ -81,14 +75,6 @@ export class Town {
       const busy = present.filter((_, index) => inSwap[index]);
       return busy.length > 0 ? this.stopover(busy) : undefined;
     };
-  }
-
-  async finished(): Promise<void> {
-    await Promise.all(this.errands().map((errand) => errand.finished()));
-  }
-
-  private errands(): Errand[] {
-    return [this.lookOut, ...this.residents.flatMap(({ errands }) => errands)];
   }
 
   private report(error: unknown): void {
