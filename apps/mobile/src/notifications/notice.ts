@@ -44,7 +44,10 @@ export type Tray = {
   permission(): Promise<Permission>;
   askPermission(): Promise<Permission>;
   show(notice: Notice): Promise<void>;
-  /** Schedules `notices` and cancels all others. One whose `at` has passed is left as it is. */
+  /**
+   * Schedules the future `notices`, and cancels each alarm whose `id` and `at` match none of
+   * `notices`. An overdue alarm that matches is kept, because alarms and timers can fire late.
+   */
   schedule(notices: TimedNotice[]): Promise<void>;
   /** Takes down those on show that are out of date. */
   withdraw(isStale: (notice: Pick<Notice, 'id' | 'channel'>) => boolean): Promise<void>;

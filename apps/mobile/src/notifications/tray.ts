@@ -48,10 +48,10 @@ const toPermission = (status: Notifications.NotificationPermissionsStatus): Perm
   return status.canAskAgain ? 'askable' : 'blocked';
 };
 
-const post = ({ id, title, body, channel, route }: Notice, date?: number) =>
+const post = ({ id, title, body, channel, route, at }: Notice & { at?: number }, date?: number) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: { channel, route } },
+    content: { title, body, data: { channel, route, at } },
     trigger:
       date === undefined
         ? { channelId: channel }
@@ -93,9 +93,12 @@ export const tray: Tray = {
         // An alarm goes by the phone's clock, which may be wrong.
         if (delayMs > 0) await post(notice, Date.now() + delayMs);
       }
-      for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-        const isWanted = notices.some(({ id }) => id === identifier);
-        if (!isWanted) await Notifications.cancelScheduledNotificationAsync(identifier);
+      const alarms = await Notifications.getAllScheduledNotificationsAsync();
+      for (const { identifier, content } of alarms) {
+        const isCurrent = notices.some(
+          ({ id, at }) => id === identifier && at === content.data?.at,
+        );
+        if (!isCurrent) await Notifications.cancelScheduledNotificationAsync(identifier);
       }
     }),
 

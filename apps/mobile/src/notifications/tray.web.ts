@@ -2,7 +2,7 @@ import { serverNow } from '@/time';
 import type { Tray } from './notice';
 import { toastNotice } from './toastNotice';
 
-const timersById = new Map<string, ReturnType<typeof setTimeout>>();
+const alarmsById = new Map<string, { at: number; timer: ReturnType<typeof setTimeout> }>();
 
 /** A page can only speak for itself while it is open, and needs no permission to. */
 export const tray: Tray = {
@@ -17,15 +17,16 @@ export const tray: Tray = {
 
   schedule: (notices) => {
     const now = serverNow();
-    for (const [id, timer] of timersById) {
-      const isOverdue = notices.some((notice) => notice.id === id && notice.at <= now);
-      if (isOverdue) continue;
-      clearTimeout(timer);
-      timersById.delete(id);
-    }
     for (const notice of notices.filter(({ at }) => at > now)) {
+      clearTimeout(alarmsById.get(notice.id)?.timer);
       const timer = setTimeout(() => toastNotice(notice), notice.at - now);
-      timersById.set(notice.id, timer);
+      alarmsById.set(notice.id, { at: notice.at, timer });
+    }
+    for (const [alarmId, alarm] of alarmsById) {
+      const isCurrent = notices.some(({ id, at }) => id === alarmId && at === alarm.at);
+      if (isCurrent) continue;
+      clearTimeout(alarm.timer);
+      alarmsById.delete(alarmId);
     }
     return Promise.resolve();
   },

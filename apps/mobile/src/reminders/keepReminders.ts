@@ -1,7 +1,6 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { useAuth } from '@/auth';
 import { tray } from '@/notifications';
-import type { TimedNotice } from '@/notifications/notice';
 import { queryClient } from '@/offline';
 import { openPartnershipsQuery } from '@/partnerships/queries';
 import { onForeground } from '@/platform/foreground';
@@ -17,26 +16,18 @@ export const keepReminders = (userId: string): (() => void) => {
     enabled: false,
   });
   let lastPlan: string | undefined;
-  let scheduledReminders: TimedNotice[] = [];
-
-  const isScheduled = ({ id, at }: TimedNotice) =>
-    scheduledReminders.some((reminder) => reminder.id === id && reminder.at === at);
-
   const replan = () => {
     const { key, choices } = useChoices.getState();
     const swaps = active.getCurrentResult().data;
     if (!key || !swaps) return;
 
-    const now = serverNow();
-    const reminders = planReminders(swaps, choices, now);
+    const reminders = planReminders(swaps, choices, serverNow());
     const plan = JSON.stringify([reminders, toServerTime(0)]);
     if (plan === lastPlan) return;
     lastPlan = plan;
 
     const ids = new Set(reminders.map(({ id }) => id));
-    // An overdue reminder stays scheduled, because alarms and timers can fire late.
-    scheduledReminders = reminders.filter((reminder) => reminder.at > now || isScheduled(reminder));
-    void tray.schedule(scheduledReminders);
+    void tray.schedule(reminders);
     void tray.withdraw(({ id, channel }) => channel === 'reminders' && !ids.has(id));
   };
 

@@ -12,6 +12,7 @@ import {
   renderApp,
   restartApp,
   setAppState,
+  setDeviceClockOffset,
   startSwap,
 } from '../support';
 import { picture } from './gallery';
@@ -84,12 +85,7 @@ it('sends an approval after the app was closed while it could still be undone', 
 
 it('drops, on return from the background, what has approved itself meanwhile', async () => {
   network.goOffline();
-  const realNow = Date.now;
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 2 * REVIEW_WINDOW_MS);
-  try {
-    setAppState('active');
-    await waitFor(() => expect(screen.getByText('Nothing to review')).toBeOnTheScreen());
-  } finally {
-    clock.mockRestore();
-  }
+  setDeviceClockOffset(2 * REVIEW_WINDOW_MS);
+  setAppState('active');
+  await waitFor(() => expect(screen.getByText('Nothing to review')).toBeOnTheScreen());
 });

@@ -12,6 +12,7 @@ import {
   renderApp,
   restartApp,
   setAppState,
+  setDeviceClockOffset,
   startSwap,
   stored,
   storedKeys,
@@ -145,18 +146,13 @@ it('finds, on return from the background, that the day has ended', async () => {
   // Any reply would set the app's clock back to the server's.
   network.goOffline();
   setAppState('background');
-  const realNow = Date.now;
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => realNow() + DAY_MS);
-  try {
-    setAppState('active');
-    await screen.findByText('Day 1 has ended');
-    await press('Send evidence');
-    await waitFor(() =>
-      expect(screen.getByRole('heading', { name: 'The day has changed' })).toBeOnTheScreen(),
-    );
-  } finally {
-    clock.mockRestore();
-  }
+  setDeviceClockOffset(DAY_MS);
+  setAppState('active');
+  await screen.findByText('Day 1 has ended');
+  await press('Send evidence');
+  await waitFor(() =>
+    expect(screen.getByRole('heading', { name: 'The day has changed' })).toBeOnTheScreen(),
+  );
 });
 
 it('offers to copy the link when nothing can open the partner’s app', async () => {

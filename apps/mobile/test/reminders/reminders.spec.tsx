@@ -14,6 +14,7 @@ import {
   restartApp,
   sendRequest,
   setAppState,
+  setDeviceClockOffset,
   shade,
   stored,
 } from '../support';
@@ -80,26 +81,47 @@ it('moves to the time that is picked, remembers it, and can be switched off', as
   await waitFor(() => expect(shade.scheduled.size).toBe(0));
 });
 
-it('keeps an overdue alarm that Android has not delivered yet', async () => {
-  const { me } = await partners();
-  await openApp('/my-apps', me);
-  await expectDailyAt('20:00');
-  const { identifier, trigger } = inAWeek();
-  const earlierDayId = `daily:${utcDateOf(serverNow() + 6 * DAY_MS)}`;
-  network.goOffline();
-  setAppState('background');
+describe('an overdue alarm that Android has not delivered yet', () => {
+  let overdueId, previousDayId;
 
-  const getRealTime = Date.now;
-  const jumpMs = trigger.date + MINUTE_MS - getRealTime();
-  const clock = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + jumpMs);
-  try {
+  const waitForReschedule = () =>
+    waitFor(() => expect(shade.scheduled.has(previousDayId)).toBe(false));
+
+  beforeEach(async () => {
+    const { me } = await partners();
+    await openApp('/my-apps', me);
+    await expectDailyAt('20:00');
+    previousDayId = `daily:${utcDateOf(serverNow() + DAY_MS)}`;
+    overdueId = `daily:${utcDateOf(serverNow() + 2 * DAY_MS)}`;
+    // Any response would set the app's clock back to the server's.
+    network.goOffline();
+    setAppState('background');
+    setDeviceClockOffset(shade.scheduled.get(overdueId).trigger.date + MINUTE_MS - Date.now());
+  });
+
+  it('is kept when the app returns to the foreground', async () => {
     setAppState('active');
-    await waitFor(() => expect(shade.scheduled.has(earlierDayId)).toBe(false));
-  } finally {
-    clock.mockRestore();
-  }
+    await waitForReschedule();
 
-  expect(shade.scheduled.has(identifier)).toBe(true);
+    expect(shade.scheduled.has(overdueId)).toBe(true);
+  });
+
+  it('is kept when the app restarts', async () => {
+    await restartApp('/my-apps');
+    await waitForReschedule();
+
+    expect(shade.scheduled.has(overdueId)).toBe(true);
+  });
+});
+
+it('cancels an alarm whose reminder has moved to a time in the past', async () => {
+  const reminder = { id: 'one', channel: 'reminders', title: '', body: '', route: '/' };
+  await tray.schedule([{ ...reminder, at: serverNow() + HOUR_MS }]);
+  expect(shade.scheduled.has('one')).toBe(true);
+
+  await tray.schedule([{ ...reminder, at: serverNow() - HOUR_MS }]);
+
+  expect(shade.scheduled.has('one')).toBe(false);
 });
 
 it('rings by the server’s time on a phone whose clock is wrong', async () => {

@@ -1,6 +1,7 @@
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { stored } from './androidStorage';
+import { resetDeviceClock } from './deviceClock';
 import { network } from './network';
 import { strayStrings } from './render';
 import { keystore } from './secureStore';
@@ -18,6 +19,7 @@ beforeEach(() => {
 });
 
 afterEach(async () => {
+  resetDeviceClock();
   await cleanupAsync();
   jest.useRealTimers();
   // The closing app's last writes are promises that wait for nothing, so one turn ends them all.

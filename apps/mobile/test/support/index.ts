@@ -1,6 +1,7 @@
 export { fillStorage, stored, storedBytes, storedKeys } from './androidStorage';
 export { setAppState } from './appState';
 export * from './developers';
+export { setDeviceClockOffset } from './deviceClock';
 export { fill, findHeading, press } from './gestures';
 export { network } from './network';
 export { render } from './render';
