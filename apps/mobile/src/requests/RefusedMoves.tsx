@@ -26,7 +26,7 @@ export const RefusedMoves = ({ ties }: Props) => {
   }, [entries, ties]);
 
   return entries.map(({ id, payload, refusal }) =>
-    refusal ? (
+    refusal && !isSuperseded(payload, ties) ? (
       <Callout
         key={id}
         tone="danger"
