@@ -1,13 +1,12 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { itemsOf, useOutboxEntries, useQueryError } from '@/offline';
+import { itemsOf, useDetailQuery, useOutboxEntries } from '@/offline';
 import { chat } from './deviceChat';
 
 /** It opens at once from the inbox's copy, which the socket keeps current, offline too. */
 export const useConversation = (id: string) => {
-  const query = useQuery(chat.queries.conversation(id));
-  const { data, dataUpdatedAt, refetch, isFetchedAfterMount } = query;
-  const error = useQueryError(query);
+  const query = useDetailQuery(chat.queries.conversation(id));
+  const { data, dataUpdatedAt, error, refetch, isFetchedAfterMount } = query;
   const { data: inInbox, dataUpdatedAt: listedAt } = useInfiniteQuery({
     ...chat.queries.inbox,
     select: (inbox) => itemsOf(inbox).find(({ partnershipId }) => partnershipId === id),

@@ -5,4 +5,4 @@ export { listState, usePagedListState } from './listState';
 export type { OutboxEntry, OutboxKind } from './outboxEntry';
 export { byCursor, fetchAllPages, itemsOf } from './paging';
 export { isRefetchingOnMount, queryClient, refreshTopics } from './queryClient';
-export { useQueryError } from './useQueryError';
+export { useDetailQuery } from './useDetailQuery';

@@ -37,5 +37,6 @@ export const refreshTopics = (...topics: ChangeTopic[]): Promise<void> =>
   refreshQueries(({ queryKey }) => topics.some((topic) => topic === queryKey[0]));
 
 /** While this is true, an item that is absent from the cached data may exist on the server. */
-export const isRefetchingOnMount = (query: UseQueryResult): boolean =>
-  query.isFetching && !query.isFetchedAfterMount;
+export const isRefetchingOnMount = (
+  query: Pick<UseQueryResult, 'isFetching' | 'isFetchedAfterMount'>,
+): boolean => query.isFetching && !query.isFetchedAfterMount;

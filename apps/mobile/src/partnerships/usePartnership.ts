@@ -1,7 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import { DAY_MS } from '@turnabout/shared';
 import { useMemo } from 'react';
-import { useQueryError } from '@/offline';
+import { useDetailQuery } from '@/offline';
 import { useNow } from '@/time';
 import { findInLists, partnershipQuery } from './queries';
 import { atTime } from './atTime';
@@ -9,9 +8,7 @@ import { atTime } from './atTime';
 /** One partnership as it stands today. It opens at once from My Tests' copy, offline too. */
 export const usePartnership = (id: string) => {
   const today = useNow(DAY_MS);
-  const query = useQuery(partnershipQuery(id));
-  const { data, dataUpdatedAt, refetch } = query;
-  const error = useQueryError(query);
+  const { data, dataUpdatedAt, error, refetch } = useDetailQuery(partnershipQuery(id));
   const { swap: listed, updatedAt: listedAt = 0 } = findInLists(id);
   const [latest, updatedAt] =
     listed && listedAt > dataUpdatedAt ? [listed, listedAt] : [data, dataUpdatedAt];

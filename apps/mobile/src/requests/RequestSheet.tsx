@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { MAX_LENGTH, MAX_OUTGOING_REQUESTS, type OwnApp } from '@turnabout/shared';
 import { useState } from 'react';
 import { hasStatus, useConnection } from '@/api';
@@ -13,7 +12,7 @@ import {
 } from '@/components/molecules';
 import { ButtonCaption, DayOneNotice, PartnerSummary } from '@/components/organisms/requests';
 import { listingQuery } from '@/discover/queries';
-import { useQueryError } from '@/offline';
+import { useDetailQuery } from '@/offline';
 import { useMe } from '@/profile';
 import { NextDayReminder } from '@/reminders';
 import { icons } from '@/theme';
@@ -36,9 +35,7 @@ export const RequestSheet = ({ wanted, myApps, onClose }: Props) => {
   const { partner, partnerApp } = wanted;
   const ties = useTies();
   const isOffline = useConnection() === 'offline';
-  const query = useQuery(listingQuery(partnerApp.id));
-  const listing = query.data;
-  const error = useQueryError(query);
+  const { data: listing, error } = useDetailQuery(listingQuery(partnerApp.id));
   const isGone = hasStatus(error, 404) || listing?.status === 'unlisted';
   const limitWarning = getLimitWarning(useMe().activeCount, listing?.owner.activeCount);
   const note = useRequestNote(partnerApp.id);

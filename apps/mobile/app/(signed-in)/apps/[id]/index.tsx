@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { hasStatus } from '@/api';
 import { Button, Column, IconButton } from '@/components/atoms';
@@ -8,7 +7,7 @@ import { AbsentApp } from '@/discover/AbsentApp';
 import { findCard, listingQuery } from '@/discover/queries';
 import { useSafetyMenu } from '@/discover/useSafetyMenu';
 import { goBack } from '@/navigation';
-import { ConnectionBanner, useQueryError } from '@/offline';
+import { ConnectionBanner, useDetailQuery } from '@/offline';
 import { useMe } from '@/profile';
 import { explainRecord } from '@/record';
 import { RequestBar } from '@/requests/RequestBar';
@@ -16,9 +15,7 @@ import { icons } from '@/theme';
 
 export default function AppDetailScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useQuery(listingQuery(id));
-  const { data: detail, refetch, dataUpdatedAt } = query;
-  const error = useQueryError(query);
+  const { data: detail, error, refetch, dataUpdatedAt } = useDetailQuery(listingQuery(id));
   const listing = detail ?? findCard(id);
   const isMine = listing?.ownerId === useMe().id;
   const menu = useSafetyMenu();

@@ -1,9 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { DayRecord } from '@/evidence/DayRecord';
 import { evidenceQuery } from '@/evidence/queries';
 import { Unanswered } from '@/evidence/Unanswered';
-import { isRefetchingOnMount } from '@/offline';
+import { isRefetchingOnMount, useDetailQuery } from '@/offline';
 import { usePartnership } from '@/partnerships';
 
 /** A notification knows only `evidenceId`, which stands for both `side` and `day`. */
@@ -12,7 +11,7 @@ type Params = { id: string; side?: string; day?: string; evidenceId?: string };
 export default function DayScreen() {
   const { id, side, day, evidenceId } = useLocalSearchParams<Params>();
   const partnership = usePartnership(id);
-  const evidence = useQuery(evidenceQuery(id));
+  const evidence = useDetailQuery(evidenceQuery(id));
 
   if (!partnership.swap) return <Unanswered title="Evidence" query={partnership} />;
   if (!evidence.data) return <Unanswered title="Evidence" query={evidence} />;
@@ -28,7 +27,7 @@ export default function DayScreen() {
         (attempt) =>
           attempt.dayNumber === dayNumber && (attempt.testerId !== partner.id) === isMine,
       );
-  if (!isCached && (isRefetchingOnMount(evidence) || evidence.isError)) {
+  if (!isCached && (isRefetchingOnMount(evidence) || evidence.error)) {
     return <Unanswered title="Evidence" query={evidence} />;
   }
 

@@ -1,18 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { StackPage } from '@/components/templates';
 import { evidenceQuery } from '@/evidence/queries';
 import { Unanswered } from '@/evidence/Unanswered';
 import { goBack } from '@/navigation';
-import { useQueryError } from '@/offline';
+import { useDetailQuery } from '@/offline';
 import { ShotViewer } from '@/pictures';
 import { AlwaysDark } from '@/theme';
 import { useNow, whenItWas } from '@/time';
 
 export default function ScreenshotScreen() {
   const { id, imageId } = useLocalSearchParams<{ id: string; imageId: string }>();
-  const query = useQuery(evidenceQuery(id));
-  const error = useQueryError(query);
+  const query = useDetailQuery(evidenceQuery(id));
   const now = useNow();
   const evidence = query.data?.find(({ imageRefs }) => imageRefs.includes(imageId));
 
@@ -32,7 +30,7 @@ export default function ScreenshotScreen() {
           />
         </StackPage>
       ) : (
-        <Unanswered title="Screenshots" query={{ error, refetch: query.refetch }} />
+        <Unanswered title="Screenshots" query={query} />
       )}
     </AlwaysDark>
   );
