@@ -14,8 +14,8 @@ export class DeletedPartners {
   constructor({ db }: Database) {
     const { requesterId, recipientId } = partnerships;
     const partnerId = sql`case ${requesterId} when ${sql.placeholder('userId')} then ${recipientId} else ${requesterId} end`;
-    // A literal, because a generic plan cannot match a parameter to the partial index.
-    const isDeleted = sql`${users.status} = 'deleted'`;
+    // Inlined, because a generic plan cannot match a parameter to the partial index.
+    const isDeleted = eq(users.status, 'deleted').inlineParams();
     this.latest = db
       .select({ partnerId: users.id, partnershipId: partnerships.id })
       .from(partnerships)

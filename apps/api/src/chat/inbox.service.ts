@@ -32,8 +32,6 @@ function selectMine(db: Db, which?: SQL) {
     where ${and(eq(sides.userId, userId), which)}
     order by ${sql.join(latestFirst, sql`, `)} ${fixedLimit(PAGE_SIZE + 1)}
   ) as ${sides}`;
-  const pageId = sides.partnershipId;
-
   return db
     .select({
       partnershipId: conversations.partnershipId,
@@ -50,17 +48,17 @@ function selectMine(db: Db, which?: SQL) {
       totalUnread: totalUnread(userId),
     })
     .from(page)
-    .innerJoin(conversations, eq(conversations.partnershipId, pageId))
+    .innerJoin(conversations, eq(conversations.partnershipId, sides.partnershipId))
     .innerJoin(
       readMarkers,
-      and(eq(readMarkers.partnershipId, pageId), eq(readMarkers.userId, sides.userId)),
+      and(eq(readMarkers.partnershipId, sides.partnershipId), eq(readMarkers.userId, sides.userId)),
     )
     .innerJoin(users, eq(users.id, sides.partnerId))
     .innerJoin(myApps, eq(myApps.id, sides.ownAppId))
     .innerJoin(partnerApps, eq(partnerApps.id, sides.testedAppId))
     .leftJoin(
       messages,
-      and(eq(messages.partnershipId, pageId), eq(messages.seq, conversations.lastSeq)),
+      and(eq(messages.partnershipId, sides.partnershipId), eq(messages.seq, conversations.lastSeq)),
     )
     .orderBy(...latestFirst);
 }
