@@ -1,6 +1,5 @@
 import swc from 'unplugin-swc';
 import { defineConfig } from 'vitest/config';
-import { LongestFirstSequencer } from './support/sequencer.mts';
 
 export default defineConfig({
   // Nest needs decorator metadata, which swc writes as it does in a build.
@@ -20,7 +19,6 @@ export default defineConfig({
   ssr: { resolve: { conditions: ['@turnabout/source', 'node'] } },
   test: {
     maxWorkers: 2,
-    sequence: { sequencer: LongestFirstSequencer },
     // Importing the server costs more than most files' tests. Each file has its own server and database.
     isolate: false,
     // These only end a hang. They are long, because a busy machine is not a failure.
