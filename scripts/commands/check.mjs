@@ -6,9 +6,6 @@ import { FAILURE_LINE } from '../lib/test-report.mjs';
 
 const CLOSING_LINE = /^(\d+) passed, (\d+) failed$/m;
 
-/** For the browser and Jest suites. A test that passes only on a retry is listed as flaky. */
-const UI_TEST_RETRIES = '1';
-
 /**
  * Runs a root command, and prints its output in one piece so that two never mix.
  * @param {string} command
@@ -18,7 +15,7 @@ async function check(command) {
   console.log(`Started: ${command}`);
   const { code, output } = await capture(command, [], {
     shell: true,
-    env: { npm_config_loglevel: 'silent', UI_TEST_RETRIES },
+    env: { npm_config_loglevel: 'silent' },
   });
   console.log(`\n=== ${code === 0 ? 'Passed' : 'FAILED'}: ${command} (${secondsSince(startedAt)})`);
   console.log(output.replace(CLOSING_LINE, '').replace(FAILURE_LINE, '').trim());
@@ -44,7 +41,7 @@ export async function main() {
   // Each suite has workers of its own, so two lanes fill a small machine.
   // The longest command is first, so that it does not run alone at the end.
   const queue = [
-    `npm run test:browser -- --retry=${UI_TEST_RETRIES}`,
+    'npm run test:browser',
     'npm test',
     'npm run lint',
     'npm run typecheck',

@@ -4,11 +4,11 @@ import { stripVTControlCharacters } from 'node:util';
 const MAX_MESSAGE_LENGTH = 240;
 
 /** Matches the lines that `formatFailures` returns. */
-export const FAILURE_LINE = /^(?:Failed|Flaky) test: .*$/gm;
+export const FAILURE_LINE = /^Failed test: .*$/gm;
 
 /**
- * The JSON report of Jest and Vitest. Jest puts the errors of earlier attempts in `retryReasons`.
- * @typedef {{ fullName: string, status: string, failureMessages: string[], retryReasons?: string[] }} TestResult
+ * The JSON report of Jest and Vitest.
+ * @typedef {{ fullName: string, failureMessages: string[]}} TestResult
  * @typedef {{ testResults?: { name: string, assertionResults: TestResult[] }[] }} TestReport
  */
 
@@ -17,17 +17,16 @@ const shortenMessage = (message) =>
   stripVTControlCharacters(message).replace(/\s+/g, ' ').slice(0, MAX_MESSAGE_LENGTH);
 
 /**
- * Returns one line for each test that failed, or that passed only on a retry.
+ * Returns one line for each test that failed.
  * @param {TestReport} report
  */
 export function formatFailures({ testResults = [] }) {
   const lines = [];
   for (const { name: filePath, assertionResults } of testResults) {
-    for (const { fullName, status, failureMessages, retryReasons = [] } of assertionResults) {
-      const [message] = [...failureMessages, ...retryReasons];
+    for (const { fullName, failureMessages } of assertionResults) {
+      const [message] = failureMessages;
       if (message === undefined) continue;
-      const label = status === 'passed' ? 'Flaky' : 'Failed';
-      lines.push(`${label} test: ${basename(filePath)} > ${fullName}: ${shortenMessage(message)}`);
+      lines.push(`Failed test: ${basename(filePath)} > ${fullName}: ${shortenMessage(message)}`);
     }
   }
   return lines;

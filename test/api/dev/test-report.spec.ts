@@ -1,41 +1,29 @@
 import { expect, it } from 'vitest';
 import { FAILURE_LINE, formatFailures } from '../../../scripts/lib/test-report.mjs';
 
-const createReport = (status: string, failureMessages: string[], retryReasons?: string[]) => ({
+const createReport = (failureMessages: string[]) => ({
   testResults: [
     {
       name: '/project/test/chat.spec.ts',
-      assertionResults: [{ fullName: 'sends a message', status, failureMessages, retryReasons }],
+      assertionResults: [{ fullName: 'sends a message', failureMessages }],
     },
   ],
 });
 
-it('omits a test that passed on its first attempt', () => {
-  expect(formatFailures(createReport('passed', []))).toEqual([]);
+it('omits a test that passed', () => {
+  expect(formatFailures(createReport([]))).toEqual([]);
 });
 
 it('formats a failed test and its error as one line', () => {
-  const report = createReport('failed', ['\x1b[31mTimeout\x1b[39m\n  waiting for Send']);
+  const report = createReport(['\x1b[31mTimeout\x1b[39m\n  waiting for Send']);
 
   expect(formatFailures(report)).toEqual([
     'Failed test: chat.spec.ts > sends a message: Timeout waiting for Send',
   ]);
 });
 
-it('reports a test that passed on a retry as flaky', () => {
-  expect(formatFailures(createReport('passed', ['Timeout']))).toEqual([
-    'Flaky test: chat.spec.ts > sends a message: Timeout',
-  ]);
-});
-
-it('reads the first attempt’s error from Jest’s retryReasons', () => {
-  expect(formatFailures(createReport('passed', [], ['Timeout']))).toEqual([
-    'Flaky test: chat.spec.ts > sends a message: Timeout',
-  ]);
-});
-
-it.for(['failed', 'passed'])('finds the line of a %s test in a command’s output', (status) => {
-  const [line] = formatFailures(createReport(status, ['Timeout']));
+it('finds a failed test’s line in a command’s output', () => {
+  const [line] = formatFailures(createReport(['Timeout']));
 
   expect(`Before\n${line}\nAfter`.match(FAILURE_LINE)).toEqual([line]);
 });

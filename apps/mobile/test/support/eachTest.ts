@@ -10,8 +10,6 @@ import { shade } from './systemNotifications';
 // Only a test that is going to fail waits this long, unless the machine is overloaded.
 configure({ asyncUtilTimeout: 30_000 });
 
-jest.retryTimes(Number(process.env.UI_TEST_RETRIES ?? 0), { logErrorsBeforeRetry: true });
-
 beforeEach(() => {
   AppState.currentState = 'active';
   // Answers from a real server arrive when they please, not inside `act`.
