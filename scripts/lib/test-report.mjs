@@ -8,7 +8,7 @@ export const FAILURE_LINE = /^Failed test: .*$/gm;
 
 /**
  * The JSON report of Jest and Vitest.
- * @typedef {{ fullName: string, failureMessages: string[]}} TestResult
+ * @typedef {{ fullName: string, failureMessages: string[] }} TestResult
  * @typedef {{ testResults?: { name: string, assertionResults: TestResult[] }[] }} TestReport
  */
 
