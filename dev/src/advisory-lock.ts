@@ -8,6 +8,7 @@ import { Client } from 'pg';
 export class AdvisoryLock {
   private client?: Client;
   private isHeld = false;
+  private isClosed = false;
   /** Advisory locks are reentrant on one connection, so callers in this process queue here. */
   private readonly enqueue = pLimit(1);
 
@@ -42,15 +43,20 @@ export class AdvisoryLock {
     });
   }
 
+  /** Ends the connection. That releases the lock, and rejects a call that is waiting for it. */
   async close(): Promise<void> {
-    await this.enqueue(() => this.client?.end());
+    this.isClosed = true;
+    await this.client?.end();
   }
 
   private async getClient(): Promise<Client> {
     if (this.client) return this.client;
     const client = new Client({
       connectionString: this.databaseUrl,
+      application_name: this.name,
       connectionTimeoutMillis: 10_000,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
     });
     // The server's pool logs a lost database. The next call here reconnects.
     client.on('error', () => {
@@ -59,6 +65,10 @@ export class AdvisoryLock {
       this.isHeld = false;
     });
     await client.connect();
+    if (this.isClosed) {
+      await client.end();
+      throw new Error(`Advisory lock "${this.name}" is closed.`);
+    }
     this.client = client;
     return client;
   }

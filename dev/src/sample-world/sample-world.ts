@@ -132,15 +132,16 @@ export class SampleWorld implements OnModuleInit, OnModuleDestroy {
   private async live(town: Town): Promise<void> {
     const { signal } = this.stopping;
     while (!signal.aborted) {
-      // Only the locks can fail here, on a lost database, which the server's pool logs.
+      // Only the locks can fail here: at shutdown, or on a lost database, which the pool logs.
       await this.runTickIfLeader(town).catch(() => undefined);
       await sleep(TICK_MS, undefined, { signal }).catch(() => undefined);
     }
   }
 
   private async runTickIfLeader(town: Town): Promise<void> {
-    const isLeader = await this.leaderLock.tryAcquire();
-    if (!isLeader || this.stopping.signal.aborted) return;
-    await this.travel.runBetweenMoves(() => town.runTick());
+    if (!(await this.leaderLock.tryAcquire())) return;
+    await this.travel.runBetweenMoves(async () => {
+      if (!this.stopping.signal.aborted) await town.runTick();
+    });
   }
 }
