@@ -35,6 +35,12 @@ export const noticeOfAll = (latest: AppNotification, count: number): Notice => {
 /** `at` is by the server's clock. */
 export type TimedNotice = Notice & { at: number };
 
+/** Whether `alarm` was set for one of `notices`, at that notice's current time. */
+export const isCurrentAlarm = (
+  alarm: { id: string; at: unknown },
+  notices: TimedNotice[],
+): boolean => notices.some(({ id, at }) => id === alarm.id && at === alarm.at);
+
 export type Permission = 'granted' | 'askable' | 'blocked';
 
 /** Where this device shows notices. */

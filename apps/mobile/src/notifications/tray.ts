@@ -3,7 +3,14 @@ import { z } from 'zod';
 import { isInForeground } from '@/platform/foreground';
 import { takeTurns } from '@/platform/takeTurns';
 import { serverNow } from '@/time';
-import { CHANNELS, type Channel, type Notice, type Permission, type Tray } from './notice';
+import {
+  CHANNELS,
+  isCurrentAlarm,
+  type Channel,
+  type Notice,
+  type Permission,
+  type Tray,
+} from './notice';
 import { openPlace } from './openPlace';
 import { toastNotice } from './toastNotice';
 
@@ -48,14 +55,21 @@ const toPermission = (status: Notifications.NotificationPermissionsStatus): Perm
   return status.canAskAgain ? 'askable' : 'blocked';
 };
 
-const post = ({ id, title, body, channel, route, at }: Notice & { at?: number }, date?: number) =>
+const post = (
+  { id, title, body, channel, route, at }: Notice & { at?: number },
+  deviceTime?: number,
+) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data: { channel, route, at } },
     trigger:
-      date === undefined
+      deviceTime === undefined
         ? { channelId: channel }
-        : { channelId: channel, type: Notifications.SchedulableTriggerInputTypes.DATE, date },
+        : {
+            channelId: channel,
+            type: Notifications.SchedulableTriggerInputTypes.DATE,
+            date: deviceTime,
+          },
   });
 
 const open = (response: Notifications.NotificationResponse | null) => {
@@ -95,10 +109,8 @@ export const tray: Tray = {
       }
       const alarms = await Notifications.getAllScheduledNotificationsAsync();
       for (const { identifier, content } of alarms) {
-        const isCurrent = notices.some(
-          ({ id, at }) => id === identifier && at === content.data?.at,
-        );
-        if (!isCurrent) await Notifications.cancelScheduledNotificationAsync(identifier);
+        if (isCurrentAlarm({ id: identifier, at: content.data?.at }, notices)) continue;
+        await Notifications.cancelScheduledNotificationAsync(identifier);
       }
     }),
 

@@ -1,5 +1,5 @@
 import { serverNow } from '@/time';
-import type { Tray } from './notice';
+import { isCurrentAlarm, type Tray } from './notice';
 import { toastNotice } from './toastNotice';
 
 const alarmsById = new Map<string, { at: number; timer: ReturnType<typeof setTimeout> }>();
@@ -22,11 +22,10 @@ export const tray: Tray = {
       const timer = setTimeout(() => toastNotice(notice), notice.at - now);
       alarmsById.set(notice.id, { at: notice.at, timer });
     }
-    for (const [alarmId, alarm] of alarmsById) {
-      const isCurrent = notices.some(({ id, at }) => id === alarmId && at === alarm.at);
-      if (isCurrent) continue;
-      clearTimeout(alarm.timer);
-      alarmsById.delete(alarmId);
+    for (const [id, { at, timer }] of alarmsById) {
+      if (isCurrentAlarm({ id, at }, notices)) continue;
+      clearTimeout(timer);
+      alarmsById.delete(id);
     }
     return Promise.resolve();
   },
