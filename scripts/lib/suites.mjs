@@ -70,7 +70,7 @@ export async function runSuite(suite, args = [], options = {}) {
 }
 
 /**
- * Prints the failed and flaky tests and the totals, and returns the exit code.
+ * Prints the failed tests and the totals, and returns the exit code.
  * @param {Tally[]} tallies
  */
 export function conclude(tallies) {
