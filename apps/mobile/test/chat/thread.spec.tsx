@@ -141,7 +141,7 @@ describe('reading', () => {
     await chat.partner.say('Hello');
     renderApp(chat.route, { as: chat.me });
     await waitFor(async () => expect(await unreadOf(chat)).toBe(0));
-    await setAppState('background');
+    setAppState('background');
 
     await chat.partner.say('Are you there?');
     await findMessage('Imani Okoro: Are you there?');
@@ -151,7 +151,7 @@ describe('reading', () => {
     await waitFor(() => expect(screen.queryByText('typing…')).not.toBeOnTheScreen());
     expect(await unreadOf(chat)).toBe(1);
 
-    await setAppState('active');
+    setAppState('active');
     await waitFor(async () => expect(await unreadOf(chat)).toBe(0));
   });
 
