@@ -55,21 +55,18 @@ const toPermission = (status: Notifications.NotificationPermissionsStatus): Perm
   return status.canAskAgain ? 'askable' : 'blocked';
 };
 
-const post = (
-  { id, title, body, channel, route, at }: Notice & { at?: number },
-  deviceTime?: number,
-) =>
+/** `at` is server time, and an alarm uses the device clock, which may be wrong. */
+const createTrigger = (channelId: Channel, at?: number): Notifications.NotificationTriggerInput => {
+  if (at === undefined) return { channelId };
+  const date = Date.now() + at - serverNow();
+  return { channelId, type: Notifications.SchedulableTriggerInputTypes.DATE, date };
+};
+
+const post = ({ id, title, body, channel, route, at }: Notice & { at?: number }) =>
   Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data: { channel, route, at } },
-    trigger:
-      deviceTime === undefined
-        ? { channelId: channel }
-        : {
-            channelId: channel,
-            type: Notifications.SchedulableTriggerInputTypes.DATE,
-            date: deviceTime,
-          },
+    trigger: createTrigger(channel, at),
   });
 
 const open = (response: Notifications.NotificationResponse | null) => {
@@ -103,9 +100,7 @@ export const tray: Tray = {
     inTurn(async () => {
       await makeChannels();
       for (const notice of notices) {
-        const delayMs = notice.at - serverNow();
-        // An alarm goes by the phone's clock, which may be wrong.
-        if (delayMs > 0) await post(notice, Date.now() + delayMs);
+        if (notice.at > serverNow()) await post(notice);
       }
       const alarms = await Notifications.getAllScheduledNotificationsAsync();
       for (const { identifier, content } of alarms) {
