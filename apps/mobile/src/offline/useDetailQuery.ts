@@ -15,6 +15,16 @@ export const useDetailQuery = <Data, Key extends QueryKey>(
 
   const isRefetchingAfterError = query.isPending && query.isFetched;
   const error = isRefetchingAfterError && isRefusal(lastError) ? lastError : query.error;
-  const { data, dataUpdatedAt, isFetching, isFetchedAfterMount, refetch } = query;
-  return { data, dataUpdatedAt, error, isFetching, isFetchedAfterMount, refetch };
+  const { data, dataUpdatedAt, isFetchedAfterMount, refetch } = query;
+  return {
+    data,
+    dataUpdatedAt,
+    error,
+    isFetchedAfterMount,
+    refetch,
+    // A getter, because reading `query.isFetching` makes the caller render when each fetch starts.
+    get isFetching() {
+      return query.isFetching;
+    },
+  };
 };
