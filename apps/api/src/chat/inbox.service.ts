@@ -32,6 +32,7 @@ function selectMine(db: Db, which?: SQL) {
     where ${and(eq(sides.userId, userId), which)}
     order by ${sql.join(latestFirst, sql`, `)} ${fixedLimit(PAGE_SIZE + 1)}
   ) as ${sides}`;
+
   return db
     .select({
       partnershipId: conversations.partnershipId,

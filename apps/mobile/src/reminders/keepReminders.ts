@@ -16,6 +16,7 @@ export const keepReminders = (userId: string): (() => void) => {
     enabled: false,
   });
   let lastPlan: string | undefined;
+
   const replan = () => {
     const { key, choices } = useChoices.getState();
     const swaps = active.getCurrentResult().data;
